@@ -1,0 +1,65 @@
+import { boolean, object } from 'yup';
+import type { InferType, ObjectSchema } from 'yup';
+import type { Books } from '../books/books.ts';
+import type { ChangeHandler } from '../changes/handler.ts';
+import { idSchema, labelSchema } from '../changes/value-schemas.ts';
+import { PERMISSIONS } from '../permissions.ts';
+import type { Permissions } from '../permissions.ts';
+import type { Stored } from '../records/collections.ts';
+import { RefusalError } from '../refusal.ts';
+import { mergeFields } from './merge-fields.ts';
+
+type Member = Stored<'members'>;
+
+export const permissionsSchema: ObjectSchema<Partial<Permissions>> = object(
+  Object.fromEntries(PERMISSIONS.map((name) => [name, boolean()])) as Record<
+    keyof Permissions,
+    ReturnType<typeof boolean>
+  >,
+);
+
+const removeSchema = object({ userId: idSchema.required() });
+const saveSchema = removeSchema.shape({ name: labelSchema, perms: permissionsSchema.optional() });
+
+export const saveMemberHandler: ChangeHandler<InferType<typeof saveSchema>> = {
+  schema: saveSchema,
+  requirement: 'owner',
+  planLoad: (plan, { data }) => plan.requestRecord('members', data.userId),
+  apply({ books, createdAt }, data) {
+    const member = data.perms
+      ? getStaffMember(books, data.userId)
+      : books.get('members', data.userId);
+    // Each permission merges as a field of its own.
+    const { name, fieldTimes, ...perms } = mergeFields(
+      { ...member.perms, name: member.name, fieldTimes: member.fieldTimes },
+      { ...data.perms, name: data.name },
+      createdAt,
+    );
+    books.put('members', { ...member, name, perms, fieldTimes });
+  },
+};
+
+export const removeMemberHandler: ChangeHandler<InferType<typeof removeSchema>> = {
+  schema: removeSchema,
+  requirement: 'owner',
+  planLoad: (plan, { data }) => plan.requestRecord('members', data.userId),
+  apply: ({ books }, { userId }) =>
+    books.put('members', { ...getStaffMember(books, userId), status: 'removed' }),
+};
+
+export function createStaffMember(
+  member: Pick<Member, 'userId' | 'name' | 'perms' | 'joinedAt'>,
+): Member {
+  return { ...member, id: member.userId, role: 'staff', status: 'active', fieldTimes: {} };
+}
+
+function getStaffMember(books: Books, userId: string): Member {
+  const member = books.get('members', userId);
+  if (member.role === 'owner') {
+    throw new RefusalError(
+      'owner_immutable',
+      `userId=${userId} is the owner, who keeps full access`,
+    );
+  }
+  return member;
+}

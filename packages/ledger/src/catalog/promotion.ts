@@ -1,0 +1,63 @@
+import { array, boolean, object } from 'yup';
+import type { InferType } from 'yup';
+import type { ChangeHandler } from '../changes/handler.ts';
+import { createNameSchema, dateSchema, idSchema, moneySchema } from '../changes/value-schemas.ts';
+import { LIMITS } from '../limits.ts';
+import type { Stored } from '../records/collections.ts';
+import { RefusalError } from '../refusal.ts';
+import { mergeFields } from './merge-fields.ts';
+import { addRevision } from './revisions.ts';
+
+const PRICE_FIELDS = ['start', 'end', 'active', 'items'] as const;
+
+const schema = object({
+  id: idSchema.required(),
+  name: createNameSchema(),
+  start: dateSchema,
+  end: dateSchema,
+  active: boolean(),
+  items: array(
+    object({
+      productId: idSchema.required(),
+      packPrice: moneySchema.required(),
+      loosePrice: moneySchema.required(),
+    }).required(),
+  ).max(LIMITS.itemsPerPromotion),
+});
+
+type PromotionData = InferType<typeof schema>;
+
+export const savePromotionHandler: ChangeHandler<PromotionData> = {
+  schema,
+  requirement: 'promotions',
+  planLoad(plan, { data }) {
+    plan.requestRecord('promotions', data.id);
+    for (const item of data.items ?? []) plan.requestRecord('products', item.productId);
+  },
+  apply({ books, createdAt }, data) {
+    const { id, ...edits } = data;
+    if (edits.start && edits.end && edits.start > edits.end) {
+      throw new RefusalError(
+        'invalid_date_range',
+        `start=${edits.start} is after end=${edits.end}`,
+      );
+    }
+    // `get` refuses an unknown product.
+    for (const item of edits.items ?? []) books.get('products', item.productId);
+
+    const existing = books.find('promotions', id);
+    const promotion = mergeFields(existing ?? createPromotion(data), edits, createdAt);
+    const revised = addRevision(promotion, existing ? edits : promotion, PRICE_FIELDS, createdAt);
+    books.put('promotions', revised);
+  },
+};
+
+function createPromotion({ id, name, start, end }: PromotionData): Stored<'promotions'> {
+  if (!name || !start || !end) {
+    throw new RefusalError(
+      'unknown_reference',
+      `promotions has no id=${id}, and a new promotion requires name, start and end`,
+    );
+  }
+  return { id, name, start, end, active: true, items: [], fieldTimes: {}, revisions: [] };
+}

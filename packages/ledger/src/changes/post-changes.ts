@@ -1,0 +1,55 @@
+import type { Books } from '../books/books.ts';
+import { DOCUMENT_TYPES } from '../document-types/index.ts';
+import type { AnyDocumentType } from '../documents/document-type.ts';
+import { recostStaleProducts } from '../fifo/recost.ts';
+import { RefusalError } from '../refusal.ts';
+import type { Refusal } from '../refusal.ts';
+import { assertPermission } from './handler.ts';
+import { getHandler } from './handlers.ts';
+import type { Change } from './handlers.ts';
+
+/**
+ * Posts `changes` by `userId` to `books`, in order, and returns each one's refusal, if any.
+ * A refused change writes nothing. Devices and the server both run this function.
+ */
+export function postChanges(
+  books: Books,
+  userId: string,
+  changes: readonly Change[],
+): (Refusal | undefined)[] {
+  const refusals = changes.map((change) => postChange(books, userId, change));
+  // Costing once, at the end, replays each product once however many changes touch it.
+  updateCosts(books);
+  return refusals;
+}
+
+function postChange(books: Books, userId: string, change: Change): Refusal | undefined {
+  if (getHandler(change.type).readsBatches) updateCosts(books);
+  try {
+    books.runAtomically(() => applyChange(books, userId, change));
+    return undefined;
+  } catch (error) {
+    if (error instanceof RefusalError) return { code: error.code, message: error.message };
+    throw error;
+  }
+}
+
+function applyChange(books: Books, userId: string, { id, type, createdAt, data }: Change): void {
+  const member = books.get('members', userId);
+  if (member.status === 'removed') {
+    throw new RefusalError('member_removed', `userId=${userId} has been removed from the shop`);
+  }
+  const handler = getHandler(type);
+  const context = { books, member, changeId: id, createdAt, createdBy: userId, isApproved: false };
+  assertPermission(context, handler.requirement);
+  handler.apply(context, data);
+}
+
+function updateCosts(books: Books): void {
+  for (const line of recostStaleProducts(books)) {
+    const type: AnyDocumentType = DOCUMENT_TYPES[line.collection];
+    const document = books.find(line.collection, line.documentId);
+    const costed = document && type.applyLineCost?.(document, line);
+    if (costed) books.put(line.collection, costed);
+  }
+}

@@ -1,0 +1,80 @@
+import { object, string } from 'yup';
+import type { InferType } from 'yup';
+import {
+  batchIdSchema,
+  createLinesSchema,
+  documentShape,
+  idSchema,
+  lotShape,
+  moneySchema,
+  noteSchema,
+  perPackSchema,
+  quantitySchema,
+} from '../changes/value-schemas.ts';
+import { assertTotalWithinLimit } from '../documents/amount-checks.ts';
+import type { DocumentType } from '../documents/document-type.ts';
+import { getVerifiedPerPack, setLineFigures } from '../documents/goods.ts';
+import { getPackSize } from '../numbers/quantity.ts';
+import { calculateShare } from '../numbers/share.ts';
+import { ADJUSTMENT_KINDS } from '../records/document-collections.ts';
+import { RefusalError } from '../refusal.ts';
+
+const schema = object({
+  ...documentShape,
+  kind: string().oneOf(ADJUSTMENT_KINDS).required(),
+  reason: noteSchema.defined(),
+  lines: createLinesSchema(
+    object({
+      ...lotShape,
+      productId: idSchema.required(),
+      qty: quantitySchema.min(0).required(),
+      perPack: perPackSchema,
+      packCost: moneySchema,
+      batchId: batchIdSchema,
+    }).required(),
+  ),
+});
+
+export const adjustmentType: DocumentType<'adjustments', InferType<typeof schema>> = {
+  collection: 'adjustments',
+  schema,
+  requirement: 'manageProducts',
+
+  planLoad(plan, data, at) {
+    for (const line of data.lines) {
+      plan.requestIncomingStock(line.productId, at);
+      plan.requestNamedBatch(line.batchId);
+    }
+  },
+
+  createDocument({ books }, { kind, reason, lines: inputLines }, header) {
+    const lines = inputLines.map((line) => {
+      if (kind === 'loss' && line.qty === 0) {
+        throw new RefusalError('invalid_change', 'qty must be positive for kind=loss');
+      }
+      const perPack = getVerifiedPerPack(books, line);
+      const packCost = kind === 'opening' ? line.packCost : undefined;
+      assertTotalWithinLimit(calculateShare(packCost ?? 0, line.qty, getPackSize(perPack)));
+      return { ...line, perPack, packCost, delta: 0, cost: 0 };
+    });
+    return { ...header, kind, reason, lines, cost: 0 };
+  },
+
+  listGoods: ({ kind, lines }) =>
+    lines.map(({ productId, qty, perPack, packCost, batchId, lot, producedOn, expiresOn }) => ({
+      kind,
+      productId,
+      qty,
+      batchId,
+      statedCost:
+        packCost === undefined ? undefined : { cost: packCost, qty: getPackSize(perPack) },
+      lot,
+      producedOn,
+      expiresOn,
+    })),
+
+  applyLineCost: (adjustment, { line, cost, delta }) =>
+    setLineFigures(adjustment, line, { cost, delta }),
+
+  getActivity: () => ({ kind: 'adjustment' }),
+};

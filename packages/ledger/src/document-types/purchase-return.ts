@@ -1,0 +1,116 @@
+import { sumBy } from 'es-toolkit';
+import { object } from 'yup';
+import type { InferType } from 'yup';
+import {
+  createLinesSchema,
+  documentShape,
+  idSchema,
+  moneySchema,
+  tenderShape,
+} from '../changes/value-schemas.ts';
+import { assertRefundWithinTotal, assertTotalWithinLimit } from '../documents/amount-checks.ts';
+import type { DocumentType } from '../documents/document-type.ts';
+import { createCredit, createDebit, normalizeTender } from '../documents/entries.ts';
+import { setLineFigures } from '../documents/goods.ts';
+import { RefusalError } from '../refusal.ts';
+import {
+  assertWithinSource,
+  getPostedSource,
+  getReturnTime,
+  getSourceLineId,
+  planSource,
+  resolveReturnLine,
+  returnLineShape,
+  setReturnLink,
+} from './returns.ts';
+
+const schema = object({
+  ...documentShape,
+  ...tenderShape,
+  purchaseId: idSchema,
+  /** Read only when there is no `purchaseId`. */
+  supplierId: idSchema,
+  lines: createLinesSchema(
+    object({ ...returnLineShape, amount: moneySchema.required() }).required(),
+  ),
+  refund: moneySchema.required(),
+});
+
+export const purchaseReturnType: DocumentType<'purchaseReturns', InferType<typeof schema>> = {
+  collection: 'purchaseReturns',
+  schema,
+  requirement: 'purchase',
+
+  planLoad(plan, data, at) {
+    const purchase = planSource(plan, 'purchases', data.purchaseId);
+    plan.requestRecord('suppliers', (purchase ?? data).supplierId);
+    for (const { line, productId } of data.lines) {
+      const returnedId =
+        purchase && line !== undefined ? purchase.lines[line]?.productId : productId;
+      if (returnedId) plan.requestStock(returnedId, at);
+      plan.requestNamedBatch(getSourceLineId(data.purchaseId, line));
+    }
+  },
+
+  createDocument({ books }, data, header) {
+    const { purchaseId, refund } = data;
+    const purchase = getPostedSource(books, 'purchases', purchaseId);
+    const { supplierId } = purchase ?? data;
+    if (supplierId === undefined) {
+      throw new RefusalError('invalid_change', 'a return without purchaseId requires supplierId');
+    }
+    const lines = data.lines.map((line) => ({
+      ...resolveReturnLine(books, line, purchase),
+      amount: line.amount,
+      cost: 0,
+    }));
+    if (purchase) {
+      const earlierReturns = (purchase.returnIds ?? []).map((id) =>
+        books.get('purchaseReturns', id),
+      );
+      assertWithinSource(purchase, [...earlierReturns, { lines }]);
+    }
+    const total = sumBy(lines, (line) => line.amount);
+    assertTotalWithinLimit(total);
+    assertRefundWithinTotal(refund, total);
+    const at = getReturnTime(header.at, purchase);
+    return {
+      ...header,
+      ...normalizeTender(data),
+      at,
+      purchaseId,
+      supplierId,
+      lines,
+      total,
+      cost: 0,
+      refund,
+    };
+  },
+
+  listGoods: ({ lines, purchaseId }) =>
+    lines.map(({ productId, qty, amount, line }) => ({
+      kind: 'purchaseReturn',
+      productId,
+      qty,
+      amount,
+      batchId: getSourceLineId(purchaseId, line),
+    })),
+
+  listEntries: (purchaseReturn) => [
+    createCredit('purchaseReturns', purchaseReturn.total),
+    createDebit('money', purchaseReturn.refund, purchaseReturn),
+    createDebit('payable', purchaseReturn.total - purchaseReturn.refund),
+  ],
+
+  applyLineCost: (purchaseReturn, { line, cost }) => setLineFigures(purchaseReturn, line, { cost }),
+
+  planVoid: (plan, { purchaseId }) => plan.requestRecord('purchases', purchaseId),
+
+  afterPost(books, { id, purchaseId }) {
+    if (purchaseId) setReturnLink(books, 'purchases', purchaseId, id, true);
+  },
+
+  afterVoid({ books }, { id, purchaseId }) {
+    if (purchaseId) setReturnLink(books, 'purchases', purchaseId, id, false);
+  },
+};

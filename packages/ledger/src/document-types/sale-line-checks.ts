@@ -1,0 +1,61 @@
+import { DAY_MS, getShopDate } from '../calendar.ts';
+import { listStatesSince } from '../catalog/revisions.ts';
+import type { PostContext } from '../changes/handler.ts';
+import { getPackSize } from '../numbers/quantity.ts';
+import { hasPermission } from '../permissions.ts';
+import { getUnitPrice, listPromotionOffers } from '../pricing.ts';
+import type { Stored } from '../records/collections.ts';
+import { RefusalError } from '../refusal.ts';
+
+/** An offline device may sell on settings that were replaced up to this long ago. */
+const SETTINGS_GRACE_MS = 30 * DAY_MS;
+
+type SaleLine = Pick<
+  Stored<'sales'>['lines'][number],
+  'productId' | 'qty' | 'unit' | 'price' | 'perPack'
+>;
+
+export function assertSaleLineAllowed(context: PostContext, line: SaleLine, at: number): void {
+  const { productId, qty, unit, price, perPack } = line;
+  if (unit === 'pack' && qty % getPackSize(perPack) !== 0) {
+    throw new RefusalError('partial_pack', `qty=${qty} is not whole packs of perPack=${perPack}`);
+  }
+  if (unit === 'loose' && !context.isApproved && !wasLooseSaleAllowed(context, productId)) {
+    throw new RefusalError(
+      'loose_sale_not_allowed',
+      `product id=${productId} has looseAllowed=false`,
+    );
+  }
+  if (!hasPermission(context.member, 'editPrice') && !wasPriceOffered(context, line, at)) {
+    throw new RefusalError(
+      'price_not_allowed',
+      `price=${price} for product id=${productId} requires permission=editPrice`,
+    );
+  }
+}
+
+function listProductStates({ books, createdAt }: PostContext, productId: string) {
+  return listStatesSince(books.get('products', productId), createdAt - SETTINGS_GRACE_MS);
+}
+
+function wasLooseSaleAllowed(context: PostContext, productId: string): boolean {
+  return listProductStates(context, productId).some((state) => state.looseAllowed);
+}
+
+function wasPriceOffered(
+  context: PostContext,
+  { productId, unit, price }: SaleLine,
+  at: number,
+): boolean {
+  if (listProductStates(context, productId).some((state) => getUnitPrice(state, unit) === price)) {
+    return true;
+  }
+  const { books, createdAt } = context;
+  const promotions = books
+    .list('promotions')
+    .flatMap((promotion) => listStatesSince(promotion, createdAt - SETTINGS_GRACE_MS));
+  const date = getShopDate(at, books.getShop().utcOffsetMinutes);
+  return listPromotionOffers(productId, unit, promotions, date).some(
+    (offer) => offer.price === price,
+  );
+}

@@ -1,0 +1,66 @@
+import { object } from 'yup';
+import type { Books } from '../books/books.ts';
+import type { LoadPlan } from '../books/load-plan.ts';
+import type { ChangeHandler, PostContext } from '../changes/handler.ts';
+import { idSchema } from '../changes/value-schemas.ts';
+import type { DocumentCollection } from '../records/document-collections.ts';
+import { getStockLineId } from '../records/ids.ts';
+import { RefusalError } from '../refusal.ts';
+import { recordActivity } from './activities.ts';
+import { getParty } from './document-type.ts';
+import type { AnyDocument, AnyDocumentType, DocumentData, DocumentType } from './document-type.ts';
+import { putDocument } from './entries.ts';
+import { voidGoods } from './goods.ts';
+
+/** `assertBatches` is a check on current batches that binds a void but not a correction. */
+export function createVoidHandler<Name extends DocumentCollection, Data extends DocumentData>(
+  type: DocumentType<Name, Data>,
+  assertBatches?: (books: Books, documentId: string) => void,
+): ChangeHandler<{ id: string }> {
+  return {
+    schema: object({ id: idSchema.required() }),
+    requirement: type.voidRequirement ?? type.requirement,
+    readsBatches: assertBatches !== undefined,
+    planLoad: (plan, { data }) => planVoid(plan, type, data.id),
+    apply(context, { id }) {
+      const document = context.books.get<DocumentCollection>(type.collection, id);
+      if (document.status === 'void') return;
+      assertBatches?.(context.books, id);
+      voidDocument(context, type, document);
+      recordActivity(context, type.collection, id, { kind: 'void' });
+    },
+  };
+}
+
+/** Requests what `voidDocument` reads, and returns the document once it is loaded. */
+export function planVoid(
+  plan: LoadPlan,
+  type: AnyDocumentType,
+  documentId: string | undefined,
+): AnyDocument | undefined {
+  const document = plan.requestRecord(type.collection, documentId);
+  if (document?.status !== 'posted') return document;
+
+  const party = getParty(document);
+  if (party) plan.requestRecord(party.collection, party.id);
+  for (const [index, { productId }] of (type.listGoods?.(document) ?? []).entries()) {
+    plan.requestStock(productId, document.at);
+    plan.requestRecord('stockLines', getStockLineId(document.id, index));
+  }
+  type.planVoid?.(plan, document);
+  return document;
+}
+
+export function voidDocument(
+  context: PostContext,
+  type: AnyDocumentType,
+  document: AnyDocument,
+): void {
+  if (document.returnIds?.length) {
+    throw new RefusalError('document_has_returns', `document id=${document.id} has posted returns`);
+  }
+  const { books, createdAt: voidedAt, createdBy: voidedBy } = context;
+  putDocument(books, type, { ...document, status: 'void', voidedAt, voidedBy }, document);
+  voidGoods(books, type, document);
+  type.afterVoid?.(context, document);
+}

@@ -1,0 +1,43 @@
+export { Books } from './books/books.ts';
+export * from './books/load-books.ts';
+export * from './books/read-request.ts';
+export * from './calendar.ts';
+export { createStaffMember, permissionsSchema } from './catalog/member.ts';
+export { isLowStock } from './catalog/product.ts';
+export { createShopRecords, shopNameSchema } from './catalog/shop.ts';
+export type { NewShop } from './catalog/shop.ts';
+export { canWaiveAmount } from './changes/handler.ts';
+export { CHANGE_TYPES, getRequirement } from './changes/handlers.ts';
+export type { Change, ChangeData, ChangeInput, ChangeType } from './changes/handlers.ts';
+export { isHoldable, updateHeldChange } from './changes/held-changes.ts';
+export * from './changes/parse-change.ts';
+export * from './changes/post-changes.ts';
+export {
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+  UUID_PATTERN,
+} from './changes/value-schemas.ts';
+export { getReturnedQty } from './document-types/returns.ts';
+export { priceReturnLines } from './document-types/sale-return-amounts.ts';
+export { applyLine } from './fifo/apply-line.ts';
+export * from './fifo/book-order.ts';
+export { calculateCostAtRate } from './fifo/incoming.ts';
+export { createInventory } from './fifo/inventory.ts';
+export * from './limits.ts';
+export * from './numbers/decimal.ts';
+export * from './numbers/money.ts';
+export * from './numbers/quantity.ts';
+export * from './numbers/share.ts';
+export * from './permissions.ts';
+export * from './pricing.ts';
+export * from './protocol.ts';
+export * from './records/catalog-collections.ts';
+export * from './records/collections.ts';
+export * from './records/derived-collections.ts';
+export * from './records/document-collections.ts';
+export * from './records/equality.ts';
+export type { Field, Fields } from './records/fields.ts';
+export * from './records/ids.ts';
+export * from './records/visibility.ts';
+export * from './refusal.ts';

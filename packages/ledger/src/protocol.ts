@@ -1,0 +1,65 @@
+// The bodies of the HTTP interface that devices and the server share.
+
+import { MINUTE_MS } from './calendar.ts';
+import type { RecordSet } from './records/collections.ts';
+import type { Refusal } from './refusal.ts';
+
+/** The server moves a `createdAt` that is further than this ahead of its own clock. */
+export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+
+export interface Session {
+  userId: string;
+  sessionToken: string;
+  refreshToken: string;
+  expiresAt: number;
+}
+
+export interface ShopSummary {
+  id: string;
+  name: string;
+  role: 'owner' | 'staff';
+}
+
+export type PushResult = { id: string } & (
+  { status: 'accepted' } | ({ status: 'refused' } & Refusal)
+);
+
+export interface PushResponse {
+  results: PushResult[];
+}
+
+/** How far a first download has come. Selling is possible once `phase` is `history`. */
+export interface DownloadProgress {
+  phase: 'essentials' | 'history';
+  percent: number;
+}
+
+export interface PullResponse {
+  records: RecordSet;
+  /** The ids of this user's changes whose effects have now been delivered. */
+  applied: string[];
+  cursor: string;
+  more: boolean;
+  reset: boolean;
+  serverTime: number;
+  /** Present until the first download, or the one after a reset, is complete. */
+  download?: DownloadProgress;
+}
+
+export interface ErrorResponse {
+  code: string;
+  message: string;
+}
+
+export const EVENT_NAMES = [
+  'sale_posted',
+  'purchase_posted',
+  'repayment_posted',
+  'sync_failed',
+] as const;
+
+/** A product event. It has no user, shop or amount, so it holds no personal data. */
+export interface ProductEvent {
+  name: (typeof EVENT_NAMES)[number];
+  at: number;
+}
