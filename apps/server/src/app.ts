@@ -1,0 +1,61 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS } from '@books/ledger';
+import { fastify } from 'fastify';
+import type { FastifyInstance } from 'fastify';
+import { requireSession } from './auth/require-session.ts';
+import { registerSignInRoutes } from './auth/sign-in-routes.ts';
+import { registerEventRoutes } from './events/routes.ts';
+import { drainRequestsOnClose } from './http/drain.ts';
+import { handleError } from './http/errors.ts';
+import { registerSecurityHeaders } from './http/security-headers.ts';
+import { registerWebApp } from './http/web-app.ts';
+import type { Services } from './services.ts';
+import { registerShopRoutes } from './shops/routes.ts';
+import { registerSyncRoutes } from './sync/routes.ts';
+
+export interface AppOptions extends Services {
+  /** The built web app to serve. */
+  webDirectory?: string;
+  /** Other origins that may call the API, for when the web app is served elsewhere. */
+  allowedOrigins?: string[];
+}
+
+/** Routes that take larger bodies set their own limit. */
+const DEFAULT_BODY_BYTES = 64 * 1024;
+
+export async function createApp(options: AppOptions): Promise<FastifyInstance> {
+  const { config, database, allowedOrigins } = options;
+  const app = fastify({
+    logger: { level: config.logLevel },
+    bodyLimit: DEFAULT_BODY_BYTES,
+    forceCloseConnections: true,
+  });
+  app.setErrorHandler(handleError);
+  await registerSecurityHeaders(app);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  if (allowedOrigins) await app.register(cors, { origin: allowedOrigins, methods: '*' });
+
+  app.get('/health', { logLevel: 'warn' }, async () => {
+    await database.selectNoFrom((builder) => builder.lit(1).as('ready')).execute();
+    return { status: 'ok' };
+  });
+  registerSignInRoutes(app, options);
+  await app.register((scope) => registerSignedInRoutes(scope, options));
+  await registerWebApp(app, options.webDirectory);
+  await app.register(drainRequestsOnClose);
+  return app;
+}
+
+async function registerSignedInRoutes(scope: FastifyInstance, services: Services): Promise<void> {
+  requireSession(scope, services);
+  await scope.register(rateLimit, {
+    max: services.config.requestsPerMinute,
+    timeWindow: MINUTE_MS,
+    keyGenerator: (request) => request.userId,
+  });
+  registerShopRoutes(scope, services);
+  registerSyncRoutes(scope, services);
+  registerEventRoutes(scope, services);
+}

@@ -1,0 +1,22 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { string } from 'yup';
+import { HttpError } from '../http/errors.ts';
+
+const emailSchema = string().email().required();
+
+export function isEmailAddress(contact: string): boolean {
+  return contact.includes('@');
+}
+
+/** Returns the one spelling of a contact: an E.164 phone number or a lower-case e-mail address. */
+export function normalizeContact(input: string): string {
+  const contact = input.normalize('NFKC').trim().toLowerCase();
+  if (emailSchema.isValidSync(contact)) return contact;
+  const phone = parsePhoneNumberFromString(contact, { defaultCountry: 'CN', extract: false });
+  if (phone?.isValid()) return phone.number;
+  throw new HttpError(
+    400,
+    'invalid_contact',
+    'contact must be a mobile number or an e-mail address',
+  );
+}

@@ -1,0 +1,103 @@
+// A device holds one pair of tokens. Refreshing issues another pair, and the first use of a pair
+// revokes the device's other pairs. So a refresh whose response is lost signs no one out.
+
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '@books/ledger';
+import type { Session } from '@books/ledger';
+import { HttpError } from '../http/errors.ts';
+import type { Services } from '../services.ts';
+import { generateToken, hashSecret } from './secrets.ts';
+
+const SESSION_LIFETIME_MS = 12 * HOUR_MS;
+/** Longer than a shop's off season. */
+const REFRESH_LIFETIME_MS = 365 * DAY_MS;
+
+export interface SignedInDevice {
+  userId: string;
+  deviceId: string;
+}
+
+export async function createSession(
+  services: Services,
+  userId: string,
+  deviceName: string,
+): Promise<Session> {
+  const deviceId = randomUUID();
+  const now = services.getTime();
+  await services.database
+    .insertInto('devices')
+    .values({ id: deviceId, userId, name: deviceName, createdAt: now, lastSeenAt: now })
+    .execute();
+  return issueTokenPair(services, { userId, deviceId });
+}
+
+export async function refreshSession(services: Services, refreshToken: string): Promise<Session> {
+  return issueTokenPair(services, await authenticateToken(services, 'refresh', refreshToken));
+}
+
+export async function authenticateToken(
+  services: Services,
+  kind: 'session' | 'refresh',
+  token: string,
+): Promise<SignedInDevice> {
+  const pair = await services.database
+    .selectFrom('tokenPairs')
+    .select(['sessionHash', 'userId', 'deviceId', 'isUsed'])
+    .where(`${kind}Hash`, '=', hashSecret(services.config, token))
+    .where(`${kind}ExpiresAt`, '>', services.getTime())
+    .executeTakeFirst();
+  if (!pair) throw new HttpError(401, 'unauthorized', `the ${kind} token is invalid or expired`);
+  if (!pair.isUsed) await activateTokenPair(services, pair.deviceId, pair.sessionHash);
+  return pair;
+}
+
+async function issueTokenPair(
+  { database, config, getTime }: Services,
+  { userId, deviceId }: SignedInDevice,
+): Promise<Session> {
+  const session = {
+    userId,
+    sessionToken: generateToken(),
+    refreshToken: generateToken(),
+    expiresAt: getTime() + SESSION_LIFETIME_MS,
+  };
+  await database
+    .insertInto('tokenPairs')
+    .values({
+      sessionHash: hashSecret(config, session.sessionToken),
+      refreshHash: hashSecret(config, session.refreshToken),
+      userId,
+      deviceId,
+      sessionExpiresAt: session.expiresAt,
+      refreshExpiresAt: getTime() + REFRESH_LIFETIME_MS,
+      isUsed: false,
+    })
+    .execute();
+  return session;
+}
+
+async function activateTokenPair(
+  { database, getTime }: Services,
+  deviceId: string,
+  sessionHash: string,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    // The device's row lock keeps two pairs that are first used at once from revoking each other.
+    await transaction
+      .updateTable('devices')
+      .set({ lastSeenAt: getTime() })
+      .where('id', '=', deviceId)
+      .execute();
+    const { numUpdatedRows } = await transaction
+      .updateTable('tokenPairs')
+      .set({ isUsed: true })
+      .where('sessionHash', '=', sessionHash)
+      .executeTakeFirst();
+    if (numUpdatedRows === 0n) return;
+    await transaction
+      .deleteFrom('tokenPairs')
+      .where('deviceId', '=', deviceId)
+      .where('sessionHash', '<>', sessionHash)
+      .execute();
+  });
+}

@@ -1,0 +1,39 @@
+import { createTextSchema, LIMITS, parseWithSchema } from '@books/ledger';
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+import type { Services } from '../services.ts';
+import { consumeCode, sendCode } from './codes.ts';
+import { normalizeContact } from './contact.ts';
+import { createSession, refreshSession } from './sessions.ts';
+import { findOrCreateUser } from './users.ts';
+
+const textSchema = createTextSchema(LIMITS.codeLength).required();
+const requestCodeSchema = object({ contact: textSchema }).required();
+const verifyCodeSchema = requestCodeSchema.shape({
+  code: textSchema,
+  deviceName: createTextSchema(LIMITS.nameLength),
+});
+const refreshSchema = object({ refreshToken: textSchema }).required();
+
+export function registerSignInRoutes(app: FastifyInstance, services: Services): void {
+  app.post('/auth/request-code', async (request) => {
+    const { contact } = parseWithSchema(requestCodeSchema, request.body);
+    await sendCode(services, normalizeContact(contact));
+    return {};
+  });
+
+  app.post('/auth/verify-code', async (request) => {
+    const body = parseWithSchema(verifyCodeSchema, request.body);
+    const contact = normalizeContact(body.contact);
+    await consumeCode(services, contact, body.code);
+    return createSession(
+      services,
+      await findOrCreateUser(services, contact),
+      body.deviceName ?? '',
+    );
+  });
+
+  app.post('/auth/refresh', (request) =>
+    refreshSession(services, parseWithSchema(refreshSchema, request.body).refreshToken),
+  );
+}

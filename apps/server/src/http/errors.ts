@@ -1,0 +1,40 @@
+import { describeValidationError } from '@books/ledger';
+import type { ErrorResponse } from '@books/ledger';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ValidationError } from 'yup';
+
+export class HttpError extends Error implements ErrorResponse {
+  readonly statusCode: number;
+  readonly code: string;
+
+  constructor(statusCode: number, code: string, message: string) {
+    super(message);
+    this.statusCode = statusCode;
+    this.code = code;
+  }
+}
+
+const CODES_BY_STATUS: Record<number, string> = {
+  404: 'not_found',
+  413: 'request_too_large',
+  429: 'rate_limited',
+};
+
+/** Gives every failure the `{code, message}` body. */
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const httpError = convertToHttpError(error);
+  // A database error's other properties can quote the values of a row.
+  if (!httpError) request.log.error({ code: error.code, stack: error.stack }, 'request failed');
+  const { statusCode, code, message } =
+    httpError ?? new HttpError(500, 'server_error', 'internal server error');
+  return reply.code(statusCode).send({ code, message });
+}
+
+function convertToHttpError(error: FastifyError): HttpError | undefined {
+  if (error instanceof HttpError) return error;
+  if (ValidationError.isError(error))
+    return new HttpError(400, 'invalid_request', describeValidationError(error));
+  const { statusCode = 500, message } = error;
+  if (statusCode >= 500) return undefined;
+  return new HttpError(statusCode, CODES_BY_STATUS[statusCode] ?? 'invalid_request', message);
+}

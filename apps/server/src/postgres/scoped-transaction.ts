@@ -1,0 +1,43 @@
+import { escapeLiteral } from 'pg';
+import type { Pool, PoolClient, QueryResult, QueryResultRow } from 'pg';
+
+interface TransactionScope {
+  mode: 'read write' | 'isolation level repeatable read read only';
+  /** What the row-level security policies compare with. */
+  setting: ['app.shop_id' | 'app.user_id', string];
+  /** Sent with BEGIN, to save a round trip. */
+  firstQuery: string;
+}
+
+export type ScopedTransactionRunner = <Row extends QueryResultRow, Result>(
+  scope: TransactionScope,
+  action: (client: PoolClient, firstRows: Row[]) => Promise<Result>,
+) => Promise<Result>;
+
+/** Returns a function that runs transactions under row-level security, whoever the pool's user is. */
+export async function createScopedTransactionRunner(pool: Pool): Promise<ScopedTransactionRunner> {
+  const { rowCount } = await pool.query(
+    'select from pg_roles where rolname = current_user and (rolsuper or rolbypassrls)',
+  );
+  // Policies do not bind a superuser. This predefined role is bound, and needs no cluster-wide setup.
+  const roleStatement = rowCount ? 'set local role pg_database_owner;' : '';
+
+  return async ({ mode, setting: [name, value], firstQuery }, action) => {
+    const client = await pool.connect();
+    try {
+      const preamble = `begin ${mode}; ${roleStatement} set local ${name} = ${escapeLiteral(value)};`;
+      // pg returns one result for each statement of a multi-statement query.
+      const results = (await client.query(preamble + firstQuery)) as unknown as QueryResult[];
+      const result = await action(client, results.at(-1)?.rows ?? []);
+      await client.query('commit');
+      client.release();
+      return result;
+    } catch (error) {
+      await client.query('rollback').then(
+        () => client.release(),
+        () => client.release(true),
+      );
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,13 @@
+import type { Config } from './config.ts';
+import type { Database } from './database/tables.ts';
+import type { CodeSender } from './senders/code-sender.ts';
+import type { ShopStore } from './sync/shop-store.ts';
+
+/** What an entry point hands to the routes. */
+export interface Services {
+  config: Config;
+  database: Database;
+  shopStore: ShopStore;
+  codeSender: CodeSender;
+  getTime: () => number;
+}

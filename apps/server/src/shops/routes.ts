@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createPermissions,
+  createTextSchema,
+  LIMITS,
+  parseWithSchema,
+  permissionsSchema,
+  shopNameSchema,
+} from '@books/ledger';
+import type { FastifyInstance } from 'fastify';
+import { number, object } from 'yup';
+import type { Services } from '../services.ts';
+import { createShop } from './create-shop.ts';
+import { createInvite, joinShop } from './invites.ts';
+import { authorizeMember, getAuthor } from './membership.ts';
+import { allocateTillNumber } from './tills.ts';
+
+const shopSchema = object({
+  name: shopNameSchema.required(),
+  utcOffsetMinutes: number()
+    .integer()
+    .min(-12 * 60)
+    .max(14 * 60),
+}).required();
+const inviteSchema = object({ perms: permissionsSchema.optional() }).optional();
+const joinSchema = object({
+  code: createTextSchema(LIMITS.codeLength).required(),
+  name: createTextSchema(LIMITS.nameLength),
+}).required();
+
+export function registerShopRoutes(app: FastifyInstance, services: Services): void {
+  const { shopStore, database, getTime } = services;
+
+  app.get('/shops', async (request) => ({ shops: await shopStore.listShops(request.userId) }));
+
+  app.post('/shops', (request) => {
+    const { name, utcOffsetMinutes } = parseWithSchema(shopSchema, request.body);
+    return createShop(shopStore, {
+      id: randomUUID(),
+      name: name.trim(),
+      utcOffsetMinutes,
+      ownerId: request.userId,
+      createdAt: getTime(),
+    });
+  });
+
+  app.post('/shops/join', (request) => {
+    const { code, name = '' } = parseWithSchema(joinSchema, request.body);
+    return joinShop(services, request.userId, code, name.trim());
+  });
+
+  app.post('/shops/:shopId/invites', async (request) => {
+    const author = getAuthor(request);
+    await authorizeMember(shopStore, author, 'owner');
+    return createInvite(
+      services,
+      author,
+      createPermissions(parseWithSchema(inviteSchema, request.body)?.perms),
+    );
+  });
+
+  app.post('/shops/:shopId/tills', async (request) => {
+    const author = getAuthor(request);
+    await authorizeMember(shopStore, author, 'member');
+    return { tillNumber: await allocateTillNumber(database, author.shopId) };
+  });
+}

@@ -1,0 +1,61 @@
+import { LIMITS } from '@books/ledger';
+import type { PushResponse } from '@books/ledger';
+import type { FastifyInstance } from 'fastify';
+import { array, number, object, string } from 'yup';
+import { HttpError } from '../http/errors.ts';
+import type { Services } from '../services.ts';
+import { getAuthor } from '../shops/membership.ts';
+import { waitForChanges } from './long-poll.ts';
+import { MAX_PAGE_SIZE, pullChanges } from './pull.ts';
+import { pushChanges } from './push.ts';
+
+/** Below the 60 s read timeout that common proxies default to. */
+const MAX_WAIT_SECONDS = 55;
+
+const pushSchema = object({ changes: array().required() }).required().strict();
+const pullSchema = object({
+  since: string().default(''),
+  wait: number().min(0).default(0),
+  limit: number().integer().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
+});
+
+export function registerSyncRoutes(app: FastifyInstance, services: Services): void {
+  const waitingPulls = new Set<AbortController>();
+  app.addHook('preClose', async () => {
+    for (const controller of waitingPulls) controller.abort();
+  });
+
+  app.post(
+    '/shops/:shopId/changes',
+    { bodyLimit: LIMITS.pushBytes },
+    async (request): Promise<PushResponse> => {
+      const { changes } = pushSchema.validateSync(request.body);
+      if (changes.length > LIMITS.changesPerPush) {
+        throw new HttpError(
+          413,
+          'request_too_large',
+          `changes has ${changes.length} items, over the limit of ${LIMITS.changesPerPush}`,
+        );
+      }
+      return { results: await pushChanges(services, getAuthor(request), changes) };
+    },
+  );
+
+  app.get('/shops/:shopId/changes', async (request, reply) => {
+    const { since, wait, limit } = pullSchema.validateSync({ ...(request.query as object) });
+    const pull = { ...getAuthor(request), since, pageSize: limit };
+    reply.header('cache-control', 'no-store');
+    if (wait === 0) return pullChanges(services, pull);
+
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), Math.min(wait, MAX_WAIT_SECONDS) * 1000);
+    reply.raw.once('close', () => controller.abort());
+    waitingPulls.add(controller);
+    try {
+      return await waitForChanges(services, pull, controller.signal);
+    } finally {
+      clearTimeout(timer);
+      waitingPulls.delete(controller);
+    }
+  });
+}

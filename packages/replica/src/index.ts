@@ -1,0 +1,14 @@
+export * from './api/api-client.ts';
+export * from './api/transport.ts';
+export * from './events.ts';
+export { countOutbox, listOutbox } from './outbox.ts';
+export * from './replica.ts';
+export type { Device } from './save-changes.ts';
+export type { OutboxEntry, Table } from './storage/schema.ts';
+export { ShopDatabase } from './storage/shop-database.ts';
+export type * from './storage/sql-driver.ts';
+export { SchemaVersionError } from './storage/sqlite-adapter.ts';
+export { getSyncState, hasEssentials } from './sync-state.ts';
+export type { SyncState } from './sync-state.ts';
+export * from './sync/start-sync.ts';
+export { Synchronizer } from './sync/synchronizer.ts';

@@ -1,0 +1,170 @@
+// The device's tables hold the server's records with this user's unapplied changes posted on top.
+// Before-images keep what the server last sent, so the overlay can be removed and built again.
+
+import {
+  addRecord,
+  COLLECTION_NAMES,
+  fillHiddenFields,
+  getAccessLevel,
+  listGroups,
+  loadBooks,
+  postChanges,
+  redactRecord,
+  storeRecords,
+} from '@books/ledger';
+import type {
+  AccessLevel,
+  AnyRecord,
+  Author,
+  Change,
+  Collection,
+  RecordReader,
+  RecordSet,
+  RecordTables,
+  Refusal,
+} from '@books/ledger';
+import { mergeUncommittedRecords, readStoredRecords } from './storage/read-records.ts';
+import type { TableRecords } from './storage/schema.ts';
+import type { ShopDatabase } from './storage/shop-database.ts';
+import type { WriteBatch } from './storage/write-batch.ts';
+
+/** A write transaction on one user's copy of a shop. */
+export interface ReplicaWrite {
+  database: ShopDatabase;
+  batch: WriteBatch;
+  author: Author;
+}
+
+interface Overlay {
+  refusals: (Refusal | undefined)[];
+  records: RecordSet;
+  beforeImages: TableRecords['beforeImages'][];
+}
+
+/** Posts new changes on top of the current records. If any is refused, nothing is written. */
+export async function extendOverlay(
+  { database, batch, author }: ReplicaWrite,
+  changes: Change[],
+): Promise<Refusal | undefined> {
+  const overlay = await postLocally(
+    (request) => readStoredRecords(database, request),
+    author,
+    changes,
+  );
+  const refusal = overlay.refusals.find(Boolean);
+  if (refusal) return refusal;
+
+  const existing = await database.indexByIds(
+    'beforeImages',
+    overlay.beforeImages.map(({ id }) => id),
+  );
+  for (const image of overlay.beforeImages) {
+    if (!existing[image.id]) batch.put('beforeImages', image);
+  }
+  batch.putRecords(overlay.records);
+  return undefined;
+}
+
+/** Removes the overlay, stores `serverRecords`, and posts `changes` on top again. */
+export async function rebuildOverlay(
+  write: ReplicaWrite,
+  serverRecords: RecordSet[],
+  changes: Change[],
+): Promise<void> {
+  const { database, batch } = write;
+  const restored: RecordSet = {};
+  const images = await database.list('beforeImages');
+  for (const { collection, record } of images) addRecord(restored, collection, record);
+  if (images.length > 0) batch.clear('beforeImages');
+  await writeOverlay(write, [restored, ...serverRecords], changes, (request) =>
+    readStoredRecords(database, request),
+  );
+}
+
+/** Erases the whole copy, stores `serverRecords`, and posts `changes` on top. */
+export function replaceRecords(
+  write: ReplicaWrite,
+  serverRecords: RecordSet[],
+  changes: Change[],
+): Promise<void> {
+  for (const table of [...COLLECTION_NAMES, 'beforeImages'] as const) write.batch.clear(table);
+  return writeOverlay(write, serverRecords, changes, async () => ({}));
+}
+
+async function writeOverlay(
+  { batch, author }: ReplicaWrite,
+  layers: RecordSet[],
+  changes: Change[],
+  readStored: RecordReader,
+): Promise<void> {
+  const base: RecordTables = {};
+  for (const layer of layers) storeRecords(base, layer);
+  for (const collection of COLLECTION_NAMES) {
+    batch.putRecords({ [collection]: [...(base[collection]?.values() ?? [])] });
+  }
+  if (changes.length === 0) return;
+
+  // A change that the device now refuses is left out of the overlay. Only the server can fail it.
+  const readRecords: RecordReader = async (request) =>
+    mergeUncommittedRecords(await readStored(request), base, request);
+  const overlay = await postLocally(readRecords, author, changes);
+  for (const image of overlay.beforeImages) batch.put('beforeImages', image);
+  batch.putRecords(overlay.records);
+}
+
+async function postLocally(
+  readRecords: RecordReader,
+  author: Author,
+  changes: Change[],
+): Promise<Overlay> {
+  const originals: RecordTables = {};
+  const readFilledRecords: RecordReader = async (request) => {
+    const records = await readRecords(request);
+    storeRecords(originals, records);
+    return fillRecords(records);
+  };
+  const books = await loadBooks(readFilledRecords, author, changes);
+  const overlay: Overlay = {
+    refusals: postChanges(books, author.userId, changes),
+    records: {},
+    beforeImages: [],
+  };
+
+  const member = books.find('members', author.userId);
+  const accessLevel = member ? getAccessLevel(member) : 'member';
+  for (const [collection, group] of listGroups(books.getWrites())) {
+    for (const record of group) {
+      const original = originals[collection]?.get(record.id);
+      const visible = redactLocalWrite(collection, record, original, accessLevel);
+      if (!visible) continue;
+      addRecord(overlay.records, collection, visible);
+      overlay.beforeImages.push({
+        id: `${collection}/${record.id}`,
+        collection,
+        record: original ?? { id: record.id, deleted: true },
+      });
+    }
+  }
+  return overlay;
+}
+
+function fillRecords(records: RecordSet): RecordSet {
+  const filled: RecordSet = {};
+  for (const [collection, group] of listGroups(records)) {
+    filled[collection] = group.map((record) => fillHiddenFields(collection, record));
+  }
+  return filled;
+}
+
+function redactLocalWrite(
+  collection: Collection,
+  record: AnyRecord,
+  original: AnyRecord | undefined,
+  accessLevel: AccessLevel,
+): AnyRecord | undefined {
+  if (accessLevel !== 'profit') return redactRecord(collection, record, accessLevel);
+  // Without batch costs the device cannot compute a cost. An existing record keeps the server's,
+  // and a new one has none until it syncs.
+  const redacted = redactRecord(collection, record, 'member');
+  return redacted && { ...original, ...redacted };
+}

@@ -1,0 +1,65 @@
+import type { Visible } from '@books/ledger';
+import { uniqBy } from 'es-toolkit';
+import type { ShopDatabase } from '../storage/shop-database.ts';
+import { searchRecords } from './search.ts';
+import type { SearchOptions } from './search.ts';
+
+export type Customer = Visible<'customers'>;
+
+/** How many of the newest sales decide which customers count as recent. */
+const RECENT_SALE_COUNT = 100;
+
+export interface CustomerFilter extends SearchOptions {
+  isOwing?: boolean;
+  isArchived?: boolean;
+}
+
+/** An archived customer who still owes money is listed among those who owe. */
+export function listCustomers(database: ShopDatabase, filter: CustomerFilter): Promise<Customer[]> {
+  // The unary plus keeps SQLite from choosing the mergedIntoId index, which matches nearly all rows.
+  const conditions = ['+mergedIntoId is null', filter.isArchived ? 'archived' : 'not archived'];
+  const scope = filter.isOwing
+    ? { conditions: ['balance > 0'], order: 'balance desc' }
+    : { conditions };
+  return searchRecords(database, 'customers', filter, scope);
+}
+
+/** Lists customers for a bill: matches of a search, or else the recent ones first. */
+export async function listCustomersForBill(
+  database: ShopDatabase,
+  options: SearchOptions,
+): Promise<Customer[]> {
+  const customers = await listCustomers(database, options);
+  if (options.search?.trim()) return customers;
+  const recent = await database.listBySql(
+    'customers',
+    `select customers.* from (
+       select customerId, max(at) as lastSaleAt
+       from (select customerId, at from sales order by at desc limit ${RECENT_SALE_COUNT})
+       group by customerId
+     ) join customers on customers.id = customerId
+     where not archived and +mergedIntoId is null order by lastSaleAt desc limit ?`,
+    [options.limit],
+  );
+  return uniqBy([...recent, ...customers], (customer) => customer.id).slice(0, options.limit);
+}
+
+/** Returns the customer, or the one that it has been merged into. */
+export async function getCustomer(
+  database: ShopDatabase,
+  customerId: string | undefined,
+): Promise<Customer | undefined> {
+  const customer = await database.find('customers', customerId);
+  return customer?.mergedIntoId ? getCustomer(database, customer.mergedIntoId) : customer;
+}
+
+/** Debts and store credit are summed apart: one farmer's credit does not pay another's debt. */
+export async function getCustomerTotals(database: ShopDatabase) {
+  const [totals] = await database.selectRows<{ debt: number; debtorCount: number; credit: number }>(
+    `select coalesce(sum(max(balance, 0)), 0) as debt,
+            count(*) filter (where balance > 0) as debtorCount,
+            coalesce(sum(max(-balance, 0)), 0) as credit
+     from customers`,
+  );
+  return { debt: 0, debtorCount: 0, credit: 0, ...totals };
+}

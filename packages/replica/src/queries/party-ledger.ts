@@ -1,0 +1,53 @@
+import type { Visible } from '@books/ledger';
+import type { ShopDatabase } from '../storage/shop-database.ts';
+
+const ACCOUNTS = { customers: 'receivable', suppliers: 'payable' } as const;
+
+export type PartyCollection = keyof typeof ACCOUNTS;
+
+export interface LedgerRow {
+  entry: Visible<'entries'>;
+  /** The change in the party's balance, and the balance after it. A void row changes nothing. */
+  change: number;
+  balance: number;
+}
+
+/** Lists `partyId` and the ids of all customers merged into it. Documents keep their original id. */
+export async function listPartyIds(database: ShopDatabase, partyId: string): Promise<string[]> {
+  const rows = await database.selectRows<{ id: string }>(
+    `with recursive party(id) as (
+       select ? union select customers.id from customers join party on mergedIntoId = party.id
+     ) select id from party`,
+    [partyId],
+  );
+  return rows.map((row) => row.id);
+}
+
+/**
+ * Lists a party's newest ledger rows. The running balance is worked backwards from the stored
+ * balance, so it is right even while older history is still downloading.
+ */
+export async function listLedgerRows(
+  database: ShopDatabase,
+  collection: PartyCollection,
+  partyId: string,
+  limit: number,
+): Promise<LedgerRow[]> {
+  const entries = await database.listBySql(
+    'entries',
+    `select * from entries indexed by "entries(partyId, account, at)"
+     where partyId in (select value from json_each(?)) and account = ?
+     order by at desc, createdAt desc, id desc limit ?`,
+    [JSON.stringify(await listPartyIds(database, partyId)), ACCOUNTS[collection], limit],
+  );
+  let balance = (await database.find(collection, partyId))?.balance ?? 0;
+  return entries.map((entry) => {
+    const row = {
+      entry,
+      change: collection === 'customers' ? entry.amount : -entry.amount,
+      balance,
+    };
+    if (entry.status === 'posted') balance -= row.change;
+    return row;
+  });
+}

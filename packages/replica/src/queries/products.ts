@@ -1,0 +1,103 @@
+import { compareBatchOrder } from '@books/ledger';
+import type { Visible } from '@books/ledger';
+import { Q } from '@nozbe/watermelondb';
+import { uniqBy } from 'es-toolkit';
+import type { ShopDatabase } from '../storage/shop-database.ts';
+import { searchRecords } from './search.ts';
+import type { SearchOptions } from './search.ts';
+
+export type Product = Visible<'products'>;
+
+/** How many of the newest stock lines decide which products count as often sold. */
+const RECENT_LINE_COUNT = 600;
+
+export interface ProductFilter extends SearchOptions {
+  category?: string;
+  isLowStock?: boolean;
+  isArchived?: boolean;
+}
+
+export function listProducts(database: ShopDatabase, filter: ProductFilter): Promise<Product[]> {
+  const conditions = [filter.isArchived ? 'archived' : 'not archived'];
+  if (filter.isLowStock) conditions.push('isLowStock');
+  if (filter.category) conditions.push('category = ?');
+  return searchRecords(database, 'products', filter, {
+    conditions,
+    parameters: filter.category ? [filter.category] : [],
+  });
+}
+
+/** Lists products for a bill: matches of a search, or else the often-sold ones first. */
+export async function listProductsForBill(
+  database: ShopDatabase,
+  options: SearchOptions,
+): Promise<Product[]> {
+  const products = await listProducts(database, options);
+  if (options.search?.trim()) return products;
+  const oftenSold = await database.listBySql(
+    'products',
+    `select products.* from (
+       select productId, count(*) as saleCount
+       from (select productId, kind from stockLines order by at desc limit ${RECENT_LINE_COUNT})
+       where kind = 'sale' group by productId
+     ) join products on products.id = productId
+     where not archived order by saleCount desc, searchKey limit ?`,
+    [options.limit],
+  );
+  return uniqBy([...oftenSold, ...products], (product) => product.id).slice(0, options.limit);
+}
+
+export function getProduct(
+  database: ShopDatabase,
+  productId: string | undefined,
+): Promise<Product | undefined> {
+  return database.find('products', productId);
+}
+
+export function indexProducts(
+  database: ShopDatabase,
+  productIds: string[],
+): Promise<Record<string, Product>> {
+  return database.indexByIds('products', productIds);
+}
+
+export async function listCategories(database: ShopDatabase): Promise<string[]> {
+  const rows = await database.selectRows<{ category: string }>(
+    `select category from products where not archived and category <> ''
+     group by category order by count(*) desc, category`,
+  );
+  return rows.map((row) => row.category);
+}
+
+/** Lists the batches with stock left, and open shortfalls, oldest first. */
+export async function listOpenBatches(database: ShopDatabase, productId: string) {
+  const batches = await database.list(
+    'batches',
+    Q.where('productId', productId),
+    Q.where('qtyLeft', Q.notEq(0)),
+  );
+  const suppliers = await database.indexByIds(
+    'suppliers',
+    batches.map((batch) => batch.supplierId),
+  );
+  return batches
+    .sort(compareBatchOrder)
+    .map((batch) => ({ ...batch, supplierName: suppliers[batch.supplierId ?? '']?.name }));
+}
+
+export function listStockLines(
+  database: ShopDatabase,
+  productId: string,
+  limit: number,
+): Promise<Visible<'stockLines'>[]> {
+  return database.list(
+    'stockLines',
+    Q.where('productId', productId),
+    Q.sortBy('at', Q.desc),
+    Q.take(limit),
+  );
+}
+
+export function listActivePromotions(database: ShopDatabase): Promise<Visible<'promotions'>[]> {
+  return database.list('promotions', Q.where('active', true));
+}

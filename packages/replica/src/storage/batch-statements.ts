@@ -1,0 +1,45 @@
+import type { AppSchema } from '@nozbe/watermelondb';
+import type { BatchOperation } from '@nozbe/watermelondb/adapters/type.js';
+import type { SqlRow, SqlValue } from './sql-driver.ts';
+
+export type Statement = [sql: string, parameters: SqlValue[]];
+
+/** WatermelonDB's operations, and one that empties a table inside the same transaction. */
+export type Operation = BatchOperation | ['clear', string, null];
+
+/**
+ * Encodes each run of like operations as one statement whose rows are a single JSON parameter.
+ * WatermelonDB's own encoder makes a call for each row, and each call crosses a thread boundary.
+ */
+export function encodeOperations(schema: AppSchema, operations: Operation[]): Statement[] {
+  const runs: { type: Operation[0]; table: string; items: unknown[] }[] = [];
+  for (const [type, table, item] of operations) {
+    const run = runs.at(-1);
+    if (run?.type === type && run.table === table) run.items.push(item);
+    else runs.push({ type, table, items: [item] });
+  }
+  return runs.map(({ type, table, items }) => {
+    const whereIds = 'where id in (select value from json_each(?))';
+    switch (type) {
+      case 'create':
+      case 'update':
+        return encodeUpsert(schema, table, items as SqlRow[]);
+      case 'markAsDeleted':
+        return [`update "${table}" set _status = 'deleted' ${whereIds}`, [JSON.stringify(items)]];
+      case 'destroyPermanently':
+        return [`delete from "${table}" ${whereIds}`, [JSON.stringify(items)]];
+      case 'clear':
+        return [`delete from "${table}"`, []];
+    }
+  });
+}
+
+function encodeUpsert(schema: AppSchema, table: string, rows: SqlRow[]): Statement {
+  const columns = ['id', ...Object.keys(schema.tables[table]?.columns ?? {})];
+  const names = columns.map((column) => `"${column}"`).join(', ');
+  const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
+  return [
+    `insert or replace into "${table}" (${names}) select ${values} from json_each(?)`,
+    [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
+  ];
+}

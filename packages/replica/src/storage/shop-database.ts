@@ -1,0 +1,119 @@
+import { Database, Model, Q } from '@nozbe/watermelondb';
+import { keyBy } from 'es-toolkit';
+import { Subject } from 'rxjs';
+import { decodeRow } from './rows.ts';
+import { MIGRATIONS, SCHEMA, TABLES } from './schema.ts';
+import type { Table, TableRecords } from './schema.ts';
+import type { SqlDriver, SqlRow, SqlValue } from './sql-driver.ts';
+import { createSqliteAdapter } from './sqlite-adapter.ts';
+import { WriteBatch } from './write-batch.ts';
+import type { BatchOperation } from '@nozbe/watermelondb/adapters/type.js';
+
+// A commit must survive power loss, and erased figures must not linger in free pages.
+const CONNECTION_SETTINGS = `
+  pragma synchronous = full;
+  pragma secure_delete = on;
+  pragma temp_store = memory;
+  pragma cache_size = -16000;`;
+
+/**
+ * One user's copy of one shop, in WatermelonDB. Rows are read and written raw, because its model
+ * cache would keep every row of a shop's history in memory.
+ */
+export class ShopDatabase {
+  /** Emits the tables that each committed transaction wrote. */
+  readonly commits = new Subject<ReadonlySet<Table>>();
+  private readonly watermelon: Database;
+  private readonly driver: SqlDriver;
+
+  private constructor(watermelon: Database, driver: SqlDriver) {
+    this.watermelon = watermelon;
+    this.driver = driver;
+  }
+
+  static async open(driver: SqlDriver): Promise<ShopDatabase> {
+    await driver.executeScript(CONNECTION_SETTINGS);
+    const adapter = await createSqliteAdapter(driver, SCHEMA, MIGRATIONS);
+    const modelClasses = TABLES.map((table) => Object.assign(class extends Model {}, { table }));
+    return new ShopDatabase(new Database({ adapter, modelClasses }), driver);
+  }
+
+  async list<Name extends Table>(
+    table: Name,
+    ...clauses: Q.Clause[]
+  ): Promise<TableRecords[Name][]> {
+    const rows: SqlRow[] = await this.watermelon.get(table).query(clauses).unsafeFetchRaw();
+    return rows.map((row) => decodeRow(table, row));
+  }
+
+  /** Lists records by SQL that selects whole rows of `table`. */
+  listBySql<Name extends Table>(
+    table: Name,
+    sql: string,
+    parameters: SqlValue[] = [],
+  ): Promise<TableRecords[Name][]> {
+    return this.list(table, Q.unsafeSqlQuery(sql, parameters));
+  }
+
+  async listByIds<Name extends Table>(
+    table: Name,
+    ids: readonly (string | undefined)[],
+  ): Promise<TableRecords[Name][]> {
+    if (ids.length === 0) return [];
+    const sql = `select * from "${table}" where id in (select value from json_each(?))`;
+    return this.listBySql(table, sql, [JSON.stringify(ids)]);
+  }
+
+  async indexByIds<Name extends Table>(
+    table: Name,
+    ids: readonly (string | undefined)[],
+  ): Promise<Record<string, TableRecords[Name]>> {
+    return keyBy(await this.listByIds(table, ids), (record) => record.id);
+  }
+
+  async find<Name extends Table>(
+    table: Name,
+    id: string | undefined,
+  ): Promise<TableRecords[Name] | undefined> {
+    return id === undefined ? undefined : (await this.listByIds(table, [id]))[0];
+  }
+
+  count(table: Table, ...clauses: Q.Clause[]): Promise<number> {
+    return this.watermelon.get(table).query(clauses).fetchCount();
+  }
+
+  /** Runs SQL whose rows are not records, such as an aggregate. */
+  selectRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
+    // WatermelonDB starts every query from a table, which raw SQL then ignores.
+    return this.watermelon
+      .get('settings')
+      .query(Q.unsafeSqlQuery(sql, parameters))
+      .unsafeFetchRaw();
+  }
+
+  async getSetting<Value>(key: string): Promise<Value | undefined> {
+    return (await this.find('settings', key))?.value as Value | undefined;
+  }
+
+  putSetting(key: string, value: unknown): Promise<void> {
+    return this.write(async (batch) => batch.putSetting(key, value));
+  }
+
+  /** Runs `action` as the only writer, then commits its batch in one transaction. */
+  write<Result>(action: (batch: WriteBatch) => Promise<Result>): Promise<Result> {
+    return this.watermelon.write(async () => {
+      const batch = new WriteBatch();
+      const result = await action(batch);
+      if (batch.operations.length > 0) {
+        await this.watermelon.adapter.batch(batch.operations as BatchOperation[]);
+        this.commits.next(new Set(batch.operations.map(([, table]) => table as Table)));
+      }
+      return result;
+    });
+  }
+
+  /** Closes the connection after the writes that are already queued. */
+  close(): Promise<void> {
+    return this.write(() => this.driver.close());
+  }
+}
