@@ -7,7 +7,7 @@ export { isLowStock } from './catalog/product.ts';
 export { createShopRecords, shopNameSchema } from './catalog/shop.ts';
 export type { NewShop } from './catalog/shop.ts';
 export { canWaiveAmount } from './changes/handler.ts';
-export { CHANGE_TYPES, getRequirement } from './changes/handlers.ts';
+export { CHANGE_TYPES, getRequirement, getVoidChangeType } from './changes/handlers.ts';
 export type { Change, ChangeData, ChangeInput, ChangeType } from './changes/handlers.ts';
 export { isHoldable, updateHeldChange } from './changes/held-changes.ts';
 export * from './changes/parse-change.ts';

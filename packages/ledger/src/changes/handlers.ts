@@ -9,6 +9,7 @@ import { assertBatchesUnconsumed } from '../document-types/purchase.ts';
 import { createPostHandler } from '../documents/post-handler.ts';
 import { createVoidHandler } from '../documents/void-handler.ts';
 import type { Requirement } from '../permissions.ts';
+import type { DocumentCollection } from '../records/document-collections.ts';
 import type { ChangeHandler } from './handler.ts';
 import {
   acceptHeldChangeHandler,
@@ -81,4 +82,9 @@ export function getHandler(type: ChangeType): ChangeHandler<object> {
 /** Returns the least that a member needs to make a change of `type`. */
 export function getRequirement(type: ChangeType): Requirement {
   return HANDLERS[type].requirement;
+}
+
+export function getVoidChangeType(collection: DocumentCollection) {
+  // Every document collection is named as the plural, in `s`, of its change types' prefix.
+  return `${collection.slice(0, -1)}.void` as Extract<ChangeType, `${string}.void`>;
 }

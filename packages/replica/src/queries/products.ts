@@ -47,13 +47,6 @@ export async function listProductsForBill(
   return uniqBy([...oftenSold, ...products], (product) => product.id).slice(0, options.limit);
 }
 
-export function getProduct(
-  database: ShopDatabase,
-  productId: string | undefined,
-): Promise<Product | undefined> {
-  return database.find('products', productId);
-}
-
 export function indexProducts(
   database: ShopDatabase,
   productIds: string[],

@@ -13,10 +13,3 @@ export function listSuppliers(
     conditions: [filter.isArchived ? 'archived' : 'not archived'],
   });
 }
-
-export function getSupplier(
-  database: ShopDatabase,
-  supplierId: string | undefined,
-): Promise<Supplier | undefined> {
-  return database.find('suppliers', supplierId);
-}

@@ -1,0 +1,4 @@
+import { requirePermission } from '@/features/navigation/require-permission';
+import { ProductEditScreen } from '@/features/products/ProductEditScreen';
+
+export default requirePermission('manageProducts', ProductEditScreen);

@@ -1,0 +1,1 @@
+export { NewRepaymentScreen as default } from '@/features/customers/NewRepaymentScreen';

@@ -1,0 +1,1 @@
+export { ChooseShopScreen as default } from '@/features/shops/ChooseShopScreen';

@@ -1,0 +1,122 @@
+import { getVoidChangeType } from '@books/ledger';
+import type { DocumentCollection, DocumentHeader } from '@books/ledger';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { formatDateTime } from '@/i18n/formats';
+import { useSaveChanges, useShop } from '@/shop';
+import { Button, Card, confirmAction, DetailRow, ListRow, Notice, RowCard, Screen } from '@/ui';
+import type { ScreenProps } from '@/ui';
+import { getCorrectionHref, getDocumentHref, getDocumentName } from './document-links';
+import { useMemberName } from './use-member-name';
+
+interface DocumentProps {
+  collection: DocumentCollection;
+  document: DocumentHeader;
+}
+
+interface DocumentScreenProps
+  extends DocumentProps, Partial<Pick<ScreenProps, 'title' | 'footer' | 'headerActions'>> {
+  /** ListRows shown before Correct and Void. */
+  actions?: ReactNode;
+  /** Hides Correct and Void where the document needs more than its change type's permission. */
+  isLocked?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every document's detail: who recorded it and when, and Correct and Void. */
+export function DocumentScreen({
+  collection,
+  document,
+  actions,
+  isLocked,
+  children,
+  ...props
+}: DocumentScreenProps) {
+  const { t } = useLingui();
+  const { saveChanges, error } = useSaveChanges();
+  const voidType = getVoidChangeType(collection);
+  const canVoid = useShop().canMakeChange(voidType) && !isLocked && document.status === 'posted';
+
+  async function voidDocument() {
+    const isConfirmed = await confirmAction({
+      title: t`Void this document?`,
+      message: t`Stock, balances and profit go back to how they would be without it. This cannot be undone.`,
+      confirmLabel: t`Void it`,
+      isDestructive: true,
+    });
+    if (isConfirmed) await saveChanges([{ type: voidType, data: { id: document.id } }]);
+  }
+
+  return (
+    <Screen
+      title={getDocumentName(collection)}
+      {...props}
+      footer={
+        error ? (
+          <>
+            <Notice message={error} />
+            {props.footer}
+          </>
+        ) : (
+          props.footer
+        )
+      }
+    >
+      <VoidNotice collection={collection} document={document} />
+      {children}
+      <DocumentFacts document={document} />
+      <RowCard>
+        {actions}
+        {canVoid && (
+          <ListRow
+            icon="pencil-outline"
+            title={t`Correct`}
+            onPress={() => router.push(getCorrectionHref(collection, document.id))}
+          />
+        )}
+        {canVoid && <ListRow icon="cancel" tone="danger" title={t`Void`} onPress={voidDocument} />}
+      </RowCard>
+    </Screen>
+  );
+}
+
+function VoidNotice({ collection, document: { status, replacedBy } }: DocumentProps) {
+  const { t } = useLingui();
+  return (
+    <Notice
+      tone="debt"
+      message={status === 'void' && t`This document is void and does not count in the books.`}
+    >
+      {replacedBy ? (
+        <Button
+          variant="plain"
+          label={t`Open the corrected document`}
+          onPress={() => router.replace(getDocumentHref(collection, replacedBy))}
+        />
+      ) : null}
+    </Notice>
+  );
+}
+
+function DocumentFacts({ document }: { document: DocumentHeader }) {
+  const { t } = useLingui();
+  const { shop } = useShop();
+  const getMemberName = useMemberName();
+  const time = formatDateTime(document.at, shop);
+  const recordedTime = formatDateTime(document.createdAt, shop);
+  return (
+    <Card>
+      {document.receiptNumber ? (
+        <DetailRow label={t`Receipt no.`}>{document.receiptNumber}</DetailRow>
+      ) : null}
+      <DetailRow label={t`Time`}>{time}</DetailRow>
+      {recordedTime !== time && <DetailRow label={t`Recorded at`}>{recordedTime}</DetailRow>}
+      <DetailRow label={t`Recorded by`}>{getMemberName(document.createdBy)}</DetailRow>
+      {document.voidedBy ? (
+        <DetailRow label={t`Voided by`}>{getMemberName(document.voidedBy)}</DetailRow>
+      ) : null}
+      {document.note ? <DetailRow label={t`Note`}>{document.note}</DetailRow> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { addDays, getShopDate, getTimeOnDate } from '@books/ledger';
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { getCurrentTime, useShop } from '@/shop';
+
+/** The date of a new document, or of the correction of `replaced`. */
+export function useDocumentDate(replaced?: { at: number }) {
+  const { t } = useLingui();
+  const { shop, getToday } = useShop();
+  const [today] = useState(getToday);
+  const defaultDate = replaced ? getShopDate(replaced.at, shop.utcOffsetMinutes) : today;
+  return {
+    defaultDate,
+    dateFieldProps: {
+      label: t`Date`,
+      maximumDate: today,
+      presets: [
+        { label: t`Today`, value: today },
+        { label: t`Yesterday`, value: addDays(today, -1) },
+      ],
+    },
+    /** Returns the document's `at`. An unchanged date gives undefined, which is not back-dating. */
+    getDocumentTime: (date: string) =>
+      date === defaultDate
+        ? undefined
+        : getTimeOnDate(date, getCurrentTime(), shop.utcOffsetMinutes),
+  };
+}

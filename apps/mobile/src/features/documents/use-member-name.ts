@@ -1,0 +1,14 @@
+import { listMembers } from '@books/replica/queries/members';
+import { useLingui } from '@lingui/react/macro';
+import { useShopQuery } from '@/shop';
+
+/** Returns a function that gives a member's name, or their role if they have none. */
+export function useMemberName(): (userId: string) => string {
+  const { t } = useLingui();
+  const members = useShopQuery(listMembers);
+  return (userId) => {
+    const member = members?.find(({ id }) => id === userId);
+    if (!member) return '';
+    return member.name || (member.role === 'owner' ? t`Owner` : t`Staff member`);
+  };
+}

@@ -1,0 +1,70 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router, usePathname } from 'expo-router';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { createStylesHook, Icon, RADIUS, SPACE, Text, Touchable } from '@/ui';
+
+const TABS = [
+  { segment: '', label: msg`Home`, icon: 'home-variant' },
+  { segment: 'products', label: msg`Products`, icon: 'sprout' },
+  { segment: 'customers', label: msg`Customers`, icon: 'account-multiple' },
+  { segment: 'sales', label: msg({ message: 'Sales', context: 'tab' }), icon: 'receipt-text' },
+  { segment: 'more', label: msg`More`, icon: 'view-grid' },
+] as const;
+
+function openTab(segment: string): void {
+  if (router.canDismiss()) router.dismissTo(`/${segment}`);
+  else router.navigate(`/${segment}`);
+}
+
+/** The bottom tab bar, or the side rail of a wide screen. */
+export function NavigationBar({ isRail }: { isRail?: boolean }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const currentSegment = usePathname().split('/')[1];
+  return (
+    <SafeAreaView
+      role="tablist"
+      edges={isRail ? ['top', 'left'] : ['bottom']}
+      style={isRail ? styles.rail : styles.bar}
+    >
+      {TABS.map(({ segment, label, icon }) => {
+        const isSelected = segment === currentSegment;
+        const tone = isSelected ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={segment}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => openTab(segment)}
+            style={[styles.tab, !isRail && styles.barTab]}
+          >
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <Icon name={isSelected ? icon : `${icon}-outline`} tone={tone} size={26} />
+            </View>
+            <Text variant="tag" tone={tone} style={styles.label}>
+              {t(label)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  rail: { minWidth: 104, gap: SPACE.md, paddingTop: SPACE.lg, backgroundColor: colors.surface },
+  tab: { minHeight: 64, alignItems: 'center', justifyContent: 'center' },
+  barTab: { flexGrow: 1 },
+  pill: { paddingHorizontal: 14, paddingVertical: 2, borderRadius: RADIUS.full },
+  selectedPill: { backgroundColor: colors.accentSoft },
+  // Five labels share 360 px, so they do not grow with large type.
+  label: { fontSize: 14 },
+}));

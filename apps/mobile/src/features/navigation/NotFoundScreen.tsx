@@ -1,0 +1,15 @@
+import { useLingui } from '@lingui/react/macro';
+import { EmptyState, Screen } from '@/ui';
+
+export function NotFoundScreen() {
+  const { t } = useLingui();
+  return (
+    <Screen title={t`Not found`}>
+      <EmptyState
+        icon="file-search-outline"
+        title={t`Nothing here`}
+        message={t`It may have been deleted, or not have synced to this device yet.`}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { I18nProvider } from '@lingui/react';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { useSessionStore, useShopsStore } from '@/account/account-store';
+import { i18n } from '@/i18n/setup';
+import { usePreferences } from '@/preferences';
+import { createTheme, DialogHost, ThemeContext, ToastHost } from '@/ui';
+
+export function RootLayout() {
+  const isDark = useColorScheme() === 'dark';
+  const isLargeType = usePreferences((preferences) => preferences.isLargeType);
+  const theme = useMemo(() => createTheme(isDark, isLargeType), [isDark, isLargeType]);
+  const isSignedIn = useSessionStore((state) => state.session !== undefined);
+  const hasShop = useShopsStore((state) => state.currentShopId !== undefined);
+  return (
+    <I18nProvider i18n={i18n}>
+      <ThemeContext value={theme}>
+        <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn && hasShop}>
+              <Stack.Screen name="(shop)" />
+            </Stack.Protected>
+            <Stack.Protected guard={isSignedIn && !hasShop}>
+              <Stack.Screen name="choose-shop" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="sign-in" />
+            </Stack.Protected>
+          </Stack>
+        </ThemeProvider>
+        <StatusBar style="auto" />
+        <DialogHost />
+        <ToastHost />
+      </ThemeContext>
+    </I18nProvider>
+  );
+}

@@ -1,0 +1,24 @@
+import { t } from '@lingui/core/macro';
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { confirmAction } from '@/ui';
+
+/** Asks before a screen with unsaved input is left. Returns a function that lifts the guard. */
+export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+  const [isLifted, setIsLifted] = useState(false);
+  const disablePrevention = usePreventRemove(hasUnsavedInput && !isLifted, async ({ repeat }) => {
+    const isConfirmed = await confirmAction({
+      title: t`Leave without saving?`,
+      message: t`What you entered will be lost.`,
+      confirmLabel: t`Leave`,
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    setIsLifted(true);
+    repeat();
+  });
+  return () => {
+    setIsLifted(true);
+    disablePrevention();
+  };
+}

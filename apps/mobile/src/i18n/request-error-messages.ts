@@ -1,0 +1,22 @@
+import { ApiError } from '@books/replica';
+import { i18n } from '@lingui/core';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+const REQUEST_ERROR_MESSAGES: Record<string, MessageDescriptor> = {
+  network_error: msg`Cannot reach the server. Check your connection and try again.`,
+  unauthorized: msg`Your sign-in has expired. Sign in again.`,
+  rate_limited: msg`Too many tries. Wait a while and try again.`,
+  invalid_contact: msg`Enter a valid mobile number or e-mail address.`,
+  code_invalid: msg`Code wrong or expired`,
+  send_failed: msg`The code could not be sent. Try again later.`,
+  sms_unavailable: msg`Text messages are not available. Use an e-mail address.`,
+  invite_invalid: msg`Invite code invalid or expired`,
+  already_member: msg`You are already in this shop.`,
+  permission_denied: msg`You do not have permission for this. Ask the owner.`,
+};
+
+export function describeRequestError(error: unknown): string {
+  const message = error instanceof ApiError ? REQUEST_ERROR_MESSAGES[error.code] : undefined;
+  return i18n._(message ?? msg`Something went wrong. Try again.`);
+}

@@ -1,0 +1,30 @@
+import { getRequirement, getShopDate, hasPermission } from '@books/ledger';
+import type { ChangeType, Requirement } from '@books/ledger';
+import { createContext, use } from 'react';
+import type { OpenShop, ShopIdentity } from './open-shop';
+import { getCurrentTime } from './sync-store';
+
+export function createShopContextValue(
+  { replica, syncNow }: OpenShop,
+  { shop, member }: Required<ShopIdentity>,
+) {
+  return {
+    shop,
+    member,
+    replica,
+    syncNow,
+    hasPermission: (requirement: Requirement) => hasPermission(member, requirement),
+    canMakeChange: (type: ChangeType) => hasPermission(member, getRequirement(type)),
+    getToday: () => getShopDate(getCurrentTime(), shop.utcOffsetMinutes),
+  };
+}
+
+export const ShopContext = createContext<ReturnType<typeof createShopContextValue> | undefined>(
+  undefined,
+);
+
+export function useShop() {
+  const value = use(ShopContext);
+  if (!value) throw new Error('useShop requires a ShopProvider');
+  return value;
+}

@@ -1,0 +1,30 @@
+import { noop } from 'es-toolkit';
+import { useEffect, useRef, useState } from 'react';
+import { useShop } from './shop-context';
+
+/**
+ * State that survives a restart, stored under the setting `key`. `draft` is undefined while loading.
+ * Pass `{ [key]: undefined }` to `saveChanges` to remove it in the transaction that saves it.
+ */
+export function useDraft<Draft>(key: string, createDraft: () => Draft) {
+  const { database } = useShop().replica;
+  const [emptyDraft] = useState(createDraft);
+  const [draft, setDraft] = useState<Draft>();
+  const latestDraft = useRef(emptyDraft);
+
+  useEffect(() => {
+    void database.getSetting<Draft>(key).then((stored = emptyDraft) => {
+      latestDraft.current = stored;
+      setDraft(stored);
+    });
+  }, [database, key, emptyDraft]);
+
+  function updateDraft(update: (current: Draft) => Draft): void {
+    latestDraft.current = update(latestDraft.current);
+    setDraft(latestDraft.current);
+    // If storage fails, the draft stays on screen, and saving it reports the failure.
+    database.putSetting(key, latestDraft.current).catch(noop);
+  }
+
+  return { draft, updateDraft };
+}

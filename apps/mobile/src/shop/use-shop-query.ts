@@ -1,0 +1,50 @@
+import type { Collection } from '@books/ledger';
+import type { ShopDatabase } from '@books/replica';
+import { findRecord } from '@books/replica/queries/records';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useShop } from './shop-context';
+
+const queryIds = new Map<unknown, number>();
+
+/** Minification makes function names ambiguous, so a query is identified by the function itself. */
+function getQueryId(query: unknown): number | undefined {
+  if (!queryIds.has(query)) queryIds.set(query, queryIds.size);
+  return queryIds.get(query);
+}
+
+type ShopQuery<Args extends unknown[], Result> = (
+  database: ShopDatabase,
+  ...args: Args
+) => Promise<Result>;
+
+/** Like useShopQuery, but tells "not loaded" (undefined) from a loaded `value` of undefined. */
+export function useShopQueryResult<Args extends unknown[], Result>(
+  query: ShopQuery<Args, Result>,
+  ...args: Args
+): { value: Result } | undefined {
+  const { database } = useShop().replica;
+  return useQuery({
+    queryKey: [getQueryId(query), ...args],
+    queryFn: async () => ({ value: await query(database, ...args) }),
+    placeholderData: keepPreviousData,
+    // A covered screen catches up when it is shown again, and so never slows the visible one.
+    enabled: useIsFocused(),
+  }).data;
+}
+
+/**
+ * Runs `query` on the device's database, and again whenever the books change. Returns undefined
+ * until the first result. `query` must be a module-level function, and `args` plain JSON.
+ */
+export function useShopQuery<Args extends unknown[], Result>(
+  query: ShopQuery<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useShopQueryResult(query, ...args)?.value;
+}
+
+/** Reads one record. The result is undefined while loading, and its `value` if there is none. */
+export function useRecord<Name extends Collection>(collection: Name, id: string | undefined) {
+  return useShopQueryResult(findRecord<Name>, collection, id);
+}

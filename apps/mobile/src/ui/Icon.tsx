@@ -1,0 +1,20 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
+import { useTheme } from './theme';
+import type { ColorName } from './tokens';
+
+export type IconName = MaterialDesignIconsIconName;
+
+export function Icon({
+  name,
+  tone = 'text',
+  size = 24,
+}: {
+  name: IconName;
+  tone?: ColorName;
+  size?: number;
+}) {
+  return (
+    <MaterialDesignIcons aria-hidden name={name} size={size} color={useTheme().colors[tone]} />
+  );
+}

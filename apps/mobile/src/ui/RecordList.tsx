@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Column, Divider } from './layout';
+import { RADIUS, SPACE } from './tokens';
+
+const PAGE_SIZE = 30;
+
+/** The row limit of a list's query, which grows as the user scrolls. */
+export function usePageLimit(): { limit: number; onEndReached: (itemCount: number) => void } {
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  return { limit, onEndReached: (itemCount) => itemCount >= limit && setLimit(limit * 2) };
+}
+
+interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'extraData'> {
+  /** Undefined while loading. */
+  items: readonly Item[] | undefined;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Consecutive items of one group share a card, under `renderGroupHeader`. */
+  getGroup?: (item: Item) => string;
+  renderGroupHeader?: (group: string) => ReactElement;
+  header?: ReactElement;
+  empty: ReactElement;
+  onEndReached?: (itemCount: number) => void;
+}
+
+/** A virtualized list of rows, drawn as cards. It fills its parent and scrolls by itself. */
+export function RecordList<Item>({
+  items,
+  getKey,
+  renderItem,
+  getGroup = () => '',
+  renderGroupHeader,
+  header,
+  empty,
+  onEndReached,
+  extraData,
+}: RecordListProps<Item>) {
+  function getGroupAt(index: number): string | undefined {
+    const item = items?.[index];
+    return item === undefined ? undefined : getGroup(item);
+  }
+
+  function renderRow({ item, index }: { item: Item; index: number }) {
+    const group = getGroup(item);
+    const isFirst = getGroupAt(index - 1) !== group;
+    const isLast = getGroupAt(index + 1) !== group;
+    return (
+      <Column gap="sm" style={isLast && { paddingBottom: SPACE.md }}>
+        {isFirst && renderGroupHeader?.(group)}
+        <View style={[{ overflow: 'hidden' }, isFirst && TOP_CORNERS, isLast && BOTTOM_CORNERS]}>
+          {!isFirst && <Divider />}
+          {renderItem(item)}
+        </View>
+      </Column>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      extraData={extraData}
+      keyExtractor={getKey}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ paddingBottom: SPACE.sm }}
+      ListEmptyComponent={items && empty}
+      onEndReached={() => onEndReached?.(items?.length ?? 0)}
+      contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg }}
+      // New search results and new documents appear at the top, and must not be scrolled past.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const TOP_CORNERS = { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg };
+const BOTTOM_CORNERS = { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg };

@@ -1,0 +1,39 @@
+import { Text as NativeText } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from './theme';
+import type { ColorName, TextVariant } from './tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the free width of its row. */
+  fill?: boolean;
+  isStruckOut?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  align,
+  fill,
+  isStruckOut,
+  style,
+  ...props
+}: TextProps) {
+  const { colors, type } = useTheme();
+  return (
+    <NativeText
+      // The system's text size multiplies the app's own large type, so it needs a cap.
+      maxFontSizeMultiplier={1.3}
+      {...props}
+      style={[
+        type[variant],
+        { color: colors[tone], textAlign: align, flexShrink: 1, fontVariant: ['tabular-nums'] },
+        fill && { flex: 1 },
+        isStruckOut && { textDecorationLine: 'line-through' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { Field } from './Field';
+import type { FieldProps } from './Field';
+import { useInputStyles } from './input-styles';
+import { Text } from './Text';
+import { useTheme } from './theme';
+
+const INPUT_MODES = {
+  text: 'text',
+  money: 'decimal',
+  decimal: 'decimal',
+  integer: 'numeric',
+  phone: 'tel',
+} as const;
+
+export interface TextFieldProps
+  extends FieldProps, Omit<ComponentProps<typeof TextInput>, 'style'> {
+  kind?: keyof typeof INPUT_MODES;
+  /** A unit, shown after the value. */
+  suffix?: string;
+  /** A control at the end of the box, such as an IconButton. */
+  accessory?: ReactNode;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  fill,
+  kind = 'text',
+  suffix,
+  accessory,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const styles = useInputStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error} fill={fill}>
+      <View
+        style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
+      >
+        {kind === 'money' && (
+          <Text aria-hidden tone="muted">
+            ¥
+          </Text>
+        )}
+        <TextInput
+          aria-label={label}
+          inputMode={INPUT_MODES[kind]}
+          selectTextOnFocus={kind !== 'text' && kind !== 'phone'}
+          autoCorrect={false}
+          autoComplete="off"
+          placeholderTextColor={useTheme().colors.muted}
+          {...props}
+          style={styles.input}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {suffix ? <Text tone="muted">{suffix}</Text> : null}
+        {accessory}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,36 @@
+import { test as base, expect } from '@playwright/test';
+import { BrowserApp } from '../support/browser-app.ts';
+import { WEB_DIRECTORY } from '../support/chromium.ts';
+import { TestServer } from '../support/test-server.ts';
+
+export const test = base.extend({
+  webDirectory: [WEB_DIRECTORY, { scope: 'worker', option: true }],
+
+  /** The real server and web build, on a database of this worker's own. */
+  server: [
+    async ({ webDirectory }, use) => {
+      const server = await TestServer.start({ webDirectory });
+      await use(server);
+      await server.dispose();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** An ApiUser who owns a new, empty shop. */
+  owner: async ({ server }, use) => use(await server.createOwner()),
+
+  /** `openApp(user, options)` opens the app on a new device. Any console problem fails the test. */
+  async openApp({ browser, server }, use) {
+    const apps = [];
+    await use(async (user, options) => {
+      apps.push(await BrowserApp.open(browser, server.url, user, options));
+      return apps.at(-1);
+    });
+    const problems = apps.flatMap((app) => app.problems);
+    await Promise.all(apps.map((app) => app.page.context().close()));
+    server.clockOffset = 0;
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };
