@@ -10,8 +10,11 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.farmbooks', supportsTablet: true },
   web: { output: 'single', lang: 'zh-CN' },
   plugins: [
-// A route that loads on demand could not be opened offline.
-['expo-router', { asyncRoutes: false }], 'expo-sqlite', 'expo-secure-store'],
+    // A route that loads on demand could not be opened offline.
+    ['expo-router', { asyncRoutes: false }],
+    'expo-sqlite',
+    'expo-secure-store',
+  ],
 };
 
 export default config;

@@ -4,12 +4,11 @@ import { WEB_DIRECTORY } from '../support/chromium.ts';
 import { TestServer } from '../support/test-server.ts';
 
 export const test = base.extend({
-  webDirectory: [WEB_DIRECTORY, { scope: 'worker', option: true }],
-
   /** The real server and web build, on a database of this worker's own. */
   server: [
-    async ({ webDirectory }, use) => {
-      const server = await TestServer.start({ webDirectory });
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+    async ({}, use) => {
+      const server = await TestServer.start({ webDirectory: WEB_DIRECTORY });
       await use(server);
       await server.dispose();
     },
@@ -20,14 +19,14 @@ export const test = base.extend({
   owner: async ({ server }, use) => use(await server.createOwner()),
 
   /** `openApp(user, options)` opens the app on a new device. Any console problem fails the test. */
-  async openApp({ browser, server }, use) {
+  async openApp({ server }, use) {
     const apps = [];
     await use(async (user, options) => {
-      apps.push(await BrowserApp.open(browser, server.url, user, options));
+      apps.push(await BrowserApp.open(server.url, user, options));
       return apps.at(-1);
     });
     const problems = apps.flatMap((app) => app.problems);
-    await Promise.all(apps.map((app) => app.page.context().close()));
+    await Promise.all(apps.map((app) => app.close()));
     server.clockOffset = 0;
     expect(problems).toEqual([]);
   },

@@ -1,11 +1,11 @@
-import { expect } from '@playwright/test';
-import { PHONE_VIEWPORT } from './chromium.ts';
+import { chromium, expect } from '@playwright/test';
+import { CHROMIUM_LAUNCH_OPTIONS, PHONE_VIEWPORT } from './chromium.ts';
 
 /** Chromium logs these for requests that a test makes fail on purpose. */
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
 /** Returns the `localStorage` items with which the app starts signed in as an ApiUser. */
-export function buildStorageItems(user, preferences) {
+function buildStorageItems(user, preferences) {
   const states = {
     preferences,
     session: user && { session: user.session },
@@ -16,25 +16,36 @@ export function buildStorageItems(user, preferences) {
     .map(([name, state]) => ({ name, value: JSON.stringify({ state, version: 0 }) }));
 }
 
+function seedEmptyStorage(items) {
+  if (!location.host || localStorage.length > 0) return;
+  for (const { name, value } of items) localStorage.setItem(name, value);
+}
+
 /** The app in one browser profile, driven as a user would: by roles and visible names. */
 export class BrowserApp {
   /** Console errors and warnings, uncaught exceptions, and requests to other origins. */
   problems = [];
   tapCount = 0;
 
-  /** `user` is an ApiUser or undefined. Other options are Playwright's context options. */
-  static async open(browser, url, user, { preferences, path = '/', ...options } = {}) {
-    const storageState = {
-      cookies: [],
-      origins: [{ origin: url, localStorage: buildStorageItems(user, preferences) }],
-    };
-    const context = await browser.newContext({
+  /**
+   * `user` is an ApiUser or undefined. An empty `profileDirectory` means a temporary one. `args` are
+   * extra Chromium arguments, and other options are Playwright's context options.
+   */
+  static async open(
+    url,
+    user,
+    { preferences, path = '/', profileDirectory = '', args = [], ...options } = {},
+  ) {
+    // An incognito context keeps the database in memory, which is slower and is not what users get.
+    const context = await chromium.launchPersistentContext(profileDirectory, {
+      ...CHROMIUM_LAUNCH_OPTIONS,
+      args: [...CHROMIUM_LAUNCH_OPTIONS.args, ...args],
       viewport: PHONE_VIEWPORT,
       locale: 'zh-CN',
-      storageState,
       ...options,
     });
-    const app = new BrowserApp(await context.newPage(), url);
+    await context.addInitScript(seedEmptyStorage, buildStorageItems(user, preferences));
+    const app = new BrowserApp(context.pages()[0], url);
     await app.openPath(path);
     return app;
   }
@@ -52,6 +63,8 @@ export class BrowserApp {
       if (isForeign) this.problems.push(`request to another origin: ${request.url()}`);
     });
   }
+
+  close = () => this.page.context().close();
 
   /** Loads the app anew at `path`. */
   openPath = (path) => this.page.goto(this.url + path);

@@ -10,7 +10,10 @@ import { WriteBatch } from './write-batch.ts';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type.js';
 
 // A commit must survive power loss, and erased figures must not linger in free pages.
+// Keeping the only connection's lock saves several file operations on every statement.
 const CONNECTION_SETTINGS = `
+  pragma locking_mode = exclusive;
+  pragma journal_mode = truncate;
   pragma synchronous = full;
   pragma secure_delete = on;
   pragma temp_store = memory;
