@@ -1,0 +1,27 @@
+import { getDayStart } from '@books/ledger';
+import type { DateRange } from '@books/ledger';
+import { i18n } from '@lingui/core';
+import { formatDayHeading } from '@/i18n/formats';
+import type { CalendarUnit } from './periods';
+
+/** Formats the chosen parts of a date in the app's language. */
+export function formatDate(date: string, parts: Intl.DateTimeFormatOptions): string {
+  return i18n.date(new Date(getDayStart(date, 0)), { ...parts, timeZone: 'UTC' });
+}
+
+/** Formats both dates in full: `2026-03-01 ~ 2026-03-31`, or one date for a single day. */
+export function formatDateRange({ start, end }: DateRange): string {
+  return start === end ? start : `${start} ~ ${end}`;
+}
+
+/** Formats a period as briefly as its `unit` allows: `3月1日周日`, `2026年3月`, `2026年`. */
+export function formatPeriod(
+  period: DateRange,
+  unit: CalendarUnit | undefined,
+  today: string,
+): string {
+  if (unit === 'day') return formatDayHeading(period.start, today);
+  if (unit === 'month') return formatDate(period.start, { year: 'numeric', month: 'long' });
+  if (unit === 'year') return formatDate(period.start, { year: 'numeric' });
+  return formatDateRange(period);
+}

@@ -1,0 +1,27 @@
+import { addDays, addMonths } from '@books/ledger';
+import type { DateRange } from '@books/ledger';
+import { t } from '@lingui/core/macro';
+import { getCalendarPeriod } from './periods';
+import type { CalendarUnit } from './periods';
+
+export interface PeriodPreset {
+  label: string;
+  period: DateRange;
+  unit?: CalendarUnit;
+}
+
+export function listPeriodPresets(today: string): PeriodPreset[] {
+  function createPreset(label: string, unit: CalendarUnit, date: string): PeriodPreset {
+    return { label, unit, period: getCalendarPeriod(unit, date, today) };
+  }
+  return [
+    createPreset(t`Today`, 'day', today),
+    createPreset(t`Yesterday`, 'day', addDays(today, -1)),
+    createPreset(t`This month`, 'month', today),
+    createPreset(t`Last month`, 'month', addMonths(today, -1)),
+    createPreset(t`This year`, 'year', today),
+    createPreset(t`Last year`, 'year', addMonths(today, -12)),
+    { label: t`Last 7 days`, period: { start: addDays(today, -6), end: today } },
+    { label: t`Last 30 days`, period: { start: addDays(today, -29), end: today } },
+  ];
+}
