@@ -4,6 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@books/ledger';
 import { fastify } from 'fastify';
 import type { FastifyInstance } from 'fastify';
+import { registerAccountRoutes } from './auth/account-routes.ts';
 import { requireSession } from './auth/require-session.ts';
 import { registerSignInRoutes } from './auth/sign-in-routes.ts';
 import { registerEventRoutes } from './events/routes.ts';
@@ -55,6 +56,7 @@ async function registerSignedInRoutes(scope: FastifyInstance, services: Services
     timeWindow: MINUTE_MS,
     keyGenerator: (request) => request.userId,
   });
+  registerAccountRoutes(scope, services);
   registerShopRoutes(scope, services);
   registerSyncRoutes(scope, services);
   registerEventRoutes(scope, services);

@@ -14,6 +14,21 @@ export interface Session {
   expiresAt: number;
 }
 
+export interface AccountDevice {
+  id: string;
+  name: string;
+  lastSeenAt: number;
+  /** Whether this is the device that made the request. */
+  isCurrent: boolean;
+}
+
+export interface Account {
+  /** In E.164 format, such as +8613800138000. */
+  phone?: string;
+  email?: string;
+  devices: AccountDevice[];
+}
+
 export interface ShopSummary {
   id: string;
   name: string;

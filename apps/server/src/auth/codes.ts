@@ -50,5 +50,5 @@ export async function consumeCode(
       .where('codeHash', '=', hashSecret(config, `${contact} ${normalizeDigits(code)}`))
       .returning('contact')
       .executeTakeFirst());
-  if (!consumed) throw new HttpError(401, 'code_invalid', 'Code wrong or expired');
+  if (!consumed) throw new HttpError(400, 'code_invalid', 'Code wrong or expired');
 }

@@ -4,8 +4,10 @@ import { HttpError } from '../http/errors.ts';
 
 const emailSchema = string().email().required();
 
-export function isEmailAddress(contact: string): boolean {
-  return contact.includes('@');
+export type ContactKind = 'phone' | 'email';
+
+export function getContactKind(contact: string): ContactKind {
+  return contact.includes('@') ? 'email' : 'phone';
 }
 
 /** Returns the one spelling of a contact: an E.164 phone number or a lower-case e-mail address. */

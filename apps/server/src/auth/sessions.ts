@@ -2,8 +2,9 @@
 // revokes the device's other pairs. So a refresh whose response is lost signs no one out.
 
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS } from '@books/ledger';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@books/ledger';
 import type { Session } from '@books/ledger';
+import type { Database } from '../database/tables.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 import { generateToken, hashSecret } from './secrets.ts';
@@ -11,6 +12,7 @@ import { generateToken, hashSecret } from './secrets.ts';
 const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 /** Longer than a shop's off season. */
 const REFRESH_LIFETIME_MS = 365 * DAY_MS;
+const LAST_SEEN_PRECISION_MS = 5 * MINUTE_MS;
 
 export interface SignedInDevice {
   userId: string;
@@ -42,12 +44,16 @@ export async function authenticateToken(
 ): Promise<SignedInDevice> {
   const pair = await services.database
     .selectFrom('tokenPairs')
-    .select(['sessionHash', 'userId', 'deviceId', 'isUsed'])
+    .innerJoin('devices', 'devices.id', 'tokenPairs.deviceId')
+    .select(['sessionHash', 'devices.userId', 'deviceId', 'isUsed', 'lastSeenAt'])
     .where(`${kind}Hash`, '=', hashSecret(services.config, token))
     .where(`${kind}ExpiresAt`, '>', services.getTime())
     .executeTakeFirst();
   if (!pair) throw new HttpError(401, 'unauthorized', `the ${kind} token is invalid or expired`);
+  const isLastSeenStale = services.getTime() - pair.lastSeenAt > LAST_SEEN_PRECISION_MS;
   if (!pair.isUsed) await activateTokenPair(services, pair.deviceId, pair.sessionHash);
+  else if (isLastSeenStale)
+    await updateLastSeen(services.database, pair.deviceId, services.getTime());
   return pair;
 }
 
@@ -83,11 +89,7 @@ async function activateTokenPair(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     // The device's row lock keeps two pairs that are first used at once from revoking each other.
-    await transaction
-      .updateTable('devices')
-      .set({ lastSeenAt: getTime() })
-      .where('id', '=', deviceId)
-      .execute();
+    await updateLastSeen(transaction, deviceId, getTime());
     const { numUpdatedRows } = await transaction
       .updateTable('tokenPairs')
       .set({ isUsed: true })
@@ -100,4 +102,12 @@ async function activateTokenPair(
       .where('sessionHash', '<>', sessionHash)
       .execute();
   });
+}
+
+async function updateLastSeen(database: Database, deviceId: string, now: number): Promise<void> {
+  await database
+    .updateTable('devices')
+    .set({ lastSeenAt: now })
+    .where('id', '=', deviceId)
+    .execute();
 }

@@ -9,8 +9,8 @@ import { findOrCreateUser } from './users.ts';
 
 const textSchema = createTextSchema(LIMITS.codeLength).required();
 const requestCodeSchema = object({ contact: textSchema }).required();
-const verifyCodeSchema = requestCodeSchema.shape({
-  code: textSchema,
+export const contactCodeSchema = requestCodeSchema.shape({ code: textSchema });
+const verifyCodeSchema = contactCodeSchema.shape({
   deviceName: createTextSchema(LIMITS.nameLength),
 });
 const refreshSchema = object({ refreshToken: textSchema }).required();

@@ -1,4 +1,4 @@
-import { isEmailAddress } from '../auth/contact.ts';
+import { getContactKind } from '../auth/contact.ts';
 import { readRequired } from '../config.ts';
 import type { Environment } from '../config.ts';
 import { HttpError } from '../http/errors.ts';
@@ -13,7 +13,7 @@ export function createCodeSender(env: Environment): CodeSender {
   );
   return {
     async send(contact, code) {
-      if (!isEmailAddress(contact))
+      if (getContactKind(contact) === 'phone')
         throw new HttpError(400, 'sms_unavailable', 'no SMS sender is configured');
       await smtpSender.send(contact, code);
     },

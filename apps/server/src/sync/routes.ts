@@ -2,6 +2,7 @@ import { LIMITS } from '@books/ledger';
 import type { PushResponse } from '@books/ledger';
 import type { FastifyInstance } from 'fastify';
 import { array, number, object, string } from 'yup';
+import { assertDeviceSignedIn } from '../auth/devices.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 import { getAuthor } from '../shops/membership.ts';
@@ -52,7 +53,9 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
     reply.raw.once('close', () => controller.abort());
     waitingPulls.add(controller);
     try {
-      return await waitForChanges(services, pull, controller.signal);
+      const response = await waitForChanges(services, pull, controller.signal);
+      await assertDeviceSignedIn(services, request.deviceId);
+      return response;
     } finally {
       clearTimeout(timer);
       waitingPulls.delete(controller);

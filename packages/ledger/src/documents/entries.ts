@@ -1,7 +1,7 @@
 import type { Books } from '../books/books.ts';
 import { negateInteger } from '../numbers/share.ts';
 import type { Stored } from '../records/collections.ts';
-import type { Account } from '../records/derived-collections.ts';
+import type { LedgerAccount } from '../records/derived-collections.ts';
 import type { Tender } from '../records/document-collections.ts';
 import { getEntryId } from '../records/ids.ts';
 import { addCustomerDebt, addSupplierDebt } from './balances.ts';
@@ -9,7 +9,7 @@ import { getParty } from './document-type.ts';
 import type { AnyDocument, AnyDocumentType, EntryFacts } from './document-type.ts';
 
 export function createDebit(
-  account: Account,
+  account: LedgerAccount,
   amount: number,
   tender?: Partial<Tender>,
 ): EntryFacts {
@@ -17,7 +17,7 @@ export function createDebit(
 }
 
 export function createCredit(
-  account: Account,
+  account: LedgerAccount,
   amount: number,
   tender?: Partial<Tender>,
 ): EntryFacts {

@@ -25,7 +25,7 @@ export type StockLineKind =
 export type StockMoveKind =
   'purchase' | 'purchaseReturn' | 'sale' | 'saleReturn' | 'adjust' | 'settlement' | 'void';
 
-export type Account =
+export type LedgerAccount =
   | 'money'
   | 'receivable'
   | 'payable'
@@ -127,7 +127,7 @@ export const DERIVED_COLLECTIONS = {
   entries: defineCollection(
     {
       ...sourceFields,
-      account: field.text<Account>(),
+      account: field.text<LedgerAccount>(),
       partyId: optionalText,
       ...optionalTenderFields,
       amount: field.integer(),
