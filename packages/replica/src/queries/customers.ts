@@ -63,3 +63,25 @@ export async function getCustomerTotals(database: ShopDatabase) {
   );
   return { debt: 0, debtorCount: 0, credit: 0, ...totals };
 }
+
+/** Lists the villages of the shop's customers, the most common first. */
+export async function listVillages(database: ShopDatabase): Promise<string[]> {
+  const rows = await database.selectRows<{ village: string }>(
+    `select village from customers where village > '' group by village order by count(*) desc`,
+  );
+  return rows.map((row) => row.village);
+}
+
+/** Finds a customer other than `id` who has the same name in the same village. */
+export async function findNamesake(
+  database: ShopDatabase,
+  { id = '', name, village }: { id?: string; name: string; village: string },
+): Promise<Customer | undefined> {
+  const [namesake] = await database.listBySql(
+    'customers',
+    `select * from customers
+     where village is nullif(?, '') and name = ? and id != ? and +mergedIntoId is null limit 1`,
+    [village, name, id],
+  );
+  return namesake;
+}

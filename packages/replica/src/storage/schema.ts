@@ -62,7 +62,7 @@ const LOCAL_COLUMNS: Record<keyof LocalRecords, ColumnKinds> = {
 const INDEXES: Partial<Record<Table, string[]>> = {
   outbox: ['sequence', 'status, appliedAt'],
   products: ['searchKey'],
-  customers: ['searchKey', 'balance', 'mergedIntoId'],
+  customers: ['searchKey', 'balance', 'mergedIntoId', 'village, name'],
   sales: ['customerId, at'],
   purchases: ['supplierId, at'],
   buyerRecords: ['saleId'],

@@ -1,20 +1,24 @@
 import { listCustomersForBill } from '@books/replica/queries/customers';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { useShopQuery } from '@/shop';
-import { RecordList, SearchField, Sheet, usePageLimit } from '@/ui';
+import { useShop, useShopQuery } from '@/shop';
+import { Button, RecordList, SearchField, Sheet, usePageLimit } from '@/ui';
 import { CustomerRow } from './CustomerRow';
 import { NoCustomers } from './NoCustomers';
+import { QuickAddCustomerSheet } from './QuickAddCustomerSheet';
 
-export function CustomerPicker({
-  onPick,
-  onClose,
-}: {
+interface CustomerPickerProps {
+  /** A customer to leave out of the list. */
+  excludedId?: string;
   onPick: (customerId: string) => void;
   onClose: () => void;
-}) {
+}
+
+export function CustomerPicker({ excludedId, onPick, onClose }: CustomerPickerProps) {
   const { t } = useLingui();
   const [search, setSearch] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const { canMakeChange } = useShop();
   const { limit, onEndReached } = usePageLimit();
   const customers = useShopQuery(listCustomersForBill, { search, limit });
   return (
@@ -29,9 +33,19 @@ export function CustomerPicker({
           onChangeText={setSearch}
         />
       }
+      footer={
+        canMakeChange('customer.save') && (
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={t`Add customer`}
+            onPress={() => setIsAdding(true)}
+          />
+        )
+      }
     >
       <RecordList
-        items={customers}
+        items={customers?.filter(({ id }) => id !== excludedId)}
         getKey={(customer) => customer.id}
         renderItem={(customer) => (
           <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />
@@ -39,6 +53,13 @@ export function CustomerPicker({
         empty={<NoCustomers isFiltered={search !== ''} />}
         onEndReached={onEndReached}
       />
+      {isAdding && (
+        <QuickAddCustomerSheet
+          search={search.trim()}
+          onAdded={onPick}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,0 +1,3 @@
+export * from './html';
+export type { Page, Paper } from './page';
+export { printPage } from './print-page';
