@@ -1,5 +1,7 @@
 import type { Visible } from '@books/ledger';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { loadDocuments } from './entry-documents.ts';
+import type { ProductsById, TaggedDocument } from './entry-documents.ts';
 
 const ACCOUNTS = { customers: 'receivable', suppliers: 'payable' } as const;
 
@@ -7,6 +9,9 @@ export type PartyCollection = keyof typeof ACCOUNTS;
 
 export interface LedgerRow {
   entry: Visible<'entries'>;
+  /** Undefined while a download has delivered the entry but not yet its document. */
+  document: TaggedDocument | undefined;
+  products: ProductsById;
   /** The change in the party's balance, and the balance after it. A void row changes nothing. */
   change: number;
   balance: number;
@@ -40,10 +45,13 @@ export async function listLedgerRows(
      order by at desc, createdAt desc, id desc limit ?`,
     [JSON.stringify(await listPartyIds(database, partyId)), ACCOUNTS[collection], limit],
   );
+  const { documents, products } = await loadDocuments(database, entries);
   let balance = (await database.find(collection, partyId))?.balance ?? 0;
   return entries.map((entry) => {
     const row = {
       entry,
+      document: documents[entry.documentId],
+      products,
       change: collection === 'customers' ? entry.amount : -entry.amount,
       balance,
     };
