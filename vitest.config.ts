@@ -1,6 +1,13 @@
+import path from 'node:path';
+import { lingui } from '@lingui/vite-plugin';
 import { defineConfig } from 'vitest/config';
 
+const APP_DIRECTORY = path.join(import.meta.dirname, 'apps/mobile');
+
 export default defineConfig({
+  // These let tests import the app's modules that format text, and its message catalogs.
+  plugins: [lingui({ cwd: APP_DIRECTORY, macroTransform: true })],
+  resolve: { alias: { '@': path.join(APP_DIRECTORY, 'src') } },
   test: {
     include: ['{packages,apps}/*/test/**/*.test.ts', 'test/**/*.test.ts'],
     testTimeout: 60_000,

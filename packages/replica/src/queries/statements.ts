@@ -1,4 +1,4 @@
-import type { Account, TimeRange, Visible } from '@books/ledger';
+import type { LedgerAccount, TimeRange, Visible } from '@books/ledger';
 import { groupBy, mapValues, sumBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 import { getCustomer } from './customers.ts';
@@ -16,7 +16,7 @@ export interface Statement {
   /** The period's posted documents, oldest first, each with the balance after it. */
   rows: { document: TaggedDocument; balance: number }[];
   /** Debits less credits in the period. */
-  accountTotals: Partial<Record<Account, number>>;
+  accountTotals: Partial<Record<LedgerAccount, number>>;
   products: ProductsById;
 }
 
