@@ -41,3 +41,4 @@ export type { Field, Fields } from './records/fields.ts';
 export * from './records/ids.ts';
 export * from './records/visibility.ts';
 export * from './refusal.ts';
+export * from './regulated-goods.ts';

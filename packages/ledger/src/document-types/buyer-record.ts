@@ -31,14 +31,18 @@ export const buyerRecordType: DocumentType<'buyerRecords', InferType<typeof sche
 
   planLoad: (plan, data) => plan.requestRecord('sales', data.saleId),
 
-  createDocument: ({ books }, { saleId, name, phone, idNumber, crop, purpose }, header) => ({
-    ...header,
-    saleId: books.get('sales', saleId).id,
-    name,
-    phone,
-    idNumber,
-    hasIdNumber: Boolean(idNumber),
-    crop,
-    purpose,
-  }),
+  createDocument: ({ books }, { saleId, name, phone, idNumber, crop, purpose }, header) => {
+    const sale = books.get('sales', saleId);
+    return {
+      ...header,
+      // A sale and all its corrections share their buyer records.
+      saleId: (sale.original ?? sale).id,
+      name,
+      phone,
+      idNumber,
+      hasIdNumber: Boolean(idNumber),
+      crop,
+      purpose,
+    };
+  },
 };

@@ -1,0 +1,40 @@
+import { t } from '@lingui/core/macro';
+import { useState } from 'react';
+import { useSingleFlight } from '@/forms';
+import { saveFile } from '@/platform/files';
+import type { Worksheet } from './worksheet';
+
+export * from './worksheet';
+
+const XLSX_TYPE = {
+  mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  UTI: 'org.openxmlformats.spreadsheetml.sheet',
+};
+/** File systems allow 255 bytes, and a Chinese character takes three. */
+const MAX_FILE_NAME_LENGTH = 60;
+
+/**
+ * Writes `sheets` as `<fileName>.xlsx` without the network. A phone opens its share sheet, and a
+ * browser downloads the file. Rejects when the file cannot be written.
+ */
+export async function exportWorkbook(fileName: string, sheets: Worksheet[]): Promise<void> {
+  const { writeWorkbook } = await import('./write-workbook');
+  const characters = [...fileName.replace(/[^\p{L}\p{N}_-]+/gu, '_')];
+  const name = `${characters.slice(0, MAX_FILE_NAME_LENGTH).join('')}.xlsx`;
+  await saveFile({ name, bytes: await writeWorkbook(sheets), ...XLSX_TYPE });
+}
+
+/** Runs an export or a print, and tracks its progress and its translated error. */
+export function useExport() {
+  const [isBusy, setIsBusy] = useState(false);
+  const [error, setError] = useState<string>();
+  const runExport = useSingleFlight(async (action: () => Promise<unknown>) => {
+    setIsBusy(true);
+    setError(undefined);
+    await action().catch(() =>
+      setError(t`The file could not be made. Free some space and try again.`),
+    );
+    setIsBusy(false);
+  });
+  return { runExport, isBusy, error };
+}

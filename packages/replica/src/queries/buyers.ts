@@ -1,0 +1,148 @@
+import { getBuyerRequirement, KINDS_REQUIRING_BUYER } from '@books/ledger';
+import type { BuyerRequirement, Visible } from '@books/ledger';
+import { groupBy } from 'es-toolkit';
+import type { ShopDatabase } from '../storage/shop-database.ts';
+
+type Sale = Visible<'sales'>;
+type Customer = Visible<'customers'>;
+export type BuyerRecord = Visible<'buyerRecords'>;
+
+/** A sale's buyer records merged, later over earlier, and laid over its customer. */
+export interface Buyer extends Partial<
+  Pick<BuyerRecord, 'name' | 'phone' | 'idNumber' | 'crop' | 'purpose'>
+> {
+  hasIdNumber: boolean;
+  customer?: Customer;
+  records: BuyerRecord[];
+}
+
+export interface SaleBuyerView {
+  sale: Sale;
+  buyer: Buyer;
+  requirement: BuyerRequirement;
+  /** The sale's products that require a buyer. */
+  products: Visible<'products'>[];
+}
+
+export function isBuyerComplete(
+  buyer: Pick<Buyer, 'name' | 'hasIdNumber' | 'crop' | 'purpose'>,
+  requirement: BuyerRequirement,
+): boolean {
+  if (requirement === 'identity') return Boolean(buyer.hasIdNumber && buyer.crop && buyer.purpose);
+  return requirement === 'none' || Boolean(buyer.name);
+}
+
+/** Loads the buyers of `sales`, and returns a function that gives each one's. */
+export async function loadBuyers(
+  database: ShopDatabase,
+  sales: Sale[],
+): Promise<(sale: Sale) => Buyer> {
+  const getOriginalId = (sale: Sale) => (sale.original ?? sale).id;
+  const records = await database.listBySql(
+    'buyerRecords',
+    `select * from buyerRecords where saleId in (select value from json_each(?))
+       and status = 'posted' order by createdAt, id`,
+    [JSON.stringify(sales.map(getOriginalId))],
+  );
+  const recordsBySaleId = groupBy(records, (record) => record.saleId);
+  const getCustomer = await loadCurrentCustomers(
+    database,
+    sales.map((sale) => sale.customerId),
+  );
+  return (sale) =>
+    mergeBuyer(recordsBySaleId[getOriginalId(sale)] ?? [], getCustomer(sale.customerId));
+}
+
+/** Loads customers, and returns a function that gives each one or the one it was merged into. */
+export async function loadCurrentCustomers(
+  database: ShopDatabase,
+  ids: (string | undefined)[],
+): Promise<(id: string | undefined) => Customer | undefined> {
+  if (ids.length === 0) return () => undefined;
+  const customers = await database.indexByIds('customers', ids);
+  const targetIds = Object.values(customers).flatMap((customer) => customer.mergedIntoId ?? []);
+  const getTarget = await loadCurrentCustomers(database, targetIds);
+  return (id = '') => getTarget(customers[id]?.mergedIntoId) ?? customers[id];
+}
+
+function mergeBuyer(records: BuyerRecord[], customer: Customer | undefined): Buyer {
+  const getLatest = (field: 'name' | 'phone' | 'idNumber' | 'crop' | 'purpose') =>
+    records
+      .map((record) => record[field])
+      .filter(Boolean)
+      .at(-1);
+  return {
+    name: getLatest('name') ?? customer?.name,
+    phone: getLatest('phone') ?? customer?.phone,
+    idNumber: getLatest('idNumber'),
+    hasIdNumber: records.some((record) => record.hasIdNumber),
+    crop: getLatest('crop'),
+    purpose: getLatest('purpose'),
+    customer,
+    records,
+  };
+}
+
+export async function getSaleBuyerView(
+  database: ShopDatabase,
+  saleId: string | undefined,
+): Promise<SaleBuyerView | undefined> {
+  return (await createViews(database, await database.listByIds('sales', [saleId])))[0];
+}
+
+/** Like getSaleBuyerView, for the latest correction of the sale. */
+export async function getCurrentSaleBuyerView(
+  database: ShopDatabase,
+  saleId: string | undefined,
+): Promise<SaleBuyerView | undefined> {
+  const view = await getSaleBuyerView(database, saleId);
+  return view?.sale.replacedBy ? getCurrentSaleBuyerView(database, view.sale.replacedBy) : view;
+}
+
+/** `isBuyerComplete`, negated, in SQL. It reads only the lines of regulated products. */
+const INCOMPLETE_SALE_IDS_SQL = `
+  select sale.id from products product
+  cross join stockLines line on line.productId = product.id and line.at >= ?
+  cross join sales sale on sale.id = line.documentId
+  where product.kind in (select value from json_each(?))
+    and line.kind = 'sale' and line.status = 'posted'
+    and (product.kind = 'restrictedPesticide' or line.partyId is null)
+    and (
+      select case when product.kind = 'restrictedPesticide'
+        then max(hasIdNumber) and max(crop) > '' and max(purpose) > '' else count(*) > 0 end
+      from buyerRecords
+      where saleId = coalesce(json_extract(sale.original, '$.id'), sale.id) and status = 'posted'
+    ) is not 1`;
+
+/** Lists the posted sales whose buyer details are incomplete, newest first. */
+export async function listSalesMissingBuyer(
+  database: ShopDatabase,
+  { limit }: { limit: number },
+): Promise<SaleBuyerView[]> {
+  const sql = `select * from sales where id in (${INCOMPLETE_SALE_IDS_SQL}) order by at desc limit ?`;
+  const parameters = [0, JSON.stringify(KINDS_REQUIRING_BUYER), limit];
+  return createViews(database, await database.listBySql('sales', sql, parameters));
+}
+
+/** Counts such sales from the time `from` on. */
+export async function countSalesMissingBuyer(database: ShopDatabase, from = 0): Promise<number> {
+  const [row] = await database.selectRows<{ saleCount: number }>(
+    `select count(distinct id) as saleCount from (${INCOMPLETE_SALE_IDS_SQL})`,
+    [from, JSON.stringify(KINDS_REQUIRING_BUYER)],
+  );
+  return row?.saleCount ?? 0;
+}
+
+async function createViews(database: ShopDatabase, sales: Sale[]): Promise<SaleBuyerView[]> {
+  const getBuyer = await loadBuyers(database, sales);
+  const productIds = sales.flatMap((sale) => sale.lines.map((line) => line.productId));
+  const regulatedProducts = (await database.listByIds('products', productIds)).filter(({ kind }) =>
+    KINDS_REQUIRING_BUYER.includes(kind),
+  );
+  return sales.map((sale) => {
+    const products = regulatedProducts.filter(({ id }) =>
+      sale.lines.some((line) => line.productId === id),
+    );
+    return { sale, buyer: getBuyer(sale), requirement: getBuyerRequirement(products), products };
+  });
+}
