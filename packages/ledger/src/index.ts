@@ -20,10 +20,12 @@ export {
 } from './changes/value-schemas.ts';
 export { getReturnedQty } from './document-types/returns.ts';
 export { priceReturnLines } from './document-types/sale-return-amounts.ts';
+export * from './expiry.ts';
 export { applyLine } from './fifo/apply-line.ts';
 export * from './fifo/book-order.ts';
 export { calculateCostAtRate } from './fifo/incoming.ts';
 export { createInventory } from './fifo/inventory.ts';
+export * from './labels.ts';
 export * from './limits.ts';
 export * from './numbers/decimal.ts';
 export * from './numbers/money.ts';
@@ -42,3 +44,4 @@ export * from './records/ids.ts';
 export * from './records/visibility.ts';
 export * from './refusal.ts';
 export * from './regulated-goods.ts';
+export * from './repacking.ts';

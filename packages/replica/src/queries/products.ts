@@ -1,5 +1,5 @@
-import { compareBatchOrder } from '@books/ledger';
-import type { Visible } from '@books/ledger';
+import { compareBatchOrder, listEquivalentBarcodes } from '@books/ledger';
+import type { ProductLabel, Visible } from '@books/ledger';
 import { Q } from '@nozbe/watermelondb';
 import { uniqBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
@@ -15,16 +15,40 @@ export interface ProductFilter extends SearchOptions {
   category?: string;
   isLowStock?: boolean;
   isArchived?: boolean;
+  includedIds?: string[];
+  excludedIds?: string[];
 }
 
 export function listProducts(database: ShopDatabase, filter: ProductFilter): Promise<Product[]> {
   const conditions = [filter.isArchived ? 'archived' : 'not archived'];
+  const parameters: string[] = [];
   if (filter.isLowStock) conditions.push('isLowStock');
-  if (filter.category) conditions.push('category = ?');
-  return searchRecords(database, 'products', filter, {
-    conditions,
-    parameters: filter.category ? [filter.category] : [],
-  });
+  if (filter.category) {
+    conditions.push('category = ?');
+    parameters.push(filter.category);
+  }
+  if (filter.includedIds) {
+    conditions.push('id in (select value from json_each(?))');
+    parameters.push(JSON.stringify(filter.includedIds));
+  }
+  if (filter.excludedIds) {
+    conditions.push('id not in (select value from json_each(?))');
+    parameters.push(JSON.stringify(filter.excludedIds));
+  }
+  return searchRecords(database, 'products', filter, { conditions, parameters });
+}
+
+/** Lists the products, archived ones too, that have the barcode or the trace key of a label. */
+export function listProductsByLabel(
+  database: ShopDatabase,
+  { barcode, traceKey }: ProductLabel,
+): Promise<Product[]> {
+  return database.listBySql(
+    'products',
+    `select * from products where barcode in (select value from json_each(?)) or traceKey = ?
+     order by searchKey`,
+    [JSON.stringify(barcode ? listEquivalentBarcodes(barcode) : []), traceKey ?? null],
+  );
 }
 
 /** Lists products for a bill: matches of a search, or else the often-sold ones first. */
@@ -62,8 +86,13 @@ export async function listCategories(database: ShopDatabase): Promise<string[]> 
   return rows.map((row) => row.category);
 }
 
+export type OpenBatch = Visible<'batches'> & { supplierName?: string };
+
 /** Lists the batches with stock left, and open shortfalls, oldest first. */
-export async function listOpenBatches(database: ShopDatabase, productId: string) {
+export async function listOpenBatches(
+  database: ShopDatabase,
+  productId: string,
+): Promise<OpenBatch[]> {
   const batches = await database.list(
     'batches',
     Q.where('productId', productId),

@@ -61,12 +61,12 @@ const LOCAL_COLUMNS: Record<keyof LocalRecords, ColumnKinds> = {
 /** Every document table is also indexed by `at`. */
 const INDEXES: Partial<Record<Table, string[]>> = {
   outbox: ['sequence', 'status, appliedAt'],
-  products: ['searchKey'],
+  products: ['searchKey', 'barcode', 'traceKey'],
   customers: ['searchKey', 'balance', 'mergedIntoId', 'village, name'],
   sales: ['customerId, at'],
   purchases: ['supplierId, at'],
   buyerRecords: ['saleId'],
-  batches: ['productId, qtyLeft'],
+  batches: ['productId, qtyLeft', 'expiresOn, qtyLeft'],
   stockLines: ['productId, at', 'at'],
   stockMoves: ['batchId'],
   entries: ['partyId, account, at', 'account, at'],

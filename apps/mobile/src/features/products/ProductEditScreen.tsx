@@ -1,62 +1,88 @@
+import { parseLabel } from '@books/ledger';
+import { listProductsByLabel } from '@books/replica/queries/products';
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
+import { pick } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { FormScreen, FormSwitchRow, FormTextField, useChangeForm } from '@/forms';
-import { useRecord } from '@/shop';
-import { Card, Row } from '@/ui';
-import { buildProductChange, getProductInputs, productSchema } from './product-form';
+import { FormProvider } from 'react-hook-form';
+import { FormScreen, useChangeForm } from '@/forms';
+import { useRecord, useShop } from '@/shop';
+import { Card } from '@/ui';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { BarcodeField } from './form/BarcodeField';
+import { CategoryField } from './form/CategoryField';
+import { KindFields } from './form/KindFields';
+import { NameFields } from './form/NameFields';
+import { buildProductChanges, getProductInputs, productSchema } from './form/product-form';
+import { StockFields } from './form/StockFields';
+import { PackSizeFields, PriceFields } from './form/UnitFields';
 
 export function ProductEditScreen() {
-  const result = useRecord('products', useLocalSearchParams<{ id?: string }>().id);
-  return result && <ProductForm product={result.value} />;
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const result = useRecord('products', id);
+  if (!result) return null;
+  return id && !result.value ? <NotFoundScreen /> : <ProductForm product={result.value} />;
 }
 
 function ProductForm({ product }: { product: Product | undefined }) {
   const { t } = useLingui();
+  const { database } = useShop().replica;
   const [original] = useState(product);
   const form = useChangeForm({
     schema: productSchema,
     defaultValues: getProductInputs(original),
-    buildChanges: (values, newId) => [buildProductChange(original?.id ?? newId, values, original)],
+    async buildChanges(values, newId) {
+      const productId = original?.id ?? newId;
+      const isBarcodeFree = await validateBarcode(values.barcode, productId);
+      return isBarcodeFree ? buildProductChanges(productId, values, original) : undefined;
+    },
   });
-  const { control } = form;
+
+  /** Sets an error on the field if `code` is new and belongs to another product in use. */
+  async function validateBarcode(code: string, productId: string): Promise<boolean> {
+    if (code === original?.barcode) return true;
+    const matches = await listProductsByLabel(database, parseLabel(code));
+    const name = matches.find((match) => match.id !== productId && !match.archived)?.name;
+    if (name)
+      form.setError(
+        'barcode',
+        { message: t`${name} already has this barcode` },
+        { shouldFocus: true },
+      );
+    return !name;
+  }
+
+  async function saveAndAddAnother() {
+    await form.submitAndAddAnother(
+      pick(form.getValues(), ['category', 'kind', 'packUnit', 'looseUnit']),
+    );
+    if (form.getValues('name') === '') form.setFocus('name');
+  }
+
   return (
-    <FormScreen title={original ? t`Edit product` : t`Add product`} form={form}>
-      <Card>
-        <FormTextField control={control} name="name" label={t`Product name`} />
-        <Row align="flex-start">
-          <FormTextField fill control={control} name="spec" label={t`Spec`} />
-          <FormTextField fill control={control} name="category" label={t`Category`} />
-        </Row>
-        <Row align="flex-start">
-          <FormTextField
-            fill
-            control={control}
-            name="packPrice"
-            kind="money"
-            label={t`Pack price`}
-          />
-          <FormTextField fill control={control} name="packUnit" label={t`Pack unit`} />
-        </Row>
-      </Card>
-      <Card>
-        <Row align="flex-start">
-          <FormTextField
-            fill
-            control={control}
-            name="perPack"
-            kind="integer"
-            label={t`Units per pack`}
-            readOnly={product?.hasDocuments}
-          />
-          <FormTextField fill control={control} name="looseUnit" label={t`Loose unit`} />
-        </Row>
-        <FormSwitchRow control={control} name="looseAllowed" label={t`Sell loose`} />
-        {form.watch('looseAllowed') && (
-          <FormTextField control={control} name="loosePrice" kind="money" label={t`Loose price`} />
-        )}
-      </Card>
+    <FormScreen
+      title={original ? t`Edit product` : t`Add product`}
+      form={form}
+      onAddAnother={original ? undefined : saveAndAddAnother}
+    >
+      <FormProvider {...form}>
+        <Card>
+          <NameFields />
+          <PriceFields />
+        </Card>
+        <Card>
+          <PackSizeFields isPackSizeLocked={product?.hasDocuments} />
+        </Card>
+        <Card>
+          <StockFields hasOpeningStock={!original?.hasDocuments} />
+        </Card>
+        <Card>
+          <BarcodeField />
+          <CategoryField />
+          <KindFields />
+        </Card>
+      </FormProvider>
     </FormScreen>
   );
 }

@@ -1,39 +1,51 @@
-import { listProductsForBill } from '@books/replica/queries/products';
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { useShopQuery } from '@/shop';
-import { RecordList, SearchField, Sheet, usePageLimit } from '@/ui';
-import { NoProducts } from './NoProducts';
-import { ProductRow } from './ProductRow';
+import { useShop } from '@/shop';
+import { Button } from '@/ui';
+import { ScanButton } from '../scanner/ScanButton';
+import { useProductScan } from '../scanner/use-product-scan';
+import { ProductSearchSheet } from './ProductSearchSheet';
+import type { ProductPickerProps } from './ProductSearchSheet';
+import { QuickAddProductSheet } from './QuickAddProductSheet';
 
-export function ProductPicker({
-  onPick,
-  onClose,
-}: {
-  onPick: (product: Product) => void;
-  onClose: () => void;
-}) {
+/** Chooses a product by search or scan, or adds one without leaving the caller's screen. */
+export function ProductPicker({ onPick, onClose }: ProductPickerProps) {
   const { t } = useLingui();
-  const [search, setSearch] = useState('');
-  const { limit, onEndReached } = usePageLimit();
-  const products = useShopQuery(listProductsForBill, { search, limit });
+  const { canMakeChange } = useShop();
+  const [newProductName, setNewProductName] = useState<string>();
+  const isAdding = newProductName !== undefined;
+  const { handleScan, scanSheet } = useProductScan(onPick, { isInSheet: true, isPaused: isAdding });
+
+  function pickAddedProduct(product: Product) {
+    setNewProductName(undefined);
+    onPick(product);
+  }
+
   return (
-    <Sheet
-      isList
-      title={t`Choose a product`}
+    <ProductSearchSheet
+      onPick={onPick}
       onClose={onClose}
-      toolbar={
-        <SearchField label={t`Name, initials or barcode`} value={search} onChangeText={setSearch} />
+      searchAccessory={<ScanButton onScan={handleScan} />}
+      renderFooter={(search) =>
+        canMakeChange('product.save') && (
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={t`Add product`}
+            onPress={() => setNewProductName(search.trim())}
+          />
+        )
       }
     >
-      <RecordList
-        items={products}
-        getKey={(product) => product.id}
-        renderItem={(product) => <ProductRow product={product} onPress={() => onPick(product)} />}
-        empty={<NoProducts isFiltered={search !== ''} />}
-        onEndReached={onEndReached}
-      />
-    </Sheet>
+      {scanSheet}
+      {isAdding && (
+        <QuickAddProductSheet
+          name={newProductName}
+          onAdded={pickAddedProduct}
+          onClose={() => setNewProductName(undefined)}
+        />
+      )}
+    </ProductSearchSheet>
   );
 }

@@ -1,0 +1,59 @@
+import { listProductsForBill } from '@books/replica/queries/products';
+import type { Product } from '@books/replica/queries/products';
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useShopQuery } from '@/shop';
+import { SearchField, Sheet, usePageLimit } from '@/ui';
+import { NoProducts } from './NoProducts';
+import { ProductList } from './ProductList';
+
+export interface ProductPickerProps {
+  onPick: (product: Product) => void;
+  onClose: () => void;
+}
+
+interface ProductSearchSheetProps extends ProductPickerProps {
+  searchAccessory?: ReactNode;
+  renderFooter?: (search: string) => ReactNode;
+  /** Sheets that open over this one. */
+  children?: ReactNode;
+}
+
+/** Chooses a product by search alone. ProductPicker adds scanning and adding to it. */
+export function ProductSearchSheet({
+  searchAccessory,
+  renderFooter,
+  onPick,
+  onClose,
+  children,
+}: ProductSearchSheetProps) {
+  const { t } = useLingui();
+  const [search, setSearch] = useState('');
+  const { limit, onEndReached } = usePageLimit();
+  const products = useShopQuery(listProductsForBill, { search, limit });
+  return (
+    <Sheet
+      isList
+      title={t`Choose a product`}
+      onClose={onClose}
+      toolbar={
+        <SearchField
+          label={t`Name, initials or barcode`}
+          value={search}
+          onChangeText={setSearch}
+          accessory={searchAccessory}
+        />
+      }
+      footer={renderFooter?.(search)}
+    >
+      <ProductList
+        products={products}
+        empty={<NoProducts isFiltered={search !== ''} />}
+        onPress={onPick}
+        onEndReached={onEndReached}
+      />
+      {children}
+    </Sheet>
+  );
+}

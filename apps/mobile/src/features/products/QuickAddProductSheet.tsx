@@ -1,0 +1,78 @@
+import type { ProductLabel } from '@books/ledger';
+import type { Product } from '@books/replica/queries/products';
+import { findRecord } from '@books/replica/queries/records';
+import { useLingui } from '@lingui/react/macro';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { confirmDiscard, useSingleFlight, useValidatedForm } from '@/forms';
+import { useSaveChanges, useShop } from '@/shop';
+import { Button, Card, Notice, Sheet } from '@/ui';
+import { KindFields } from './form/KindFields';
+import { NameFields } from './form/NameFields';
+import { PackSizeFields, PriceFields } from './form/UnitFields';
+import { buildProductChanges, getProductInputs, productSchema } from './form/product-form';
+
+interface QuickAddProductSheetProps {
+  /** What the user searched for. */
+  name?: string;
+  /** What a scanned code tells. */
+  label?: ProductLabel;
+  onAdded: (product: Product) => void;
+  onClose: () => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+/** Adds a product with only the fields that a bill needs. */
+export function QuickAddProductSheet({
+  name,
+  label,
+  onAdded,
+  onClose,
+  children,
+}: QuickAddProductSheetProps) {
+  const { t } = useLingui();
+  const { database } = useShop().replica;
+  const { saveChanges, error } = useSaveChanges();
+  const [productId] = useState(randomUUID);
+  const form = useValidatedForm(productSchema, getProductInputs({ name, ...label }));
+  const { isDirty } = form.formState;
+
+  const saveProduct = useSingleFlight(
+    form.handleSubmit(async (values) => {
+      if (!(await saveChanges(buildProductChanges(productId, values)))) return;
+      const product = await findRecord(database, 'products', productId);
+      if (product) onAdded(product);
+    }),
+  );
+
+  async function closeSheet() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  const footer = (
+    <>
+      <Notice message={error} />
+      <Button label={t`Save`} onPress={saveProduct} />
+    </>
+  );
+  return (
+    <Sheet title={t`Add product`} footer={footer} onClose={closeSheet}>
+      {children}
+      <FormProvider {...form}>
+        <Card>
+          <NameFields />
+          <PriceFields />
+        </Card>
+        <Card>
+          <PackSizeFields />
+        </Card>
+        <Card>
+          <KindFields />
+        </Card>
+      </FormProvider>
+    </Sheet>
+  );
+}

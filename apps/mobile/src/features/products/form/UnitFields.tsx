@@ -1,0 +1,78 @@
+import { isRepackingSealedGoods } from '@books/ledger';
+import { useLingui } from '@lingui/react/macro';
+import { useWatch } from 'react-hook-form';
+import { FormSwitchRow, FormTextField } from '@/forms';
+import { Column, Notice, Row } from '@/ui';
+import { PresetChips, USER_EDIT } from './PresetChips';
+import { useProductForm } from './product-form';
+
+export function PriceFields() {
+  const { t } = useLingui();
+  const { control, setValue } = useProductForm();
+  const packUnit = useWatch({ control, name: 'packUnit' });
+  return (
+    <Column gap="xs">
+      <Row align="flex-start">
+        <FormTextField fill control={control} name="packPrice" kind="money" label={t`Pack price`} />
+        <FormTextField fill control={control} name="packUnit" label={t`Pack unit`} />
+      </Row>
+      <PresetChips
+        presets={[t`bag`, t`bottle`, t`packet`, t`case`, t`drum`, t`roll`, t`piece`]}
+        value={packUnit}
+        onPick={(unit) => setValue('packUnit', unit, USER_EDIT)}
+      />
+    </Column>
+  );
+}
+
+export function PackSizeFields({ isPackSizeLocked }: { isPackSizeLocked?: boolean }) {
+  const { t } = useLingui();
+  const { control, setValue } = useProductForm();
+  const [kind, looseAllowed, looseUnit, perPack] = useWatch({
+    control,
+    name: ['kind', 'looseAllowed', 'looseUnit', 'perPack'],
+  });
+  const repackingCaution =
+    kind === 'seed'
+      ? t`Packaged seed should be sold sealed. Selling it by weight can be against the law.`
+      : t`The law forbids repacking pesticide. A case may be split into bottles, but a bottle may not be sold by weight or volume.`;
+  return (
+    <>
+      <Column gap="xs">
+        <Row align="flex-start">
+          <FormTextField
+            fill
+            control={control}
+            name="perPack"
+            kind="integer"
+            label={t`Units per pack`}
+            readOnly={isPackSizeLocked}
+            hint={isPackSizeLocked ? t`Fixed once stock has moved` : t`50 for a 50kg bag`}
+          />
+          <FormTextField fill control={control} name="looseUnit" label={t`Loose unit`} />
+        </Row>
+        {!isPackSizeLocked && (looseAllowed || perPack !== '1') && (
+          <PresetChips
+            presets={['kg', t`jin`, t`bottle`, t`packet`, 'g', t`metre`]}
+            value={looseUnit}
+            onPick={(unit) => setValue('looseUnit', unit, USER_EDIT)}
+          />
+        )}
+      </Column>
+      <FormSwitchRow control={control} name="looseAllowed" label={t`Sell loose`} />
+      <Notice
+        tone="debt"
+        message={isRepackingSealedGoods({ kind, looseAllowed, looseUnit }) && repackingCaution}
+      />
+      {looseAllowed && (
+        <FormTextField
+          control={control}
+          name="loosePrice"
+          kind="money"
+          label={t`Loose price`}
+          suffix={`/${looseUnit}`}
+        />
+      )}
+    </>
+  );
+}

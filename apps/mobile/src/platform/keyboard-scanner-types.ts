@@ -1,0 +1,8 @@
+interface KeyboardScannerListener {
+  /** While a sheet is open, only a listener inside it receives codes. */
+  isInSheet: boolean;
+  onScan: (code: string) => void;
+}
+
+/** Returns a function that unsubscribes. */
+export type SubscribeToKeyboardScanner = (listener: KeyboardScannerListener) => () => void;
