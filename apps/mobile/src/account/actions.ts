@@ -1,5 +1,5 @@
-import type { Session, ShopSummary } from '@books/ledger';
-import { uniqBy } from 'es-toolkit';
+import type { Account, Permissions, Session, ShopSummary } from '@books/ledger';
+import { noop, uniqBy } from 'es-toolkit';
 import { modelName, osName } from 'expo-device';
 import { joinDetails } from '@/i18n/formats';
 import { useShopsStore } from './account-store';
@@ -24,6 +24,8 @@ export async function signIn(contact: string, code: string): Promise<void> {
 
 /** The user's databases stay on the device, so waiting changes sync at their next sign-in. */
 export function signOut(): void {
+  // Offline, the server keeps listing this device, but its tokens are erased here all the same.
+  signOutDevice('current').catch(noop);
   replaceSession(undefined);
   useShopsStore.setState({ shops: [], currentShopId: undefined });
 }
@@ -37,4 +39,39 @@ export function selectShop(shop: ShopSummary): void {
     shops: uniqBy([...shops, shop], ({ id }) => id),
     currentShopId: shop.id,
   }));
+}
+
+export async function joinShop(code: string, name: string): Promise<void> {
+  selectShop(
+    await getApiClient().request<ShopSummary>({ path: '/shops/join', body: { code, name } }),
+  );
+}
+
+export async function refreshShops(): Promise<void> {
+  const { shops } = await getApiClient().request<{ shops: ShopSummary[] }>({ path: '/shops' });
+  useShopsStore.setState({ shops });
+}
+
+/** Leads to the screen that lists the user's shops. */
+export function deselectShop(): void {
+  useShopsStore.setState({ currentShopId: undefined });
+}
+
+export function fetchAccount(): Promise<Account> {
+  return getApiClient().request({ path: '/me' });
+}
+
+export async function saveContact(contact: string, code: string): Promise<void> {
+  await getApiClient().request({ path: '/me/contact', body: { contact, code } });
+}
+
+export async function signOutDevice(deviceId: string): Promise<void> {
+  await getApiClient().request({ path: `/me/devices/${deviceId}`, method: 'DELETE' });
+}
+
+export function createInvite(
+  shopId: string,
+  perms: Permissions,
+): Promise<{ code: string; expiresAt: number }> {
+  return getApiClient().request({ path: `/shops/${shopId}/invites`, body: { perms } });
 }

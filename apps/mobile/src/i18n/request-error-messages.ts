@@ -11,6 +11,8 @@ const REQUEST_ERROR_MESSAGES: Record<string, MessageDescriptor> = {
   code_invalid: msg`Code wrong or expired`,
   send_failed: msg`The code could not be sent. Try again later.`,
   sms_unavailable: msg`Text messages are not available. Use an e-mail address.`,
+  email_unavailable: msg`E-mail is not available. Use a mobile number.`,
+  contact_taken: msg`This number or address already belongs to another account.`,
   invite_invalid: msg`Invite code invalid or expired`,
   already_member: msg`You are already in this shop.`,
   permission_denied: msg`You do not have permission for this. Ask the owner.`,

@@ -1,33 +1,64 @@
-import { LIMITS } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { object } from 'yup';
-import { createShop, signOut } from '@/account/actions';
-import { createRequiredTextInput, FormTextField, useRequest, useValidatedForm } from '@/forms';
-import { Button, Card, CenteredScreen, EmptyState, Notice } from '@/ui';
-
-const schema = object({ name: createRequiredTextInput(LIMITS.shopNameLength) });
+import { noop } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { useShopsStore } from '@/account/account-store';
+import { refreshShops, selectShop, signOut } from '@/account/actions';
+import {
+  Button,
+  Card,
+  CenteredScreen,
+  EmptyState,
+  ListRow,
+  Monogram,
+  RowCard,
+  Section,
+  SegmentedChoice,
+} from '@/ui';
+import { CreateShopForm } from './CreateShopForm';
+import { JoinShopForm } from './JoinShopForm';
 
 export function ChooseShopScreen() {
   const { t } = useLingui();
-  const { control, handleSubmit } = useValidatedForm(schema, { name: '' });
-  const { runRequest, isBusy, error } = useRequest();
-  const submitName = handleSubmit(({ name }) => runRequest(() => createShop(name)));
+  const shops = useShopsStore((state) => state.shops);
+  const [mode, setMode] = useState('create');
+  // Offline, the cached list stays.
+  useEffect(() => void refreshShops().catch(noop), []);
+
+  const modes = [
+    { value: 'create', label: t`I own a shop` },
+    { value: 'join', label: t`I have an invite` },
+  ];
   return (
     <CenteredScreen>
-      <EmptyState
-        icon="storefront-outline"
-        title={t`Open your shop’s books`}
-        message={t`The name appears on receipts. You can change it later.`}
-      />
-      <Card gap="lg">
-        <FormTextField
-          control={control}
-          name="name"
-          label={t`Shop name`}
-          onSubmitEditing={() => void submitName()}
+      {shops.length === 0 ? (
+        <EmptyState
+          icon="storefront-outline"
+          title={t`Open your shop’s books`}
+          message={t`An owner creates the shop. Staff join with the owner’s invite code.`}
         />
-        <Notice message={error} />
-        <Button label={t`Create shop`} isBusy={isBusy} onPress={submitName} />
+      ) : (
+        <Section title={t`Your shops`}>
+          <RowCard>
+            {shops.map((shop) => (
+              <ListRow
+                key={shop.id}
+                title={shop.name}
+                subtitle={shop.role === 'owner' ? t`Owner` : t`Staff member`}
+                leading={<Monogram name={shop.name} />}
+                onPress={() => selectShop(shop)}
+              />
+            ))}
+          </RowCard>
+        </Section>
+      )}
+      <Card gap="lg">
+        <SegmentedChoice
+          label={t`Create or join`}
+          options={modes}
+          value={mode}
+          onChange={setMode}
+        />
+        {mode === 'create' ? <CreateShopForm /> : <JoinShopForm />}
       </Card>
       <Button variant="plain" label={t`Sign out`} onPress={signOut} />
     </CenteredScreen>

@@ -7,9 +7,15 @@ import { Button, Notice } from '@/ui';
 
 const schema = object({ contact: createRequiredTextInput(LIMITS.codeLength) });
 
-export function ContactForm({ onCodeSent }: { onCodeSent: (contact: string) => void }) {
+interface ContactFormProps {
+  hint: string;
+  defaultContact: string;
+  onCodeSent: (contact: string) => void;
+}
+
+export function ContactForm({ hint, defaultContact, onCodeSent }: ContactFormProps) {
   const { t } = useLingui();
-  const { control, handleSubmit } = useValidatedForm(schema, { contact: '' });
+  const { control, handleSubmit } = useValidatedForm(schema, { contact: defaultContact });
   const { runRequest, isBusy, error } = useRequest();
   const sendCode = handleSubmit(({ contact }) =>
     runRequest(async () => {
@@ -23,7 +29,7 @@ export function ContactForm({ onCodeSent }: { onCodeSent: (contact: string) => v
         control={control}
         name="contact"
         label={t`Mobile number or e-mail`}
-        hint={t`A new number or address gets an account by itself.`}
+        hint={hint}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="username"

@@ -1,21 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
+import { Image } from 'react-native';
 import { signIn } from '@/account/actions';
 import { LANGUAGE_NAMES, usePreferences } from '@/preferences';
-import { Button, Card, CenteredScreen, Column, Icon, Text } from '@/ui';
-import { CodeForm } from './CodeForm';
-import { ContactForm } from './ContactForm';
+import { Button, Card, CenteredScreen, Column, Text } from '@/ui';
+import appIcon from '../../../assets/icon.png';
+import { ContactVerification } from './ContactVerification';
 
 export function SignInScreen() {
   const { t, i18n } = useLingui();
-  const [contact, setContact] = useState<string>();
   const otherLanguage = i18n.locale === 'zh' ? 'en' : 'zh';
   return (
     <CenteredScreen>
       <Column align="center" gap="sm" padding="lg">
-        <Card color="hero">
-          <Icon name="sprout" tone="onHero" size={48} />
-        </Card>
+        <Image aria-hidden source={appIcon} style={{ width: 88, height: 88, borderRadius: 22 }} />
         <Text role="heading" variant="figure" align="center">{t`Farm Supply Books`}</Text>
         <Text
           tone="muted"
@@ -23,16 +20,11 @@ export function SignInScreen() {
         >{t`Sales, stock and debts, with or without a signal`}</Text>
       </Column>
       <Card gap="lg">
-        {contact ? (
-          <CodeForm
-            contact={contact}
-            submitLabel={t`Sign in`}
-            onSubmit={(code) => signIn(contact, code)}
-            onBack={() => setContact(undefined)}
-          />
-        ) : (
-          <ContactForm onCodeSent={setContact} />
-        )}
+        <ContactVerification
+          hint={t`A new number or address gets an account by itself.`}
+          submitLabel={t`Sign in`}
+          onSubmit={signIn}
+        />
       </Card>
       <Button
         variant="plain"

@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { signOut } from '@/account/actions';
+import { deselectShop, signOut } from '@/account/actions';
 import { useSyncStore } from '@/shop';
-import { Button, CenteredScreen, EmptyState } from '@/ui';
+import { Button, CenteredScreen, EmptyState, Notice } from '@/ui';
 
 /** Shown while the device holds no usable copy of the shop. */
 export function DownloadScreen() {
   const { t } = useLingui();
-  const connection = useSyncStore((status) => status.connection);
+  const { connection, waitingCount } = useSyncStore();
   if (connection === 'connecting' || connection === 'online') {
     return (
       <CenteredScreen>
@@ -32,7 +32,15 @@ export function DownloadScreen() {
         title={t`The books cannot be opened`}
         message={messages[connection]}
       />
-      <Button variant="secondary" label={t`Sign out`} onPress={signOut} />
+      <Notice
+        tone="debt"
+        message={
+          waitingCount > 0 &&
+          t`Changes not yet synced: ${waitingCount}. They are kept on this device.`
+        }
+      />
+      <Button variant="secondary" label={t`Switch or add a shop`} onPress={deselectShop} />
+      <Button variant="plain" label={t`Sign out`} onPress={signOut} />
     </CenteredScreen>
   );
 }

@@ -1,13 +1,16 @@
 import type { Author } from '@books/ledger';
+import { t } from '@lingui/core/macro';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { signOut } from '@/account/actions';
+import { useSyncStore } from '@/shop';
 import { openShop } from '@/shop/open-shop';
 import type { OpenShop } from '@/shop/open-shop';
 import { createShopContextValue, ShopContext } from '@/shop/shop-context';
-import { CenteredScreen } from '@/ui';
+import { CenteredScreen, showToast } from '@/ui';
 import { DownloadScreen } from './DownloadScreen';
 import { StorageErrorScreen } from './StorageErrorScreen';
 
@@ -19,6 +22,7 @@ export function ShopProvider({ userId, shopId, children }: Author & { children: 
   const [result, setResult] = useState<{ openedShop?: OpenShop; error?: unknown }>({});
   const [attemptCount, setAttemptCount] = useState(0);
 
+  useEffect(signOutWhenRevoked, []);
   useEffect(() => {
     const opening = previousClose.then(() => openShop({ userId, shopId }));
     opening.then(
@@ -36,6 +40,15 @@ export function ShopProvider({ userId, shopId, children }: Author & { children: 
     );
   if (!result.openedShop) return <CenteredScreen />;
   return <OpenShopProvider openedShop={result.openedShop}>{children}</OpenShopProvider>;
+}
+
+/** A lost phone must stop showing the books once it is signed out. Its unsent changes are kept. */
+function signOutWhenRevoked(): () => void {
+  return useSyncStore.subscribe(({ connection }, previous) => {
+    if (connection !== 'signedOut' || previous.connection === 'signedOut') return;
+    signOut();
+    showToast(t`Your sign-in has expired. Sign in again.`);
+  });
 }
 
 function OpenShopProvider({ openedShop, children }: { openedShop: OpenShop; children: ReactNode }) {

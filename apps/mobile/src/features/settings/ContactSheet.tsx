@@ -1,0 +1,31 @@
+import { useLingui } from '@lingui/react/macro';
+import { saveContact } from '@/account/actions';
+import { Sheet, showToast } from '@/ui';
+import { ContactVerification } from '../sign-in/ContactVerification';
+
+export function ContactSheet({
+  onSaved,
+  onClose,
+}: {
+  onSaved: () => Promise<unknown>;
+  onClose: () => void;
+}) {
+  const { t } = useLingui();
+
+  async function saveVerifiedContact(contact: string, code: string) {
+    await saveContact(contact, code);
+    await onSaved();
+    onClose();
+    showToast(t`Saved`);
+  }
+
+  return (
+    <Sheet title={t`New number or e-mail`} onClose={onClose}>
+      <ContactVerification
+        hint={t`It replaces your present number or address.`}
+        submitLabel={t`Save`}
+        onSubmit={saveVerifiedContact}
+      />
+    </Sheet>
+  );
+}
