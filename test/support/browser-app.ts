@@ -21,6 +21,12 @@ function seedEmptyStorage(items) {
   for (const { name, value } of items) localStorage.setItem(name, value);
 }
 
+/** Playwright's own `serviceWorkers: 'block'` logs a console warning. */
+function blockServiceWorker() {
+  if (isSecureContext)
+    ServiceWorkerContainer.prototype.register = () => new Promise(() => undefined);
+}
+
 /** The app in one browser profile, driven as a user would: by roles and visible names. */
 export class BrowserApp {
   /** Console errors and warnings, uncaught exceptions, and requests to other origins. */
@@ -29,12 +35,20 @@ export class BrowserApp {
 
   /**
    * `user` is an ApiUser or undefined. An empty `profileDirectory` means a temporary one. `args` are
-   * extra Chromium arguments, and other options are Playwright's context options.
+   * extra Chromium arguments. `hasServiceWorker` lets the app cache itself, which takes time.
+   * Other options are Playwright's context options.
    */
   static async open(
     url,
     user,
-    { preferences, path = '/', profileDirectory = '', args = [], ...options } = {},
+    {
+      preferences,
+      path = '/',
+      profileDirectory = '',
+      args = [],
+      hasServiceWorker = false,
+      ...options
+    } = {},
   ) {
     // An incognito context keeps the database in memory, which is slower and is not what users get.
     const context = await chromium.launchPersistentContext(profileDirectory, {
@@ -45,6 +59,7 @@ export class BrowserApp {
       ...options,
     });
     await context.addInitScript(seedEmptyStorage, buildStorageItems(user, preferences));
+    if (!hasServiceWorker) await context.addInitScript(blockServiceWorker);
     const app = new BrowserApp(context.pages()[0], url);
     await app.openPath(path);
     return app;

@@ -5,10 +5,12 @@ import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { useSessionStore, useShopsStore } from '@/account/account-store';
 import { i18n } from '@/i18n/setup';
+import { useAppUpdates } from '@/platform/use-app-updates';
 import { usePreferences } from '@/preferences';
 import { createTheme, DialogHost, ThemeContext, ToastHost } from '@/ui';
 
 export function RootLayout() {
+  useAppUpdates();
   const isDark = useColorScheme() === 'dark';
   const isLargeType = usePreferences((preferences) => preferences.isLargeType);
   const theme = useMemo(() => createTheme(isDark, isLargeType), [isDark, isLargeType]);
