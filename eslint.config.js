@@ -78,6 +78,7 @@ export default defineConfig(
     files: ['apps/mobile/{app,src}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks, lingui },
     rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'lingui/t-call-in-function': 'error',

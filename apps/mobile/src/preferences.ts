@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { SlipPaper } from '@/features/printing/slip';
 import { plainStorage } from '@/platform/key-value-storage';
 
 /** Each language is named in itself, and so is never translated. */
@@ -13,12 +14,17 @@ interface Preferences {
   isLargeType: boolean;
   /** Set while a farmer can see the screen. */
   isProfitHidden: boolean;
+  receiptPaper: SlipPaper;
+  /** Also used for IOUs. */
+  statementPaper: SlipPaper;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   language: 'zh',
   isLargeType: false,
   isProfitHidden: false,
+  receiptPaper: '58mm',
+  statementPaper: 'A5',
 };
 
 export const usePreferences = create<Preferences>()(

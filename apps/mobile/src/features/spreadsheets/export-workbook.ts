@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useSingleFlight } from '@/forms';
+import { createFileName } from '@/platform/file-name';
 import { saveFile } from '@/platform/files';
 import type { Worksheet } from './worksheet';
 
@@ -10,8 +11,6 @@ const XLSX_TYPE = {
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   UTI: 'org.openxmlformats.spreadsheetml.sheet',
 };
-/** File systems allow 255 bytes, and a Chinese character takes three. */
-const MAX_FILE_NAME_LENGTH = 60;
 
 /**
  * Writes `sheets` as `<fileName>.xlsx` without the network. A phone opens its share sheet, and a
@@ -19,8 +18,7 @@ const MAX_FILE_NAME_LENGTH = 60;
  */
 export async function exportWorkbook(fileName: string, sheets: Worksheet[]): Promise<void> {
   const { writeWorkbook } = await import('./write-workbook');
-  const characters = [...fileName.replace(/[^\p{L}\p{N}_-]+/gu, '_')];
-  const name = `${characters.slice(0, MAX_FILE_NAME_LENGTH).join('')}.xlsx`;
+  const name = createFileName(fileName, 'xlsx');
   await saveFile({ name, bytes: await writeWorkbook(sheets), ...XLSX_TYPE });
 }
 
