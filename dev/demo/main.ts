@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { loadBooks } from '@books/ledger';
+import { createRateLimiter } from '@books/server/auth/rate-limits';
 import { findOrCreateUser } from '@books/server/auth/users';
 import { connectDatabase } from '@books/server/database/connection';
 import { migrateDatabase } from '@books/server/database/migrate';
 import { createPostgresShopStore } from '@books/server/postgres/shop-store';
 import type { Services } from '@books/server/services';
-import { createShop } from '@books/server/shops/create-shop';
+import { createNextShop } from '@books/server/shops/create-shop';
 import { createInvite, joinShop } from '@books/server/shops/invites';
 import { runCommand } from '@books/server/startup-error';
 import { pushChanges } from '@books/server/sync/push';
@@ -16,16 +16,12 @@ import { DEMO_OWNER, DEMO_SHOP_NAME, DEMO_STAFF } from './members.ts';
 
 const DAY_COUNT = 365;
 
-async function findOrCreateShop({ shopStore, getTime }: Services, ownerId: string) {
+async function findOrCreateShop(services: Services, ownerId: string) {
+  const { shopStore, getTime } = services;
   const existing = (await shopStore.listShops(ownerId)).find(({ name }) => name === DEMO_SHOP_NAME);
   const { id: shopId } =
     existing ??
-    (await createShop(shopStore, {
-      id: randomUUID(),
-      name: DEMO_SHOP_NAME,
-      ownerId,
-      createdAt: getTime(),
-    }));
+    (await createNextShop(services, { name: DEMO_SHOP_NAME, ownerId, createdAt: getTime() }));
   return shopStore.runTransaction(shopId, async (transaction) => {
     if (!transaction) throw new Error(`shopId=${shopId} is listed but does not exist`);
     return (await loadBooks(transaction.readRecords, { shopId, userId: ownerId }, [])).getShop();
@@ -42,7 +38,7 @@ async function findOrCreateStaff(
   const isMember = (await services.shopStore.listShops(userId)).some(({ id }) => id === shop.id);
   if (!isMember) {
     const { code } = await createInvite(services, { shopId: shop.id, userId: shop.ownerId }, perms);
-    await joinShop(services, userId, code, name);
+    await joinShop(services, { userId, address: 'demo', code, name });
   }
   return userId;
 }
@@ -74,6 +70,7 @@ await runCommand(async () => {
       config,
       database,
       shopStore,
+      rateLimiter: createRateLimiter(pool, config),
       codeSender: loggingCodeSender,
       getTime: Date.now,
     });

@@ -21,6 +21,7 @@ export class MemoryShopStore {
   queue = Promise.resolve();
 
   async createShop(shopId) {
+    if (this.shops.has(shopId)) return;
     const head = { version: 0, token: '', lastAdjustedAt: 0 };
     this.shops.set(shopId, {
       head,

@@ -5,12 +5,17 @@ import { Client } from 'pg';
 import { createDatabase, dropDatabase } from '../../dev/databases.ts';
 import { ApiUser } from './api-user.ts';
 
+export const TEST_AUTH_SECRET = 'secret-for-tests-only';
+
 export async function createTestDatabase() {
   const name = `farm_books_test_${randomUUID().replaceAll('-', '')}`;
-  const url = await createDatabase(name);
+  return { ...openDatabase(await createDatabase(name)), drop: () => dropDatabase(name) };
+}
+
+/** Each `query` runs on a connection of its own. */
+export function openDatabase(url) {
   return {
     url,
-    drop: () => dropDatabase(name),
     async query(sql, values) {
       const client = await new Client(url).connect();
       return (await client.query(sql, values).finally(() => client.end())).rows;
@@ -25,12 +30,12 @@ export class TestServer {
   clockOffset = 0;
   port = 0;
 
-  /** `env` holds settings. Other options are passed to `startServer`. */
-  static async start({ env, ...options } = {}) {
+  /** `env` holds settings, and `database` replaces the empty one. The rest go to `startServer`. */
+  static async start({ env, database, ...options } = {}) {
     const server = Object.assign(new TestServer(), {
       env,
       options,
-      database: await createTestDatabase(),
+      database: database ?? (await createTestDatabase()),
     });
     await server.listen();
     return server;
@@ -41,10 +46,12 @@ export class TestServer {
     this.app = await startServer({
       config: readConfig({
         DATABASE_URL: this.database.url,
-        AUTH_SECRET: 'secret-for-tests-only',
+        AUTH_SECRET: TEST_AUTH_SECRET,
         HOST: '127.0.0.1',
         PORT: String(this.port),
         LOG_LEVEL: 'error',
+        // Every test user signs in from the loopback address.
+        CODES_PER_ADDRESS_PER_HOUR: '1000000',
         ...this.env,
       }),
       codeSender: { send: async (contact, code) => this.codes.set(contact, code) },

@@ -4,12 +4,15 @@ import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@books/ledger';
 import { fastify } from 'fastify';
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 import { registerAccountRoutes } from './auth/account-routes.ts';
 import { requireSession } from './auth/require-session.ts';
 import { registerSignInRoutes } from './auth/sign-in-routes.ts';
+import { scheduleCleanup } from './database/cleanup.ts';
 import { registerEventRoutes } from './events/routes.ts';
 import { drainRequestsOnClose } from './http/drain.ts';
-import { handleError } from './http/errors.ts';
+import { handleError, HttpError } from './http/errors.ts';
+import { createLogOptions } from './http/logging.ts';
 import { registerSecurityHeaders } from './http/security-headers.ts';
 import { registerWebApp } from './http/web-app.ts';
 import type { Services } from './services.ts';
@@ -29,7 +32,9 @@ const DEFAULT_BODY_BYTES = 64 * 1024;
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const { config, database, allowedOrigins } = options;
   const app = fastify({
-    logger: { level: config.logLevel },
+    ...createLogOptions(config.logLevel),
+    trustProxy: config.isTrustedProxy,
+    frameworkErrors: handleError,
     bodyLimit: DEFAULT_BODY_BYTES,
     forceCloseConnections: true,
   });
@@ -39,13 +44,16 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   if (allowedOrigins) await app.register(cors, { origin: allowedOrigins, methods: '*' });
 
   app.get('/health', { logLevel: 'warn' }, async () => {
-    await database.selectNoFrom((builder) => builder.lit(1).as('ready')).execute();
+    await sql`select 1`.execute(database).catch(() => {
+      throw new HttpError(503, 'database_unavailable', 'PostgreSQL is unreachable');
+    });
     return { status: 'ok' };
   });
   registerSignInRoutes(app, options);
   await app.register((scope) => registerSignedInRoutes(scope, options));
   await registerWebApp(app, options.webDirectory);
   await app.register(drainRequestsOnClose);
+  scheduleCleanup(app, options);
   return app;
 }
 

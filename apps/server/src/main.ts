@@ -7,7 +7,7 @@ import { runCommand } from './startup-error.ts';
 await runCommand(async () => {
   const server = await startServer({
     config: readConfig(process.env),
-    codeSender: createCodeSender(process.env),
+    codeSender: await createCodeSender(process.env),
     webDirectory: path.join(import.meta.dirname, '../../mobile/dist/web'),
   });
   closeOnSignal(server);

@@ -1,3 +1,4 @@
+import type { RateLimiter } from './auth/rate-limits.ts';
 import type { Config } from './config.ts';
 import type { Database } from './database/tables.ts';
 import type { CodeSender } from './senders/code-sender.ts';
@@ -9,5 +10,6 @@ export interface Services {
   database: Database;
   shopStore: ShopStore;
   codeSender: CodeSender;
+  rateLimiter: RateLimiter;
   getTime: () => number;
 }

@@ -1,12 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import { createApp } from './app.ts';
 import type { AppOptions } from './app.ts';
+import { createRateLimiter } from './auth/rate-limits.ts';
 import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { createPostgresShopStore } from './postgres/shop-store.ts';
 import { StartupError } from './startup-error.ts';
 
-export type ServerOptions = Omit<AppOptions, 'database' | 'shopStore' | 'getTime'> &
+export type ServerOptions = Omit<AppOptions, 'database' | 'rateLimiter' | 'shopStore' | 'getTime'> &
   Partial<Pick<AppOptions, 'shopStore' | 'getTime'>>;
 
 /** Connects, migrates and listens. Closing the returned server releases everything. */
@@ -15,20 +16,26 @@ export async function startServer(options: ServerOptions): Promise<FastifyInstan
   const { database, pool } = await connectDatabase(databaseUrl);
   await migrateDatabase(database);
   const shopStore = options.shopStore ?? (await createPostgresShopStore(pool));
+  const rateLimiter = createRateLimiter(pool, options.config);
 
-  const app = await createApp({ getTime: Date.now, ...options, database, shopStore });
+  const app = await createApp({ getTime: Date.now, ...options, database, rateLimiter, shopStore });
   app.addHook('onClose', async () => {
     await shopStore.close();
     await database.destroy();
   });
   await app.listen({ host, port }).catch((error: Error) => {
     throw new StartupError(
-      `Cannot listen on ${host}:${port} (${error.message}). Set another PORT.`,
+      `Cannot listen on ${host}:${port} (${error.message}). Set another HOST or PORT.`,
     );
   });
   return app;
 }
 
 export function closeOnSignal(server: FastifyInstance): void {
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      server.log.info({ signal }, 'shutting down');
+      void server.close();
+    });
+  }
 }

@@ -38,3 +38,22 @@ test('the first use of a new pair revokes the old refresh token', async () => {
 
   await expect(refreshSession(oldSession)).rejects.toMatchObject({ status: 401 });
 });
+
+test('a refresh token is not a session token', async () => {
+  user.session = { sessionToken: user.session.refreshToken };
+
+  await expect(user.request('/shops')).rejects.toMatchObject({ status: 401 });
+});
+
+test('a device that was off for 300 days can still refresh', async () => {
+  server.clockOffset += 300 * DAY_MS;
+
+  expect(await refreshSession(user.session)).toMatchObject({ userId: user.userId });
+});
+
+test('repeating a refresh stores at most 20 unused pairs', async () => {
+  for (let attempt = 0; attempt < 25; attempt++) await refreshSession(user.session);
+
+  const sql = 'select from token_pairs where user_id = $1 and not is_used';
+  expect(await server.database.query(sql, [user.userId])).toHaveLength(20);
+});

@@ -12,7 +12,12 @@ export function getContactKind(contact: string): ContactKind {
 
 /** Returns the one spelling of a contact: an E.164 phone number or a lower-case e-mail address. */
 export function normalizeContact(input: string): string {
-  const contact = input.normalize('NFKC').trim().toLowerCase();
+  // A pasted number can carry invisible format characters, such as direction marks.
+  const contact = input
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
   if (emailSchema.isValidSync(contact)) return contact;
   const phone = parsePhoneNumberFromString(contact, { defaultCountry: 'CN', extract: false });
   if (phone?.isValid()) return phone.number;

@@ -13,7 +13,8 @@ declare module 'fastify' {
 export function requireSession(scope: FastifyInstance, services: Services): void {
   scope.decorateRequest('userId', '');
   scope.decorateRequest('deviceId', '');
-  scope.addHook('onRequest', async (request) => {
+  scope.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     const { userId, deviceId } = await authenticateToken(services, 'session', token);
     request.userId = userId;

@@ -11,8 +11,10 @@ import { generateToken, hashSecret } from './secrets.ts';
 
 const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 /** Longer than a shop's off season. */
-const REFRESH_LIFETIME_MS = 365 * DAY_MS;
+export const REFRESH_LIFETIME_MS = 365 * DAY_MS;
 const LAST_SEEN_PRECISION_MS = 5 * MINUTE_MS;
+/** Bounds the rows that repeated refreshes with one token can create. */
+const MAX_UNUSED_PAIRS = 20;
 
 export interface SignedInDevice {
   userId: string;
@@ -34,7 +36,9 @@ export async function createSession(
 }
 
 export async function refreshSession(services: Services, refreshToken: string): Promise<Session> {
-  return issueTokenPair(services, await authenticateToken(services, 'refresh', refreshToken));
+  const device = await authenticateToken(services, 'refresh', refreshToken);
+  await deleteOldestUnusedPairs(services.database, device.deviceId);
+  return issueTokenPair(services, device);
 }
 
 export async function authenticateToken(
@@ -102,6 +106,18 @@ async function activateTokenPair(
       .where('sessionHash', '<>', sessionHash)
       .execute();
   });
+}
+
+/** Leaves room for one more pair within MAX_UNUSED_PAIRS. */
+async function deleteOldestUnusedPairs(database: Database, deviceId: string): Promise<void> {
+  const oldestPairs = database
+    .selectFrom('tokenPairs')
+    .select('sessionHash')
+    .where('deviceId', '=', deviceId)
+    .where('isUsed', '=', false)
+    .orderBy('sessionExpiresAt', 'desc')
+    .offset(MAX_UNUSED_PAIRS - 1);
+  await database.deleteFrom('tokenPairs').where('sessionHash', 'in', oldestPairs).execute();
 }
 
 async function updateLastSeen(database: Database, deviceId: string, now: number): Promise<void> {

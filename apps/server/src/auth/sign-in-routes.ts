@@ -18,7 +18,7 @@ const refreshSchema = object({ refreshToken: textSchema }).required();
 export function registerSignInRoutes(app: FastifyInstance, services: Services): void {
   app.post('/auth/request-code', async (request) => {
     const { contact } = parseWithSchema(requestCodeSchema, request.body);
-    await sendCode(services, normalizeContact(contact));
+    await sendCode(services, request, normalizeContact(contact));
     return {};
   });
 

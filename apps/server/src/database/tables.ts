@@ -23,6 +23,7 @@ export interface Tables {
     expiresAt: number;
     usedBy: string | null;
   };
+  rateLimits: { key: string; points: number; expire: number | null };
   tillCounters: { shopId: string; lastNumber: number };
   events: { name: string; at: number; receivedAt: number };
 }

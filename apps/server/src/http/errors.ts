@@ -14,6 +14,15 @@ export class HttpError extends Error implements ErrorResponse {
   }
 }
 
+export class RateLimitError extends HttpError {
+  readonly retryAfterSeconds: number;
+
+  constructor(limitName: string, retryAfterSeconds: number) {
+    super(429, 'rate_limited', `limit=${limitName} is reached, retry in ${retryAfterSeconds} s`);
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
 const CODES_BY_STATUS: Record<number, string> = {
   404: 'not_found',
   413: 'request_too_large',
@@ -23,8 +32,8 @@ const CODES_BY_STATUS: Record<number, string> = {
 /** Gives every failure the `{code, message}` body. */
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const httpError = convertToHttpError(error);
-  // A database error's other properties can quote the values of a row.
-  if (!httpError) request.log.error({ code: error.code, stack: error.stack }, 'request failed');
+  if (!httpError) request.log.error({ req: request, err: error }, 'request failed');
+  if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
   const { statusCode, code, message } =
     httpError ?? new HttpError(500, 'server_error', 'internal server error');
   return reply.code(statusCode).send({ code, message });

@@ -1,5 +1,9 @@
 import { escapeLiteral } from 'pg';
 import type { Pool, PoolClient, QueryResult, QueryResultRow } from 'pg';
+import { StartupError } from '../startup-error.ts';
+
+/** Policies bind neither a superuser nor a table's owner. They do bind this predefined role. */
+const SCOPED_ROLE = 'pg_database_owner';
 
 interface TransactionScope {
   mode: 'read write' | 'isolation level repeatable read read only';
@@ -16,16 +20,16 @@ export type ScopedTransactionRunner = <Row extends QueryResultRow, Result>(
 
 /** Returns a function that runs transactions under row-level security, whoever the pool's user is. */
 export async function createScopedTransactionRunner(pool: Pool): Promise<ScopedTransactionRunner> {
-  const { rowCount } = await pool.query(
-    'select from pg_roles where rolname = current_user and (rolsuper or rolbypassrls)',
-  );
-  // Policies do not bind a superuser. This predefined role is bound, and needs no cluster-wide setup.
-  const roleStatement = rowCount ? 'set local role pg_database_owner;' : '';
+  const { rowCount } = await pool.query(`select where pg_has_role('${SCOPED_ROLE}', 'member')`);
+  if (!rowCount)
+    throw new StartupError(
+      'The user in DATABASE_URL must own the database. Run ALTER DATABASE … OWNER TO that user.',
+    );
 
   return async ({ mode, setting: [name, value], firstQuery }, action) => {
     const client = await pool.connect();
     try {
-      const preamble = `begin ${mode}; ${roleStatement} set local ${name} = ${escapeLiteral(value)};`;
+      const preamble = `begin ${mode}; set local role ${SCOPED_ROLE}; set local ${name} = ${escapeLiteral(value)};`;
       // pg returns one result for each statement of a multi-statement query.
       const results = (await client.query(preamble + firstQuery)) as unknown as QueryResult[];
       const result = await action(client, results.at(-1)?.rows ?? []);

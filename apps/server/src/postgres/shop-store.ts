@@ -21,7 +21,9 @@ export async function createPostgresShopStore(pool: Pool): Promise<ShopStore> {
     ...startCommitListener(pool.options),
 
     async createShop(shopId) {
-      await pool.query('insert into shop_heads (shop_id) values ($1)', [shopId]);
+      await pool.query('insert into shop_heads (shop_id) values ($1) on conflict do nothing', [
+        shopId,
+      ]);
     },
 
     listShops(userId) {

@@ -1,9 +1,14 @@
 import { createTransport } from 'nodemailer';
-import { CODE_LIFETIME_MINUTES } from './code-sender.ts';
+import { CODE_LIFETIME_MINUTES, SEND_TIMEOUT_MS } from './code-sender.ts';
 import type { CodeSender } from './code-sender.ts';
 
-export function createSmtpSender(url: string, from: string): CodeSender {
-  const transport = createTransport(url);
+export function createSmtpSender(url: URL, from: string): CodeSender {
+  const transport = createTransport({
+    url: url.href,
+    connectionTimeout: SEND_TIMEOUT_MS,
+    greetingTimeout: SEND_TIMEOUT_MS,
+    socketTimeout: SEND_TIMEOUT_MS,
+  });
   return {
     async send(contact, code) {
       await transport.sendMail({

@@ -36,31 +36,54 @@ export async function createInvite(
   return inserted ? { code, expiresAt } : createInvite(services, author, perms);
 }
 
-export async function joinShop(
-  services: Services,
-  userId: string,
-  code: string,
-  name: string,
-): Promise<ShopSummary> {
-  const codeHash = hashSecret(
-    services.config,
-    code.normalize('NFKC').replace(/\s/g, '').toUpperCase(),
-  );
-  const inviteUpdate = services.database.updateTable('invites').where('codeHash', '=', codeHash);
-  // Claiming the invite in one statement lets only one of several simultaneous users have it.
-  const invite = await inviteUpdate
-    .set({ usedBy: userId })
-    .where('usedBy', 'is', null)
-    .where('expiresAt', '>', services.getTime())
-    .returning(['shopId', 'perms'])
-    .executeTakeFirst();
-  if (!invite) throw new HttpError(400, 'invite_invalid', 'Invite code invalid or expired');
+interface JoinRequest {
+  userId: string;
+  address: string;
+  code: string;
+  /** The new member's name. */
+  name: string;
+}
+
+export async function joinShop(services: Services, request: JoinRequest): Promise<ShopSummary> {
+  const { codeHash, shopId, perms } = await claimInvite(services, request);
   try {
-    return await addMember(services, { shopId: invite.shopId, userId }, name, invite.perms);
+    return await addMember(services, { shopId, userId: request.userId }, request.name, perms);
   } catch (error) {
-    await inviteUpdate.set({ usedBy: null }).execute();
+    // After any error but a refusal the commit may have succeeded, so the invite stays used.
+    if (error instanceof HttpError) await releaseInvite(services, codeHash);
     throw error;
   }
+}
+
+async function claimInvite(
+  { database, config, rateLimiter, getTime }: Services,
+  { userId, address, code }: JoinRequest,
+) {
+  // Every attempt counts until it proves right, so simultaneous guesses cannot exceed the limits.
+  const guessLimits = { inviteGuessesPerAddress: address, inviteGuessesPerUser: userId };
+  await rateLimiter.consume(guessLimits);
+
+  const normalizedCode = code.normalize('NFKC').replace(/\s/g, '').toUpperCase();
+  // Claiming the invite in one statement lets only one of several simultaneous users have it.
+  const invite = await database
+    .updateTable('invites')
+    .set({ usedBy: userId })
+    .where('codeHash', '=', hashSecret(config, normalizedCode))
+    .where('usedBy', 'is', null)
+    .where('expiresAt', '>', getTime())
+    .returning(['codeHash', 'shopId', 'perms'])
+    .executeTakeFirst();
+  if (!invite) throw new HttpError(400, 'invite_invalid', 'Invite code invalid or expired');
+  await rateLimiter.refund(guessLimits);
+  return invite;
+}
+
+async function releaseInvite({ database }: Services, codeHash: string): Promise<void> {
+  await database
+    .updateTable('invites')
+    .set({ usedBy: null })
+    .where('codeHash', '=', codeHash)
+    .execute();
 }
 
 function addMember(

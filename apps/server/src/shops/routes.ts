@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   createPermissions,
   createTextSchema,
@@ -9,8 +8,9 @@ import {
 } from '@books/ledger';
 import type { FastifyInstance } from 'fastify';
 import { number, object } from 'yup';
+import { getClientAddress } from '../auth/rate-limits.ts';
 import type { Services } from '../services.ts';
-import { createShop } from './create-shop.ts';
+import { createNextShop } from './create-shop.ts';
 import { createInvite, joinShop } from './invites.ts';
 import { authorizeMember, getAuthor } from './membership.ts';
 import { allocateTillNumber } from './tills.ts';
@@ -35,8 +35,7 @@ export function registerShopRoutes(app: FastifyInstance, services: Services): vo
 
   app.post('/shops', (request) => {
     const { name, utcOffsetMinutes } = parseWithSchema(shopSchema, request.body);
-    return createShop(shopStore, {
-      id: randomUUID(),
+    return createNextShop(services, {
       name: name.trim(),
       utcOffsetMinutes,
       ownerId: request.userId,
@@ -46,7 +45,12 @@ export function registerShopRoutes(app: FastifyInstance, services: Services): vo
 
   app.post('/shops/join', (request) => {
     const { code, name = '' } = parseWithSchema(joinSchema, request.body);
-    return joinShop(services, request.userId, code, name.trim());
+    return joinShop(services, {
+      userId: request.userId,
+      address: getClientAddress(request),
+      code,
+      name: name.trim(),
+    });
   });
 
   app.post('/shops/:shopId/invites', async (request) => {

@@ -67,7 +67,7 @@ export interface ShopSnapshot {
 
 /** Loading and writing of shops' books. It holds no rule. */
 export interface ShopStore {
-  /** Creates the head of a shop that has no records yet. */
+  /** Creates the head of a shop that has no records yet, unless the shop exists. */
   createShop(shopId: string): Promise<void>;
   listShops(userId: string): Promise<ShopSummary[]>;
   /** Runs `action` atomically, one at a time for each shop. It gets undefined for an unknown shop. */

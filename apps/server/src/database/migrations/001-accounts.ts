@@ -43,6 +43,13 @@ export const ACCOUNTS_SQL = `
     used_by uuid references users
   );
 
+  -- The layout that rate-limiter-flexible expects.
+  create table rate_limits (
+    key text primary key,
+    points integer not null,
+    expire bigint
+  );
+
   create table till_counters (
     shop_id uuid primary key,
     last_number integer not null

@@ -1,0 +1,93 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import path from 'node:path';
+import { ApiUser } from './api-user.ts';
+import { SmtpInbox } from './smtp-inbox.ts';
+import { createTestDatabase, TEST_AUTH_SECRET } from './test-server.ts';
+
+const BUILD_DIRECTORY = path.join(import.meta.dirname, '../../apps/server/dist');
+
+/** A process that runs one entry point of the built server, with only `env` as its environment. */
+export class ServerProcess {
+  /** Standard output and standard error so far. */
+  output = '';
+
+  constructor(entryPoint, env) {
+    this.child = spawn(process.execPath, [path.join(BUILD_DIRECTORY, `${entryPoint}.js`)], { env });
+    for (const stream of [this.child.stdout, this.child.stderr]) {
+      stream.setEncoding('utf8').on('data', (text) => (this.output += text));
+    }
+    this.exited = once(this.child, 'close').then(([exitCode]) => ({
+      exitCode,
+      output: this.output,
+    }));
+  }
+
+  /** Resolves to the server's URL. */
+  waitUntilListening() {
+    return new Promise((resolve, reject) => {
+      this.child.stdout.on('data', () => {
+        const url = /listening at (http:[^"]+)"/.exec(this.output)?.[1];
+        if (url) resolve(url);
+      });
+      this.exited.then(({ output }) => reject(new Error(`the server exited: ${output}`)));
+    });
+  }
+
+  /** Resolves to `{ exitCode, output }`. */
+  stop(signal = 'SIGTERM') {
+    this.child.kill(signal);
+    return this.exited;
+  }
+}
+
+/** Any number of built server processes that share a database and an SMTP server. */
+export class Deployment {
+  servers = [];
+
+  static async create(database) {
+    return Object.assign(new Deployment(), {
+      database: database ?? (await createTestDatabase()),
+      inbox: await SmtpInbox.start(),
+    });
+  }
+
+  spawnServer(env) {
+    const server = new ServerProcess('main', {
+      DATABASE_URL: this.database.url,
+      AUTH_SECRET: TEST_AUTH_SECRET,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      ...this.inbox.settings,
+      ...env,
+    });
+    this.servers.push(server);
+    return server;
+  }
+
+  async startServer(env) {
+    const server = this.spawnServer(env);
+    server.url = await server.waitUntilListening();
+    return server;
+  }
+
+  signIn(server, contact = `${randomUUID()}@example.com`) {
+    return ApiUser.signIn(server.url, contact, () => this.inbox.readCode(contact));
+  }
+
+  async createOwner(server) {
+    return (await this.signIn(server)).createShop();
+  }
+
+  async dispose() {
+    await Promise.all(this.servers.map((server) => server.stop('SIGKILL')));
+    await this.inbox.close();
+    await this.database.drop();
+  }
+}
+
+/** Runs the built `audit-books` command. Resolves to `{ exitCode, output }`. */
+export function runAudit(database) {
+  return new ServerProcess('audit-books', { DATABASE_URL: database.url }).exited;
+}
