@@ -26,6 +26,7 @@ export * from './fifo/book-order.ts';
 export { calculateCostAtRate } from './fifo/incoming.ts';
 export { createInventory } from './fifo/inventory.ts';
 export * from './labels.ts';
+export { createUnappliedFigures } from './fifo/revert-line.ts';
 export * from './limits.ts';
 export * from './numbers/decimal.ts';
 export * from './numbers/money.ts';
