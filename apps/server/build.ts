@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', 'import-process': 'src/imports/import-process.ts' },
   outdir: 'dist',
   bundle: true,
   sourcemap: true,

@@ -15,6 +15,7 @@ import { handleError, HttpError } from './http/errors.ts';
 import { createLogOptions } from './http/logging.ts';
 import { registerSecurityHeaders } from './http/security-headers.ts';
 import { registerWebApp } from './http/web-app.ts';
+import { registerImportRoutes } from './imports/routes.ts';
 import type { Services } from './services.ts';
 import { registerShopRoutes } from './shops/routes.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
@@ -68,4 +69,5 @@ async function registerSignedInRoutes(scope: FastifyInstance, services: Services
   registerShopRoutes(scope, services);
   registerSyncRoutes(scope, services);
   registerEventRoutes(scope, services);
+  await scope.register((importScope) => registerImportRoutes(importScope, services));
 }
