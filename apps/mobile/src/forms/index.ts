@@ -2,6 +2,7 @@ export * from './changed-fields';
 export * from './field-schemas';
 export * from './fields';
 export * from './FormScreen';
+export * from './parse-input';
 export * from './use-change-form';
 export * from './use-discard-guard';
 export * from './use-request';

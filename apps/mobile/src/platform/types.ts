@@ -24,3 +24,6 @@ export class StorageUnavailableError extends Error {
     this.reason = reason;
   }
 }
+
+/** Calls `onPress` when `key` (`f2`, `down`) is pressed on the topmost screen, also in a field. */
+export type UseShortcut = (key: string, onPress: () => unknown) => void;

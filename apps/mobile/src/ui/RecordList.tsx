@@ -23,6 +23,7 @@ interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'extraData'> 
   getGroup?: (item: Item) => string;
   renderGroupHeader?: (group: string) => ReactElement;
   header?: ReactElement;
+  footer?: ReactElement;
   empty: ReactElement;
   onEndReached?: (itemCount: number) => void;
 }
@@ -35,6 +36,7 @@ export function RecordList<Item>({
   getGroup = () => '',
   renderGroupHeader,
   header,
+  footer,
   empty,
   onEndReached,
   extraData,
@@ -67,6 +69,7 @@ export function RecordList<Item>({
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ paddingBottom: SPACE.sm }}
+      ListFooterComponent={footer}
       ListEmptyComponent={items && empty}
       onEndReached={() => onEndReached?.(items?.length ?? 0)}
       contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg }}

@@ -9,7 +9,7 @@ import { useTheme } from './theme';
 
 interface SearchFieldProps extends Pick<
   ComponentProps<typeof TextInput>,
-  'autoFocus' | 'onSubmitEditing' | 'ref'
+  'autoFocus' | 'blurOnSubmit' | 'onSubmitEditing' | 'ref' | 'selectTextOnFocus'
 > {
   /** The placeholder and accessible name. */
   label: string;

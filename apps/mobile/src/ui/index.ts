@@ -23,3 +23,4 @@ export * from './theme';
 export * from './toasts';
 export * from './tokens';
 export * from './Touchable';
+export * from './use-soft-keyboard';

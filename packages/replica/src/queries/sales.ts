@@ -1,41 +1,126 @@
 import type { TimeRange, Visible } from '@books/ledger';
-import { Q } from '@nozbe/watermelondb';
+import { orderBy } from 'es-toolkit';
+import { normalizeSearchText } from '../storage/search-keys.ts';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { getCustomer } from './customers.ts';
 import type { Customer } from './customers.ts';
 import type { Product } from './products.ts';
+import { searchRecords } from './search.ts';
+import type { SearchOptions } from './search.ts';
 
 export type Sale = Visible<'sales'>;
+export type SaleReturn = Visible<'saleReturns'>;
+
+/** A search lists the documents of at most this many matching customers. */
+const MAX_MATCHED_CUSTOMERS = 500;
+const ALL_TIME: TimeRange = { from: 0, to: Number.MAX_SAFE_INTEGER };
+
+/** Selects the ids in the JSON array bound as `?1`, and the ids of customers merged into them. */
+export const CUSTOMER_IDS_SQL = `
+  with recursive family(id) as (
+    select value from json_each(?1)
+    union select customers.id from customers join family on mergedIntoId = family.id
+  ) select id from family`;
+
+export type JournalEntry = (
+  { collection: 'sales'; document: Sale } | { collection: 'saleReturns'; document: SaleReturn }
+) & { customer: Customer | undefined; products: Record<string, Product> };
+
+interface JournalFilter extends SearchOptions {
+  range?: TimeRange;
+}
+
+/** Lists sales and customer returns, newest first. `search` matches a receipt number or a customer. */
+export async function listSalesJournal(
+  database: ShopDatabase,
+  { search = '', range = ALL_TIME, limit }: JournalFilter,
+): Promise<JournalEntry[]> {
+  const text = normalizeSearchText(search).trim();
+  const customerIds = text ? await findCustomerIds(database, text) : [];
+
+  function listDocuments<Name extends 'sales' | 'saleReturns'>(table: Name) {
+    // The unary plus keeps each half of the search on its own covering index.
+    const condition = text
+      ? `rowid in (select rowid from (
+           select rowid, at from ${table}
+           where customerId in (${CUSTOMER_IDS_SQL}) and +at >= ?3 and +at < ?4
+           union select rowid, at from ${table}
+           where instr(receiptNumber, ?2) and +at >= ?3 and +at < ?4
+           order by at desc limit ?5))`
+      : 'at >= ?3 and at < ?4';
+    const sql = `select * from ${table} where ${condition} order by at desc limit ?5`;
+    return database.listBySql(table, sql, [
+      JSON.stringify(customerIds),
+      text,
+      range.from,
+      range.to,
+      limit,
+    ]);
+  }
+
+  const sales = await listDocuments('sales');
+  const returns = await listDocuments('saleReturns');
+  const entries = orderBy(
+    [
+      ...sales.map((document) => ({ collection: 'sales' as const, document })),
+      ...returns.map((document) => ({ collection: 'saleReturns' as const, document })),
+    ],
+    [({ document }) => document.at, ({ document }) => document.createdAt],
+    ['desc', 'desc'],
+  ).slice(0, limit);
+  const documents = entries.map((entry) => entry.document);
+  const products = await indexLineProducts(database, documents);
+  const customers = await indexDocumentCustomers(database, documents);
+  return entries.map((entry) => ({
+    ...entry,
+    customer: customers[entry.document.customerId ?? ''],
+    products,
+  }));
+}
+
+async function findCustomerIds(database: ShopDatabase, search: string): Promise<string[]> {
+  const options = { search, limit: MAX_MATCHED_CUSTOMERS };
+  const customers = await searchRecords(database, 'customers', options, { conditions: [] });
+  return customers.map((customer) => customer.id);
+}
 
 export interface SaleView {
   sale: Sale;
   customer: Customer | undefined;
   products: Record<string, Product>;
-}
-
-export async function listSales(
-  database: ShopDatabase,
-  { range, limit }: { range?: TimeRange; limit: number },
-): Promise<SaleView[]> {
-  const conditions = range ? [Q.where('at', Q.between(range.from, range.to - 1))] : [];
-  return createViews(
-    database,
-    await database.list('sales', ...conditions, Q.sortBy('at', Q.desc), Q.take(limit)),
-  );
+  /** The sale's posted returns, oldest first. */
+  returns: SaleReturn[];
 }
 
 export async function getSaleView(
   database: ShopDatabase,
-  saleId: string,
+  saleId: string | undefined,
 ): Promise<SaleView | undefined> {
-  return (await createViews(database, await database.listByIds('sales', [saleId])))[0];
+  const sale = await database.find('sales', saleId);
+  if (!sale) return undefined;
+  const returns = await database.listByIds('saleReturns', sale.returnIds ?? []);
+  return {
+    sale,
+    customer: await getCustomer(database, sale.customerId),
+    products: await indexLineProducts(database, [sale]),
+    returns: orderBy(returns, ['at'], ['asc']),
+  };
 }
 
-async function createViews(database: ShopDatabase, sales: Sale[]): Promise<SaleView[]> {
-  const customers = await database.indexByIds(
+export function indexLineProducts(
+  database: ShopDatabase,
+  documents: { lines: { productId: string }[] }[],
+): Promise<Record<string, Product>> {
+  const productIds = documents.flatMap(({ lines }) => lines.map((line) => line.productId));
+  return database.indexByIds('products', productIds);
+}
+
+export function indexDocumentCustomers(
+  database: ShopDatabase,
+  documents: { customerId?: string }[],
+): Promise<Record<string, Customer>> {
+  return database.indexByIds(
     'customers',
-    sales.map((sale) => sale.customerId),
+    documents.map(({ customerId }) => customerId),
   );
-  const productIds = sales.flatMap((sale) => sale.lines.map((line) => line.productId));
-  const products = await database.indexByIds('products', productIds);
-  return sales.map((sale) => ({ sale, customer: customers[sale.customerId ?? ''], products }));
 }

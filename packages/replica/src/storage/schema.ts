@@ -63,7 +63,7 @@ const INDEXES: Partial<Record<Table, string[]>> = {
   outbox: ['sequence', 'status, appliedAt'],
   products: ['searchKey', 'barcode', 'traceKey'],
   customers: ['searchKey', 'balance', 'mergedIntoId', 'village, name'],
-  sales: ['customerId, at'],
+  sales: ['customerId, at', 'receiptNumber, at'],
   purchases: ['supplierId, at'],
   buyerRecords: ['saleId'],
   batches: ['productId, qtyLeft', 'expiresOn, qtyLeft'],

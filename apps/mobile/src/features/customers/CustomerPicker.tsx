@@ -1,6 +1,7 @@
 import { listCustomersForBill } from '@books/replica/queries/customers';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
+import { HAS_HARDWARE_KEYBOARD } from '@/platform/shortcuts';
 import { useShop, useShopQuery } from '@/shop';
 import { Button, RecordList, SearchField, Sheet, usePageLimit } from '@/ui';
 import { CustomerRow } from './CustomerRow';
@@ -11,16 +12,25 @@ interface CustomerPickerProps {
   /** A customer to leave out of the list. */
   excludedId?: string;
   onPick: (customerId: string) => void;
+  /** Adds a button that takes the customer off a bill. */
+  onPickWalkIn?: () => void;
   onClose: () => void;
 }
 
-export function CustomerPicker({ excludedId, onPick, onClose }: CustomerPickerProps) {
+export function CustomerPicker({ excludedId, onPick, onPickWalkIn, onClose }: CustomerPickerProps) {
   const { t } = useLingui();
   const [search, setSearch] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const { canMakeChange } = useShop();
+  const { canMakeChange, replica } = useShop();
   const { limit, onEndReached } = usePageLimit();
   const customers = useShopQuery(listCustomersForBill, { search, limit });
+
+  // A fast typist presses Enter before `customers` has loaded, so the search is run again.
+  async function pickOnlyMatch(): Promise<void> {
+    const [match, otherMatch] = await listCustomersForBill(replica.database, { search, limit: 2 });
+    if (match && !otherMatch && match.id !== excludedId) onPick(match.id);
+  }
+
   return (
     <Sheet
       isList
@@ -30,7 +40,10 @@ export function CustomerPicker({ excludedId, onPick, onClose }: CustomerPickerPr
         <SearchField
           label={t`Name, initials, village or phone`}
           value={search}
+          autoFocus={HAS_HARDWARE_KEYBOARD}
+          blurOnSubmit={!HAS_HARDWARE_KEYBOARD}
           onChangeText={setSearch}
+          onSubmitEditing={pickOnlyMatch}
         />
       }
       footer={
@@ -50,6 +63,11 @@ export function CustomerPicker({ excludedId, onPick, onClose }: CustomerPickerPr
         renderItem={(customer) => (
           <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />
         )}
+        header={
+          onPickWalkIn && (
+            <Button variant="plain" label={t`Change to walk-in`} onPress={onPickWalkIn} />
+          )
+        }
         empty={<NoCustomers isFiltered={search !== ''} />}
         onEndReached={onEndReached}
       />

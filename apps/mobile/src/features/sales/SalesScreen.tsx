@@ -1,40 +1,122 @@
-import { getShopDate } from '@books/ledger';
-import { listSales } from '@books/replica/queries/sales';
+import { formatMoney, getMonthStart, getShopDate, getTimeRange } from '@books/ledger';
+import type { DateRange } from '@books/ledger';
+import { listSalesJournal } from '@books/replica/queries/sales';
+import { getSalesTotals } from '@books/replica/queries/sales-totals';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { formatDayHeading } from '@/i18n/formats';
+import { useState } from 'react';
+import { formatDayHeading, joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery, useToday } from '@/shop';
-import { Button, EmptyState, RecordList, Screen, Section, usePageLimit } from '@/ui';
-import { SaleRow } from './SaleRow';
+import {
+  Button,
+  EmptyState,
+  RecordList,
+  Row,
+  Screen,
+  SearchField,
+  Section,
+  Text,
+  usePageLimit,
+} from '@/ui';
+import { PeriodPicker } from '../periods/PeriodPicker';
+import { JournalRow } from './JournalRow';
 
 export function SalesScreen() {
   const { t } = useLingui();
-  const { shop } = useShop();
+  const { shop, canMakeChange } = useShop();
   const today = useToday();
+  const [search, setSearch] = useState('');
+  const [period, setPeriod] = useState<DateRange>();
   const { limit, onEndReached } = usePageLimit();
-  const views = useShopQuery(listSales, { limit });
+  const range = period && getTimeRange(period, shop.utcOffsetMinutes);
+  const entries = useShopQuery(listSalesJournal, { search, range, limit });
+
+  const periodToggle = (
+    <Button
+      variant="plain"
+      icon={period ? 'close' : 'calendar-range-outline'}
+      label={period ? t`All dates` : t`By date`}
+      onPress={() => setPeriod(period ? undefined : { start: getMonthStart(today), end: today })}
+    />
+  );
+  const toolbar = (
+    <>
+      <SearchField label={t`Customer or receipt no.`} value={search} onChangeText={setSearch} />
+      {period && <PeriodPicker value={period} onChange={setPeriod} />}
+    </>
+  );
+  const footer = (
+    <Row align="stretch">
+      {canMakeChange('saleReturn.post') && (
+        <Button
+          variant="secondary"
+          icon="keyboard-return"
+          label={t`Return goods`}
+          onPress={() => router.push('/sale-returns/new')}
+        />
+      )}
+      <Button fill icon="plus" label={t`New sale`} onPress={() => router.push('/sales/new')} />
+    </Row>
+  );
   return (
     <Screen
       isTab
       isList
       title={t({ message: 'Sales', context: 'tab' })}
-      footer={<Button icon="plus" label={t`New sale`} onPress={() => router.push('/sales/new')} />}
+      headerActions={periodToggle}
+      toolbar={toolbar}
+      footer={footer}
     >
       <RecordList
-        items={views}
-        getKey={({ sale }) => sale.id}
-        getGroup={({ sale }) => getShopDate(sale.at, shop.utcOffsetMinutes)}
-        renderGroupHeader={(date) => <Section title={formatDayHeading(date, today)} />}
-        renderItem={(view) => <SaleRow view={view} />}
-        empty={
-          <EmptyState
-            icon="receipt-text-outline"
-            title={t`No sales yet`}
-            message={t`Tap New sale to record the first one.`}
-          />
+        items={entries}
+        getKey={({ document }) => document.id}
+        getGroup={({ document }) => getShopDate(document.at, shop.utcOffsetMinutes)}
+        renderGroupHeader={(date) =>
+          search ? (
+            <Section title={formatDayHeading(date, today)} />
+          ) : (
+            <DayHeader key={date} date={date} />
+          )
         }
+        renderItem={(entry) => <JournalRow entry={entry} />}
+        empty={<NoSales isFiltered={search !== '' || period !== undefined} />}
         onEndReached={onEndReached}
       />
     </Screen>
+  );
+}
+
+/** Shows the totals of the whole day, net of returns, however many of its rows are loaded. */
+function DayHeader({ date }: { date: string }) {
+  const { shop } = useShop();
+  const today = useToday();
+  const totals = useShopQuery(
+    getSalesTotals,
+    getTimeRange({ start: date, end: date }, shop.utcOffsetMinutes),
+  );
+  const saleCount = totals?.saleCount ?? 0;
+  const summary =
+    totals &&
+    joinDetails(plural(saleCount, { one: '# sale', other: '# sales' }), formatMoney(totals.total));
+  return (
+    <Section title={formatDayHeading(date, today)} action={<Text tone="muted">{summary}</Text>} />
+  );
+}
+
+function NoSales({ isFiltered }: { isFiltered: boolean }) {
+  const { t } = useLingui();
+  return isFiltered ? (
+    <EmptyState
+      icon="magnify"
+      title={t`No sale matches`}
+      message={t`Try other dates, the customer’s initials or the number on the receipt.`}
+    />
+  ) : (
+    <EmptyState
+      icon="receipt-text-outline"
+      title={t`No sales yet`}
+      message={t`Tap New sale to record the first one.`}
+    />
   );
 }

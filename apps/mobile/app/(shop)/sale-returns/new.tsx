@@ -1,0 +1,4 @@
+import { requirePermission } from '@/features/navigation/require-permission';
+import { NewSaleReturnScreen } from '@/features/sale-returns/NewSaleReturnScreen';
+
+export default requirePermission('voidSale', NewSaleReturnScreen);

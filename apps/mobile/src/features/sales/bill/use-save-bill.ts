@@ -1,0 +1,81 @@
+import { formatMoney } from '@books/ledger';
+import { getPriceList } from '@books/replica/queries/bills';
+import { getCustomer } from '@books/replica/queries/customers';
+import type { Customer } from '@books/replica/queries/customers';
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useSingleFlight } from '@/forms';
+import { useShop } from '@/shop';
+import { confirmAction } from '@/ui';
+import { buildBuyerChanges } from '../../buyer-records/buyer-form';
+import { listProductIds } from './bill';
+import type { Bill } from './bill';
+import { convertBillToSale } from './bill-conversion';
+import type { BillEditor } from './bill-editor';
+import { getPriorBalance, parsePayment } from './bill-payment';
+import type { Settlement } from './bill-payment';
+import { priceBill } from './bill-pricing';
+
+export interface SaveBillOptions {
+  /** Returns the settings to write in the transaction that saves the sale. */
+  getSavedSettings?: () => Record<string, unknown>;
+  onSaved?: () => void;
+}
+
+/** Returns a function that saves the bill once and opens its receipt, or shows why it cannot. */
+export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: SaveBillOptions) {
+  const { database } = useShop().replica;
+  const { replaced, defaultDate, getDocumentTime, saveChanges, setSaveError } = editor;
+
+  // The rendered figures can lag behind the last tap, so the bill is priced again here.
+  async function postBill(bill: Bill, settlement: Settlement): Promise<boolean> {
+    const priceList = await getPriceList(database, listProductIds(bill));
+    const pricing = priceBill(bill, priceList, bill.date ?? defaultDate);
+    const payment = parsePayment(bill, pricing.total, settlement);
+    const error =
+      pricing.lines.length === 0
+        ? t`Add a product first.`
+        : (payment.paidError ?? payment.secondAmountError);
+    setSaveError(error);
+    if (error) return false;
+
+    const customer = await getCustomer(database, bill.customerId);
+    const unpaid = pricing.total - payment.paid;
+    const newBalance = getPriorBalance(customer, replaced) + unpaid;
+    if (customer && unpaid > 0 && !(await confirmNewBalance(customer, newBalance))) return false;
+
+    const data = {
+      ...convertBillToSale(bill, pricing, payment),
+      replaces: replaced?.id,
+      at: bill.date === undefined ? undefined : getDocumentTime(bill.date),
+    };
+    const buyerChanges = buildBuyerChanges(bill.id, Object.values(priceList.products), bill.buyer);
+    return saveChanges([{ type: 'sale.post', data }, ...buyerChanges], getSavedSettings?.());
+  }
+
+  return useSingleFlight(async (settlement: Settlement) => {
+    const bill = await editor.lockBill();
+    if (!bill) return;
+    const isSaved = await postBill(bill, settlement).catch(() =>
+      setSaveError(t`Not saved: this device could not store it. Free some space and try again.`),
+    );
+    if (!isSaved) return editor.unlockBill();
+    onSaved?.();
+    router.replace(`/receipts/sales/${bill.id}`);
+  });
+}
+
+/** Asks only if `newBalance` exceeds the customer's credit limit. */
+async function confirmNewBalance(
+  { name, creditLimit }: Customer,
+  newBalance: number,
+): Promise<boolean> {
+  if (creditLimit === undefined || newBalance <= creditLimit) return true;
+  const debt = formatMoney(newBalance);
+  const limit = formatMoney(creditLimit);
+  return confirmAction({
+    title: t`Over the credit limit`,
+    message: t`${name} would owe ${debt}, and the limit is ${limit}.`,
+    confirmLabel: t`Give credit anyway`,
+  });
+}

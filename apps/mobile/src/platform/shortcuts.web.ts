@@ -1,0 +1,17 @@
+import { useIsFocused } from 'expo-router';
+import { useHotkeys } from 'react-hotkeys-hook';
+import type { UseShortcut } from './types';
+
+/** Browsers do not report keyboards, so a mouse stands for a PC. */
+export const HAS_HARDWARE_KEYBOARD = window.matchMedia('(pointer: fine)').matches;
+
+export const useShortcut: UseShortcut = (key, onPress) => {
+  useHotkeys(key, () => void onPress(), {
+    enabled: useIsFocused(),
+    enableOnFormTags: true,
+    preventDefault: true,
+    // An open sheet takes the keys, and so does a pinyin input method while it is composing.
+    ignoreEventWhen: (event) =>
+      event.isComposing || document.querySelector('[aria-modal]') !== null,
+  });
+};
