@@ -9,19 +9,23 @@ export type Customer = Visible<'customers'>;
 /** How many of the newest sales decide which customers count as recent. */
 const RECENT_SALE_COUNT = 100;
 
+// The unary plus keeps SQLite from choosing the mergedIntoId index, which matches nearly all rows.
+const GROUP_SCOPES = {
+  active: { conditions: ['+mergedIntoId is null', 'not archived'] },
+  archived: { conditions: ['+mergedIntoId is null', 'archived'] },
+  owing: { conditions: ['balance > 0'], order: 'balance desc' },
+  inCredit: { conditions: ['balance < 0'], order: 'balance' },
+};
+
+export type CustomerGroup = keyof typeof GROUP_SCOPES;
+
 export interface CustomerFilter extends SearchOptions {
-  isOwing?: boolean;
-  isArchived?: boolean;
+  group?: CustomerGroup;
 }
 
-/** An archived customer who still owes money is listed among those who owe. */
+/** An archived customer who still has a balance is also listed in `owing` or `inCredit`. */
 export function listCustomers(database: ShopDatabase, filter: CustomerFilter): Promise<Customer[]> {
-  // The unary plus keeps SQLite from choosing the mergedIntoId index, which matches nearly all rows.
-  const conditions = ['+mergedIntoId is null', filter.isArchived ? 'archived' : 'not archived'];
-  const scope = filter.isOwing
-    ? { conditions: ['balance > 0'], order: 'balance desc' }
-    : { conditions };
-  return searchRecords(database, 'customers', filter, scope);
+  return searchRecords(database, 'customers', filter, GROUP_SCOPES[filter.group ?? 'active']);
 }
 
 /** Lists customers for a bill: matches of a search, or else the recent ones first. */
@@ -84,4 +88,17 @@ export async function findNamesake(
     [village, name, id],
   );
   return namesake;
+}
+
+/** Lists the records merged directly into a customer, each with the id of its merge. */
+export function listMergedCustomers(
+  database: ShopDatabase,
+  customerId: string,
+): Promise<{ mergeId: string; name: string }[]> {
+  return database.selectRows(
+    `select customerMerges.id as mergeId, name
+     from customerMerges cross join customers on customers.id = sourceId
+     where targetId = ? and status = 'posted' order by at`,
+    [customerId],
+  );
 }

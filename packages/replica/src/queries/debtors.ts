@@ -1,4 +1,6 @@
+import { compact } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { getSyncState } from '../sync-state.ts';
 import type { Customer } from './customers.ts';
 
 const ORDER_SQL = {
@@ -7,6 +9,7 @@ const ORDER_SQL = {
   dueDate: 'dueDate nulls last, balance desc',
   village: 'village nulls last, balance desc',
 };
+const OWING_SINCE_DATE = `date(owingSince / 1000 + (select utcOffsetMinutes * 60 from shops), 'unixepoch')`;
 const NO_LIMIT = -1;
 
 export type DebtorOrder = keyof typeof ORDER_SQL;
@@ -14,21 +17,29 @@ export type DebtorOrder = keyof typeof ORDER_SQL;
 export interface DebtorFilter {
   /** An empty string selects customers without a village, and undefined selects all. */
   village?: string;
-  order: DebtorOrder;
+  customerId?: string;
+  order?: DebtorOrder;
   limit?: number;
 }
 
 export interface Debtor {
   customer: Customer;
-  /** The time of the oldest debt that is not fully repaid. Needs the complete history. */
+  /** The time of the oldest debt that is not fully repaid. Unknown while history downloads. */
   owingSince?: number;
+  /** The customer's due date, unless it precedes `owingSince` and so belongs to a repaid debt. */
+  dueDate?: string;
+}
+
+interface DebtorRow {
+  id: string;
+  owingSince: number | null;
+  dueDate: string | null;
 }
 
 export interface VillageDebt {
   village: string;
   debtorCount: number;
   debt: number;
-  overdueCount: number;
 }
 
 /**
@@ -37,15 +48,21 @@ export interface VillageDebt {
  */
 export async function listDebtors(
   database: ShopDatabase,
-  { village, order, limit = NO_LIMIT }: DebtorFilter,
+  { village, customerId, order = 'amount', limit = NO_LIMIT }: DebtorFilter,
 ): Promise<Debtor[]> {
-  // Ordering by age needs every debtor's age. Any other order needs only those of one page.
-  const isByAge = order === 'age';
-  const rows = await database.selectRows<{ id: string; owingSince: number | null }>(
+  // These orders need every debtor's age. The others need only the ages of one page.
+  const needsAllAges = order === 'age' || order === 'dueDate';
+  const conditions = compact([
+    'balance > 0',
+    village !== undefined && `village is nullif(?, '')`,
+    customerId !== undefined && 'id = ?',
+  ]);
+  const parameters = [village, customerId].filter((value) => value !== undefined);
+  const rows = await database.selectRows<DebtorRow>(
     `with recursive debtors as (
        select id, balance, village, dueDate from customers
-       where balance > 0 and (? is null or village is nullif(?, ''))
-       order by ${ORDER_SQL[isByAge ? 'amount' : order]}, id limit ?
+       where ${conditions.join(' and ')}
+       order by ${ORDER_SQL[needsAllAges ? 'amount' : order]}, id limit ?
      ), parties(debtorId, balance, id) as (
        select id, balance, id from debtors
        union all
@@ -60,23 +77,25 @@ export async function listDebtors(
        select debtorId, max(at) as owingSince from debits
        where runningTotal >= balance group by debtorId
      )
-     select id, owingSince from debtors left join ages on debtorId = id
+     select id, owingSince, iif(dueDate < ${OWING_SINCE_DATE}, null, dueDate) as dueDate
+     from debtors left join ages on debtorId = id
      order by ${ORDER_SQL[order]}, id limit ?`,
-    [village ?? null, village ?? null, isByAge ? NO_LIMIT : limit, limit],
+    [...parameters, needsAllAges ? NO_LIMIT : limit, limit],
   );
   const ids = rows.map((row) => row.id);
   const customers = await database.indexByIds('customers', ids);
-  return rows.flatMap(({ id, owingSince }) =>
-    customers[id] ? { customer: customers[id], owingSince: owingSince ?? undefined } : [],
-  );
+  const hasHistory = (await getSyncState(database)).download === undefined;
+  return rows.flatMap((row) => {
+    const customer = customers[row.id];
+    const owingSince = hasHistory ? (row.owingSince ?? undefined) : undefined;
+    return customer ? { customer, owingSince, dueDate: row.dueDate ?? undefined } : [];
+  });
 }
 
-/** Sums debts by village, the largest first. A debt is overdue from the day after its due date. */
-export function listVillageDebts(database: ShopDatabase, today: string): Promise<VillageDebt[]> {
+/** Sums debts by village, the largest first. */
+export function listVillageDebts(database: ShopDatabase): Promise<VillageDebt[]> {
   return database.selectRows(
-    `select coalesce(village, '') as village, count(*) as debtorCount, sum(balance) as debt,
-            count(*) filter (where dueDate < ?) as overdueCount
+    `select coalesce(village, '') as village, count(*) as debtorCount, sum(balance) as debt
      from customers where balance > 0 group by 1 order by debt desc`,
-    [today],
   );
 }

@@ -59,3 +59,16 @@ export async function listLedgerRows(
     return row;
   });
 }
+
+/** Lists a customer's newest sales, paid or not, including those of the records merged into it. */
+export async function listCustomerSales(database: ShopDatabase, customerId: string, limit: number) {
+  const sales = await database.listBySql(
+    'sales',
+    `select * from sales indexed by "sales(customerId, at)"
+     where customerId in (select value from json_each(?)) order by at desc limit ?`,
+    [JSON.stringify(await listPartyIds(database, customerId)), limit],
+  );
+  const productIds = sales.flatMap((sale) => sale.lines.map((line) => line.productId));
+  const products = await database.indexByIds('products', productIds);
+  return sales.map((sale) => ({ sale, products }));
+}

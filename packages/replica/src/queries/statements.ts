@@ -13,8 +13,8 @@ export interface Statement {
   customer: Customer;
   openingBalance: number;
   closingBalance: number;
-  /** The period's posted documents, oldest first, each with the balance after it. */
-  rows: { document: TaggedDocument; balance: number }[];
+  /** The period's posted documents, oldest first, each with its change and the balance after it. */
+  rows: { document: TaggedDocument; change: number; balance: number }[];
   /** Debits less credits in the period. */
   accountTotals: Partial<Record<LedgerAccount, number>>;
   products: ProductsById;
@@ -47,8 +47,9 @@ export async function getStatement(
   const rows: Statement['rows'] = [];
   let balance = openingBalance;
   for (const [id, group] of Object.entries(groupBy(entries, (entry) => entry.documentId))) {
-    balance += sumAmounts(group.filter((entry) => entry.account === 'receivable'));
-    if (documents[id]) rows.push({ document: documents[id], balance });
+    const change = sumAmounts(group.filter((entry) => entry.account === 'receivable'));
+    balance += change;
+    if (documents[id]) rows.push({ document: documents[id], change, balance });
   }
   const entriesByAccount = groupBy(entries, (entry) => entry.account);
   const accountTotals = mapValues(entriesByAccount, sumAmounts);

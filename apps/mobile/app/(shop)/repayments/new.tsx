@@ -1,1 +1,1 @@
-export { NewRepaymentScreen as default } from '@/features/customers/NewRepaymentScreen';
+export { NewRepaymentScreen as default } from '@/features/repayments/NewRepaymentScreen';

@@ -1,7 +1,7 @@
 import type { Customer } from '@books/replica/queries/customers';
 import { t } from '@lingui/core/macro';
 import { joinDetails } from '@/i18n/formats';
-import { ListRow, Money, Monogram, Text } from '@/ui';
+import { Badge, ListRow, Money, Monogram, Text } from '@/ui';
 
 /** Village and phone tail tell apart farmers who share a name. */
 export function describeCustomer({ village, phone }: Customer): string {
@@ -22,6 +22,7 @@ export function CustomerRow({ customer, onPress }: { customer: Customer; onPress
       title={name}
       subtitle={describeCustomer(customer)}
       leading={<Monogram name={name} isRound />}
+      badges={customer.archived && <Badge tone="muted" label={t`Archived`} />}
       onPress={onPress}
     >
       {balance !== 0 && <Money fen={Math.abs(balance)} variant="heading" tone={tone} />}

@@ -1,29 +1,70 @@
-import { listCustomers } from '@books/replica/queries/customers';
+import { getCustomerTotals, listCustomers } from '@books/replica/queries/customers';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useShop, useShopQuery } from '@/shop';
-import { Button, RecordList, Screen, SearchField, usePageLimit } from '@/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipScroller,
+  Money,
+  RecordList,
+  Row,
+  Screen,
+  SearchField,
+  Stat,
+  usePageLimit,
+} from '@/ui';
 import { CustomerRow } from './CustomerRow';
 import { NoCustomers } from './NoCustomers';
 
 export function CustomersScreen() {
   const { t } = useLingui();
   const { canMakeChange } = useShop();
+  const { filter } = useLocalSearchParams<{ filter?: string }>();
+  const groups = [
+    { value: 'active', label: t`All` },
+    { value: 'owing', label: t`Owing` },
+    { value: 'inCredit', label: t`With prepayment` },
+    { value: 'archived', label: t`Archived` },
+  ] as const;
+  const group = groups.find(({ value }) => value === filter)?.value ?? 'active';
   const [search, setSearch] = useState('');
   const { limit, onEndReached } = usePageLimit();
-  const customers = useShopQuery(listCustomers, { search, limit });
+  const customers = useShopQuery(listCustomers, { search, group, limit });
   return (
     <Screen
       isTab
       isList
       title={t`Customers`}
-      toolbar={
-        <SearchField
-          label={t`Name, initials, village or phone`}
-          value={search}
-          onChangeText={setSearch}
+      headerActions={
+        <Button
+          variant="plain"
+          icon="bell-ring-outline"
+          label={t`Collect debts`}
+          onPress={() => router.push('/collections')}
         />
+      }
+      toolbar={
+        <>
+          <SearchField
+            label={t`Name, initials, village or phone`}
+            value={search}
+            onChangeText={setSearch}
+          />
+          <ChipScroller>
+            {groups.map(({ value, label }) => (
+              <Chip
+                key={value}
+                role="radio"
+                label={label}
+                isSelected={value === group}
+                onPress={() => router.setParams({ filter: value })}
+              />
+            ))}
+          </ChipScroller>
+        </>
       }
       footer={
         canMakeChange('customer.save') && (
@@ -44,9 +85,29 @@ export function CustomersScreen() {
             onPress={() => router.push(`/customers/${customer.id}`)}
           />
         )}
-        empty={<NoCustomers isFiltered={search !== ''} />}
+        header={search === '' && customers?.length ? <CustomerTotals /> : undefined}
+        empty={<NoCustomers isFiltered={search !== ''} group={group} />}
         onEndReached={onEndReached}
       />
     </Screen>
+  );
+}
+
+function CustomerTotals() {
+  const { t } = useLingui();
+  const totals = useShopQuery(getCustomerTotals);
+  if (!totals) return null;
+  const { debt, debtorCount, credit } = totals;
+  return (
+    <Card>
+      <Row wrap>
+        <Stat label={t`Owed by ${debtorCount}`}>
+          <Money fen={debt} variant="heading" tone={debt > 0 ? 'debt' : 'text'} />
+        </Stat>
+        <Stat label={t`Prepaid in all`}>
+          <Money fen={credit} variant="heading" />
+        </Stat>
+      </Row>
+    </Card>
   );
 }

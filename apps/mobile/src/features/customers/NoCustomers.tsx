@@ -1,19 +1,40 @@
+import type { CustomerGroup } from '@books/replica/queries/customers';
 import { useLingui } from '@lingui/react/macro';
 import { EmptyState } from '@/ui';
 
-export function NoCustomers({ isFiltered }: { isFiltered: boolean }) {
+interface NoCustomersProps {
+  isFiltered: boolean;
+  group?: CustomerGroup;
+}
+
+export function NoCustomers({ isFiltered, group = 'active' }: NoCustomersProps) {
   const { t } = useLingui();
-  return isFiltered ? (
-    <EmptyState
-      icon="magnify"
-      title={t`No customer matches`}
-      message={t`Try the initials, the village or the phone’s last digits.`}
-    />
-  ) : (
-    <EmptyState
-      icon="account-multiple-outline"
-      title={t`No customers yet`}
-      message={t`Add the farmers who buy on credit, to keep track of what they owe.`}
-    />
-  );
+  if (isFiltered) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title={t`No customer matches`}
+        message={t`Try the initials, the village or the phone’s last digits.`}
+      />
+    );
+  }
+  const texts = {
+    active: {
+      title: t`No customers yet`,
+      message: t`Add the farmers who buy on credit, to keep track of what they owe.`,
+    },
+    owing: {
+      title: t`Nobody owes anything`,
+      message: t`A customer appears here after a sale on credit.`,
+    },
+    inCredit: {
+      title: t`Nobody has prepaid`,
+      message: t`Open a customer to take a prepayment.`,
+    },
+    archived: {
+      title: t`No archived customers`,
+      message: t`Archive a customer who no longer comes. Their ledger is kept.`,
+    },
+  };
+  return <EmptyState icon="account-multiple-outline" {...texts[group]} />;
 }

@@ -1,13 +1,14 @@
-import { formatMoney } from '@books/ledger';
+import { formatMoney, getShopDate } from '@books/ledger';
 import { listLedgerRows } from '@books/replica/queries/party-ledger';
 import type { LedgerRow, PartyCollection } from '@books/replica/queries/party-ledger';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { formatDateTime } from '@/i18n/formats';
+import { joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery } from '@/shop';
 import { Badge, EmptyState, ListRow, Money, RecordList, Text, usePageLimit } from '@/ui';
 import { getDocumentHref, getDocumentName } from './document-links';
+import { describeDocumentContents, getDocumentKindName } from './ledger-descriptions';
 
 interface PartyLedgerProps {
   collection: PartyCollection;
@@ -40,12 +41,14 @@ export function PartyLedger({ collection, partyId, header }: PartyLedgerProps) {
 function PartyLedgerRow({ row }: { row: LedgerRow }) {
   const { t } = useLingui();
   const { collection, documentId, at, status } = row.entry;
+  const { document, products } = row;
+  const date = getShopDate(at, useShop().shop.utcOffsetMinutes);
   const isVoid = status === 'void';
   const balance = formatMoney(row.balance);
   return (
     <ListRow
-      title={getDocumentName(collection)}
-      subtitle={formatDateTime(at, useShop().shop)}
+      title={document ? getDocumentKindName(document) : getDocumentName(collection)}
+      subtitle={joinDetails(date, document && describeDocumentContents(document, products))}
       badges={isVoid && <Badge tone="muted" label={t`Voided`} />}
       onPress={() => router.push(getDocumentHref(collection, documentId))}
     >

@@ -1,0 +1,4 @@
+import { requirePermission } from '@/features/navigation/require-permission';
+import { NewAdjustmentScreen } from '@/features/repayments/NewAdjustmentScreen';
+
+export default requirePermission('voidSale', NewAdjustmentScreen);

@@ -1,0 +1,1 @@
+export { IouScreen as default } from '@/features/statements/IouScreen';

@@ -1,0 +1,1 @@
+export { VillageSlipsScreen as default } from '@/features/statements/VillageSlipsScreen';

@@ -1,0 +1,34 @@
+import { formatMoney, getShopDate } from '@books/ledger';
+import type { Visible } from '@books/ledger';
+import type { Debtor } from '@books/replica/queries/debtors';
+import { t } from '@lingui/core/macro';
+import { compact } from 'es-toolkit';
+import { countDays } from '../periods/periods';
+
+export function getVillageLabel(village: string | undefined): string {
+  return village || t`No village`;
+}
+
+export function countDaysOwing(
+  owingSince: number,
+  today: string,
+  utcOffsetMinutes: number,
+): number {
+  return countDays({ start: getShopDate(owingSince, utcOffsetMinutes), end: today }) - 1;
+}
+
+export function buildReminderText(
+  { customer, dueDate }: Debtor,
+  shop: Visible<'shops'>,
+  today: string,
+): string {
+  const { name } = customer;
+  const { name: shopName, phone } = shop;
+  const amount = formatMoney(customer.balance);
+  return compact([
+    t`Hello ${name}. As of ${today}, your account at ${shopName} has ${amount} outstanding.`,
+    dueDate && t`We agreed on repayment by ${dueDate}.`,
+    t`Please settle it when you can, and tell us if anything looks wrong. Thank you!`,
+    phone && t`Tel. ${phone}`,
+  ]).join('\n');
+}

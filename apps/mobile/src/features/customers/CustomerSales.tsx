@@ -1,0 +1,56 @@
+import { formatMoney, getShopDate } from '@books/ledger';
+import type { Visible } from '@books/ledger';
+import type { ProductsById } from '@books/replica/queries/entry-documents';
+import { listCustomerSales } from '@books/replica/queries/party-ledger';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useShop, useShopQuery } from '@/shop';
+import { Badge, EmptyState, ListRow, Money, RecordList, Text, usePageLimit } from '@/ui';
+import { getDocumentHref } from '../documents/document-links';
+import { describeDocumentContents } from '../documents/ledger-descriptions';
+
+/** Everything that a customer bought. The ledger has only what they did not pay for at once. */
+export function CustomerSales({
+  customerId,
+  header,
+}: {
+  customerId: string;
+  header: ReactElement;
+}) {
+  const { t } = useLingui();
+  const { limit, onEndReached } = usePageLimit();
+  return (
+    <RecordList
+      items={useShopQuery(listCustomerSales, customerId, limit)}
+      getKey={({ sale }) => sale.id}
+      renderItem={(item) => <CustomerSaleRow {...item} />}
+      header={header}
+      empty={
+        <EmptyState
+          icon="basket-outline"
+          title={t`Nothing bought yet`}
+          message={t`Choose this customer on a bill, and it appears here.`}
+        />
+      }
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+function CustomerSaleRow({ sale, products }: { sale: Visible<'sales'>; products: ProductsById }) {
+  const { t } = useLingui();
+  const isVoid = sale.status === 'void';
+  const owed = formatMoney(sale.total - sale.paid);
+  return (
+    <ListRow
+      title={describeDocumentContents({ ...sale, collection: 'sales' }, products)}
+      subtitle={getShopDate(sale.at, useShop().shop.utcOffsetMinutes)}
+      badges={isVoid && <Badge tone="muted" label={t`Voided`} />}
+      onPress={() => router.push(getDocumentHref('sales', sale.id))}
+    >
+      <Money fen={sale.total} isStruckOut={isVoid} />
+      {sale.paid < sale.total && <Text variant="detail" tone="debt">{t`Credit ${owed}`}</Text>}
+    </ListRow>
+  );
+}

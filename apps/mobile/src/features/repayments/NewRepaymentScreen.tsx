@@ -1,0 +1,88 @@
+import { formatMoney, formatMoneyInput, parseMoney } from '@books/ledger';
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { FormChipChoice, FormDateField, FormScreen, FormTextField } from '@/forms';
+import { useShop } from '@/shop';
+import { Card, Chip, Row } from '@/ui';
+import { CustomerField } from '../customers/CustomerField';
+import { CustomerFormLoader } from '../customers/CustomerFormLoader';
+import type { CustomerFormProps } from '../customers/CustomerFormLoader';
+import { listTenderOptions } from '../documents/tenders';
+import { BalanceAfter } from './BalanceAfter';
+import { listForgivenessSuggestions } from './forgiveness';
+import { useRepaymentForm } from './use-repayment-form';
+
+export function NewRepaymentScreen() {
+  return <CustomerFormLoader collection="repayments" Form={RepaymentForm} />;
+}
+
+function RepaymentForm(props: CustomerFormProps<'repayments'>) {
+  const { t } = useLingui();
+  const { hasPermission } = useShop();
+  const { kind } = useLocalSearchParams<{ kind?: string }>();
+  const isPrepayment = props.replaced?.prepayment ?? kind === 'prepayment';
+  const { form, debt, canForgive, dateFieldProps } = useRepaymentForm(props, isPrepayment);
+  const { control } = form;
+  const amount = parseMoney(form.watch('amount')) ?? 0;
+  const forgiven = parseMoney(form.watch('forgiven')) ?? 0;
+  const hasForgivenField = !isPrepayment && (canForgive(1) || Boolean(props.replaced?.forgiven));
+  const suggestions =
+    hasForgivenField && forgiven === 0
+      ? listForgivenessSuggestions(debt, amount).filter(canForgive)
+      : [];
+
+  function forgiveAmount(oddAmount: number): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue('amount', formatMoneyInput(debt - oddAmount), options);
+    form.setValue('forgiven', formatMoneyInput(oddAmount), options);
+  }
+
+  return (
+    <FormScreen title={isPrepayment ? t`Take a prepayment` : t`Record repayment`} form={form}>
+      <CustomerField
+        customer={{ ...props.customer, balance: debt }}
+        onChange={props.onChangeCustomer}
+      />
+      <Card>
+        <Row align="flex-start">
+          <FormTextField fill control={control} name="amount" kind="money" label={t`Amount`} />
+          {hasForgivenField && (
+            <FormTextField
+              fill
+              control={control}
+              name="forgiven"
+              kind="money"
+              label={t`Forgiven`}
+            />
+          )}
+        </Row>
+        {suggestions.length > 0 && (
+          <Row gap="sm" wrap>
+            {suggestions.map((fen) => (
+              <ForgiveChip key={fen} fen={fen} onPress={() => forgiveAmount(fen)} />
+            ))}
+          </Row>
+        )}
+        <BalanceAfter balance={debt - amount - forgiven} />
+        <FormChipChoice
+          control={control}
+          name="tender"
+          label={t`Payment method`}
+          options={listTenderOptions()}
+        />
+      </Card>
+      <Card>
+        <FormTextField control={control} name="note" label={t`Note`} />
+        {hasPermission('owner') && (
+          <FormDateField control={control} name="date" {...dateFieldProps} />
+        )}
+      </Card>
+    </FormScreen>
+  );
+}
+
+function ForgiveChip({ fen, onPress }: { fen: number; onPress: () => void }) {
+  const { t } = useLingui();
+  const amount = formatMoney(fen);
+  return <Chip label={t`Forgive ${amount}`} onPress={onPress} />;
+}
