@@ -41,6 +41,7 @@ export type PushResult = { id: string } & (
 
 export interface PushResponse {
   results: PushResult[];
+  serverTime: number;
 }
 
 /** How far a first download has come. Selling is possible once `phase` is `history`. */
@@ -53,9 +54,13 @@ export interface PullResponse {
   records: RecordSet;
   /** The ids of this user's changes whose effects have now been delivered. */
   applied: string[];
+  /** The ids of this user's held changes that the owner has dismissed. */
+  dismissed?: string[];
   cursor: string;
   more: boolean;
   reset: boolean;
+  /** True when the reason for `reset` is that the database has lost the cursor's commit. */
+  restored?: boolean;
   serverTime: number;
   /** Present until the first download, or the one after a reset, is complete. */
   download?: DownloadProgress;

@@ -1,26 +1,38 @@
 import type { PushResult } from '@books/ledger';
-import { keyBy } from 'es-toolkit';
-import { isOverlaid, listOutbox } from './outbox.ts';
+import { hasBacklog, isOverlaid, listOverlaidEntries, putEntries } from './outbox.ts';
 import { rebuildOverlay } from './overlay.ts';
-import type { ReplicaWrite } from './overlay.ts';
+import type { ReplicaWrite } from './replica-write.ts';
 import type { OutboxEntry } from './storage/schema.ts';
+import { getSyncState, putSyncState } from './sync-state.ts';
 
 /** Records the server's verdicts. An entry that a pull has already marked `applied` stays so. */
 export async function applyPushResults(write: ReplicaWrite, results: PushResult[]): Promise<void> {
-  const resultsById = keyBy(results, (result) => result.id);
-  const entries: OutboxEntry[] = [];
-  let isOverlayStale = false;
-  for (const previous of await listOutbox(write.database, 'waiting', 'accepted', 'failed')) {
-    const result = resultsById[previous.id];
-    const entry = result ? applyResult(previous, result) : previous;
-    if (result) write.batch.put('outbox', entry);
-    if (isOverlaid(entry) !== isOverlaid(previous)) isOverlayStale = true;
-    entries.push(entry);
+  const { database, batch } = write;
+  const state = await getSyncState(database);
+  const stored = await database.indexByIds(
+    'outbox',
+    results.map((result) => result.id),
+  );
+
+  let { isOverlayStale } = state;
+  const updated: OutboxEntry[] = [];
+  for (const result of results) {
+    const entry = stored[result.id];
+    if (!entry || entry.status === 'applied') continue;
+    updated.push(applyResult(entry, result, state.cursor));
+    if (isOverlaid(entry) && result.status === 'refused') isOverlayStale = true;
   }
-  if (isOverlayStale) await rebuildOverlay(write, [], entries.filter(isOverlaid));
+  await putEntries(write, updated);
+
+  if (isOverlayStale && !(await hasBacklog(database))) {
+    await rebuildOverlay(write, [], await listOverlaidEntries(database, updated));
+    isOverlayStale = false;
+  }
+  putSyncState(batch, { ...state, isOverlayStale });
 }
 
-function applyResult(entry: OutboxEntry, result: PushResult): OutboxEntry {
+function applyResult(entry: OutboxEntry, result: PushResult, cursor: string): OutboxEntry {
   if (result.status === 'accepted') return { ...entry, status: 'accepted', refusal: undefined };
-  return { ...entry, status: 'failed', refusal: { code: result.code, message: result.message } };
+  const refusal = { code: result.code, message: result.message };
+  return { ...entry, status: 'failed', refusal, refusedAtCursor: cursor };
 }

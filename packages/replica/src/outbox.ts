@@ -1,4 +1,7 @@
+import { LIMITS } from '@books/ledger';
 import { Q } from '@nozbe/watermelondb';
+import { omit, sortBy, uniqBy } from 'es-toolkit';
+import type { ReplicaWrite } from './replica-write.ts';
 import type { OutboxEntry, OutboxStatus } from './storage/schema.ts';
 import type { ShopDatabase } from './storage/shop-database.ts';
 
@@ -7,8 +10,7 @@ export async function listOutbox(
   ...statuses: OutboxStatus[]
 ): Promise<OutboxEntry[]> {
   // Sorting in SQL would make SQLite walk the `sequence` index through 90 days of applied entries.
-  const entries = await database.list('outbox', Q.where('status', Q.oneOf(statuses)));
-  return entries.sort((left, right) => left.sequence - right.sequence);
+  return sortBy(await database.list('outbox', Q.where('status', Q.oneOf(statuses))), ['sequence']);
 }
 
 export async function countOutbox(
@@ -20,6 +22,50 @@ export async function countOutbox(
   };
 }
 
+/**
+ * True while more changes wait than one push takes. Rebuilding the overlay posts all of them again,
+ * so doing that after every push would be quadratic. It is deferred until the backlog is gone.
+ */
+export async function hasBacklog(database: ShopDatabase): Promise<boolean> {
+  const sql = `select 1 from outbox where status = 'waiting' limit 1 offset ?`;
+  return (await database.selectRows(sql, [LIMITS.changesPerPush])).length > 0;
+}
+
+/** Lists the entries that the overlay must hold once `updated` are stored. */
+export async function listOverlaidEntries(
+  database: ShopDatabase,
+  updated: OutboxEntry[],
+): Promise<OutboxEntry[]> {
+  const stored = await listOutbox(database, 'waiting', 'accepted');
+  const entries = uniqBy([...updated, ...stored], (entry) => entry.id);
+  return sortBy(entries.filter(isOverlaid), ['sequence']);
+}
+
 export function isOverlaid({ status }: OutboxEntry): boolean {
   return status === 'waiting' || status === 'accepted';
+}
+
+export function isAcknowledged({ status }: OutboxEntry): boolean {
+  return status === 'accepted' || status === 'applied';
+}
+
+export function requeueEntry(entry: OutboxEntry): OutboxEntry {
+  return { ...entry, status: 'waiting', refusal: undefined, appliedAt: undefined };
+}
+
+/** Stores entries whose status has changed. */
+export async function putEntries(
+  { database, batch, author }: ReplicaWrite,
+  entries: OutboxEntry[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  const isOwner = (await database.find('members', author.userId))?.role === 'owner';
+  for (const entry of entries) batch.put('outbox', isOwner ? entry : redactIdNumber(entry));
+}
+
+/** Only the owner may read a buyer's ID number, so staff keep it no longer than sending needs. */
+function redactIdNumber(entry: OutboxEntry): OutboxEntry {
+  const isDelivered = isAcknowledged(entry) || entry.refusal?.code === 'member_removed';
+  if (entry.type !== 'buyerRecord.post' || !isDelivered) return entry;
+  return { ...entry, data: omit(entry.data, ['idNumber']) };
 }

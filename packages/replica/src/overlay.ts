@@ -18,22 +18,15 @@ import type {
   Author,
   Change,
   Collection,
+  ReadRequest,
   RecordReader,
   RecordSet,
   RecordTables,
   Refusal,
 } from '@books/ledger';
+import type { ReplicaWrite } from './replica-write.ts';
 import { mergeUncommittedRecords, readStoredRecords } from './storage/read-records.ts';
 import type { TableRecords } from './storage/schema.ts';
-import type { ShopDatabase } from './storage/shop-database.ts';
-import type { WriteBatch } from './storage/write-batch.ts';
-
-/** A write transaction on one user's copy of a shop. */
-export interface ReplicaWrite {
-  database: ShopDatabase;
-  batch: WriteBatch;
-  author: Author;
-}
 
 interface Overlay {
   refusals: (Refusal | undefined)[];
@@ -130,9 +123,13 @@ async function postLocally(
     beforeImages: [],
   };
 
+  const writes = books.getWrites();
+  // The ledger overwrites some records without reading them, such as the entries of a void.
+  storeRecords(originals, await readRecords(requestUnreadRecords(writes, originals)));
+
   const member = books.find('members', author.userId);
   const accessLevel = member ? getAccessLevel(member) : 'member';
-  for (const [collection, group] of listGroups(books.getWrites())) {
+  for (const [collection, group] of listGroups(writes)) {
     for (const record of group) {
       const original = originals[collection]?.get(record.id);
       const visible = redactLocalWrite(collection, record, original, accessLevel);
@@ -146,6 +143,14 @@ async function postLocally(
     }
   }
   return overlay;
+}
+
+function requestUnreadRecords(writes: RecordSet, originals: RecordTables): ReadRequest {
+  const ids: ReadRequest['ids'] = {};
+  for (const [collection, group] of listGroups(writes)) {
+    ids[collection] = group.map(({ id }) => id).filter((id) => !originals[collection]?.has(id));
+  }
+  return { ids, stock: [], shortfallProductIds: [], includesPromotions: false };
 }
 
 function fillRecords(records: RecordSet): RecordSet {

@@ -1,3 +1,4 @@
+import { isHoldable } from '@books/ledger';
 import type {
   Author,
   ChangeInput,
@@ -9,9 +10,12 @@ import type {
 import { applyPull } from './apply-pull.ts';
 import type { Pull } from './apply-pull.ts';
 import { applyPushResults } from './apply-push.ts';
+import type { ClockReading } from './clock/readings.ts';
+import { correctClock } from './clock/stamps.ts';
 import type { Events } from './events.ts';
+import { isAcknowledged, listOutbox, requeueEntry } from './outbox.ts';
 import { replaceRecords } from './overlay.ts';
-import type { ReplicaWrite } from './overlay.ts';
+import type { ReplicaWrite } from './replica-write.ts';
 import { saveChanges } from './save-changes.ts';
 import type { Device } from './save-changes.ts';
 import type { ShopDatabase } from './storage/shop-database.ts';
@@ -28,6 +32,7 @@ export interface ReplicaOptions {
   author: Author;
   device: Device;
   events: Events;
+  getMonotonicTime?: () => number;
 }
 
 /** Every way to write to a device's copy of a shop. Each method is one SQLite transaction. */
@@ -36,12 +41,26 @@ export class Replica {
   readonly author: Author;
   readonly device: Device;
   readonly events: Events;
+  readonly readClock: () => ClockReading;
 
-  constructor({ database, author, device, events }: ReplicaOptions) {
+  constructor({
+    database,
+    author,
+    device,
+    events,
+    getMonotonicTime = () => performance.now(),
+  }: ReplicaOptions) {
     this.database = database;
     this.author = author;
     this.device = device;
     this.events = events;
+    const runId = device.createId();
+    const startTime = getMonotonicTime();
+    this.readClock = () => ({
+      deviceTime: device.getTime(),
+      runId,
+      runTime: Math.floor(getMonotonicTime() - startTime),
+    });
   }
 
   /**
@@ -68,8 +87,7 @@ export class Replica {
   retryFailedChange(changeId: string): Promise<void> {
     return this.runWrite(async ({ database, batch }) => {
       const entry = await database.find('outbox', changeId);
-      if (entry?.status === 'failed')
-        batch.put('outbox', { ...entry, status: 'waiting', refusal: undefined });
+      if (entry?.status === 'failed') batch.put('outbox', requeueEntry(entry));
     });
   }
 
@@ -88,18 +106,40 @@ export class Replica {
     return this.runWrite((write) => applyPull(write, pull));
   }
 
-  /** Erases the shop's records after the member is removed. The outbox stays. */
+  correctClock(clockOffset: number): Promise<void> {
+    return this.runWrite((write) => correctClock(write, clockOffset));
+  }
+
+  setTillNumber(tillNumber: number): Promise<void> {
+    return this.runWrite(async ({ database, batch }) =>
+      putSyncState(batch, {
+        ...(await getSyncState(database)),
+        tillNumber,
+        tillStatus: 'allocated',
+      }),
+    );
+  }
+
+  /**
+   * Erases the shop's records after the member is removed. The outbox stays and is sent again,
+   * because a device that may not pull cannot learn whether a restore has lost its changes.
+   */
   eraseRecords(): Promise<void> {
     return this.runWrite(async (write) => {
-      const state = await getSyncState(write.database);
-      if (state.cursor === '') return;
+      const { database, batch } = write;
+      for (const entry of await listOutbox(database, 'accepted', 'applied', 'failed')) {
+        if (isAcknowledged(entry) || isHoldable(entry.type))
+          batch.put('outbox', requeueEntry(entry));
+      }
       await replaceRecords(write, [], []);
-      putSyncState(write.batch, { ...state, cursor: '', download: undefined });
+      putSyncState(batch, { ...(await getSyncState(database)), cursor: '', download: undefined });
     });
   }
 
   private runWrite<Result>(action: (write: ReplicaWrite) => Promise<Result>): Promise<Result> {
     const { database, author } = this;
-    return database.write((batch) => action({ database, batch, author }));
+    return database.write((batch) =>
+      action({ database, batch, author, clockReading: this.readClock() }),
+    );
   }
 }

@@ -48,8 +48,14 @@ export async function openShop(author: Author) {
   async function publishStatus(): Promise<void> {
     const state = await getSyncState(database);
     const identity = hasEssentials(state) ? await readIdentity(replica) : {};
-    const { download, lastSyncAt, clockOffset } = state;
-    useSyncStore.setState({ download, lastSyncAt, clockOffset, ...(await countOutbox(database)) });
+    const { download, lastSyncAt, clockOffset, latestStamp } = state;
+    useSyncStore.setState({
+      download,
+      lastSyncAt,
+      clockOffset,
+      latestStamp,
+      ...(await countOutbox(database)),
+    });
     if (!isJsonEqual(identity, identityStore.getState())) identityStore.setState(identity, true);
   }
 

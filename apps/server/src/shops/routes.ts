@@ -13,7 +13,7 @@ import type { Services } from '../services.ts';
 import { createNextShop } from './create-shop.ts';
 import { createInvite, joinShop } from './invites.ts';
 import { authorizeMember, getAuthor } from './membership.ts';
-import { allocateTillNumber } from './tills.ts';
+import { allocateTillNumber, reserveTillNumber } from './tills.ts';
 
 const shopSchema = object({
   name: shopNameSchema.required(),
@@ -26,6 +26,9 @@ const inviteSchema = object({ perms: permissionsSchema.optional() }).optional();
 const joinSchema = object({
   code: createTextSchema(LIMITS.codeLength).required(),
   name: createTextSchema(LIMITS.nameLength),
+}).required();
+const tillSchema = object({
+  tillNumber: number().integer().min(1).max(1_000_000).required(),
 }).required();
 
 export function registerShopRoutes(app: FastifyInstance, services: Services): void {
@@ -67,5 +70,13 @@ export function registerShopRoutes(app: FastifyInstance, services: Services): vo
     const author = getAuthor(request);
     await authorizeMember(shopStore, author, 'member');
     return { tillNumber: await allocateTillNumber(database, author.shopId) };
+  });
+
+  app.post('/shops/:shopId/tills/reserve', async (request) => {
+    const author = getAuthor(request);
+    await authorizeMember(shopStore, author, 'member');
+    const { tillNumber } = parseWithSchema(tillSchema, request.body);
+    await reserveTillNumber(database, author.shopId, tillNumber);
+    return { tillNumber };
   });
 }

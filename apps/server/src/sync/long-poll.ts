@@ -30,6 +30,6 @@ export async function waitForChanges(
   }
 }
 
-function isEmpty({ records, applied, more, reset }: PullResponse): boolean {
-  return Object.keys(records).length === 0 && applied.length === 0 && !more && !reset;
+function isEmpty({ records, applied, dismissed, more, reset }: PullResponse): boolean {
+  return Object.keys(records).length === 0 && applied.length === 0 && !dismissed && !more && !reset;
 }

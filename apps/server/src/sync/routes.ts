@@ -1,7 +1,7 @@
 import { LIMITS } from '@books/ledger';
 import type { PushResponse } from '@books/ledger';
 import type { FastifyInstance } from 'fastify';
-import { array, number, object, string } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
 import { assertDeviceSignedIn } from '../auth/devices.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
@@ -18,6 +18,7 @@ const pullSchema = object({
   since: string().default(''),
   wait: number().min(0).default(0),
   limit: number().integer().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
+  skipApplied: boolean().default(false),
 });
 
 export function registerSyncRoutes(app: FastifyInstance, services: Services): void {
@@ -38,13 +39,16 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
           `changes has ${changes.length} items, over the limit of ${LIMITS.changesPerPush}`,
         );
       }
-      return { results: await pushChanges(services, getAuthor(request), changes) };
+      const results = await pushChanges(services, getAuthor(request), changes);
+      return { results, serverTime: services.getTime() };
     },
   );
 
   app.get('/shops/:shopId/changes', async (request, reply) => {
-    const { since, wait, limit } = pullSchema.validateSync({ ...(request.query as object) });
-    const pull = { ...getAuthor(request), since, pageSize: limit };
+    const { since, wait, limit, skipApplied } = pullSchema.validateSync({
+      ...(request.query as object),
+    });
+    const pull = { ...getAuthor(request), since, pageSize: limit, skipApplied };
     reply.header('cache-control', 'no-store');
     if (wait === 0) return pullChanges(services, pull);
 

@@ -8,6 +8,7 @@ import { saleReturnType } from '../document-types/sale-return.ts';
 import { saleType } from '../document-types/sale.ts';
 import { createPostHandler } from '../documents/post-handler.ts';
 import type { Stored } from '../records/collections.ts';
+import { RefusalError } from '../refusal.ts';
 import type { Refusal } from '../refusal.ts';
 import type { ChangeHandler } from './handler.ts';
 import { idSchema } from './value-schemas.ts';
@@ -51,6 +52,14 @@ export const dismissHeldChangeHandler: ChangeHandler<{ id: string }> = {
     if (held.status === 'pending') books.put('heldChanges', { ...held, status: 'dismissed' });
   },
 };
+
+/** The owner may have entered dismissed trade another way, so its author's retry must not post it. */
+export function assertNotDismissed(books: Books, changeId: string): void {
+  const held = books.find('heldChanges', changeId);
+  if (held?.status === 'dismissed') {
+    throw new RefusalError(held.code, `the owner has dismissed change id=${changeId}`);
+  }
+}
 
 /** Holds a holdable change that was refused, and releases a held one whose retry was accepted. */
 export function updateHeldChange(

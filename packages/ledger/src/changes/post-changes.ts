@@ -7,6 +7,7 @@ import type { Refusal } from '../refusal.ts';
 import { assertPermission } from './handler.ts';
 import { getHandler } from './handlers.ts';
 import type { Change } from './handlers.ts';
+import { assertNotDismissed, isHoldable } from './held-changes.ts';
 
 /**
  * Posts `changes` by `userId` to `books`, in order, and returns each one's refusal, if any.
@@ -39,6 +40,7 @@ function applyChange(books: Books, userId: string, { id, type, createdAt, data }
   if (member.status === 'removed') {
     throw new RefusalError('member_removed', `userId=${userId} has been removed from the shop`);
   }
+  if (isHoldable(type)) assertNotDismissed(books, id);
   const handler = getHandler(type);
   const context = { books, member, changeId: id, createdAt, createdBy: userId, isApproved: false };
   assertPermission(context, handler.requirement);

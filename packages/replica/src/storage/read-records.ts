@@ -1,6 +1,5 @@
 import { addRecord, listGroups, selectRecords } from '@books/ledger';
 import type { AnyRecord, Collection, ReadRequest, RecordSet, RecordTables } from '@books/ledger';
-import { Q } from '@nozbe/watermelondb';
 import type { ShopDatabase } from './shop-database.ts';
 
 /**
@@ -8,6 +7,11 @@ import type { ShopDatabase } from './shop-database.ts';
  * stays instant. Costs beyond that stay provisional until the server has re-costed them.
  */
 const MAX_REPLAYED_LINES = 500;
+
+const BATCHES_SQL = 'select * from batches where productId in (select value from json_each(?))';
+const STOCK_LINES_SQL = `
+  select * from stockLines where productId = ? and at >= ?
+  order by at desc limit ${MAX_REPLAYED_LINES}`;
 
 /** Answers a ledger read request from the device's tables. */
 export async function readStoredRecords(
@@ -18,24 +22,24 @@ export async function readStoredRecords(
   function addRecords(collection: Collection, group: AnyRecord[]) {
     for (const record of group) addRecord(records, collection, record);
   }
-  async function addBatches(productIds: string[], qtyLeft: Q.Comparison) {
+  async function addBatches(sql: string, productIds: string[]) {
     if (productIds.length === 0) return;
-    const ofProducts = Q.where('productId', Q.oneOf(productIds));
-    addRecords('batches', await database.list('batches', ofProducts, Q.where('qtyLeft', qtyLeft)));
+    addRecords('batches', await database.listBySql('batches', sql, [JSON.stringify(productIds)]));
   }
 
   for (const [collection, ids] of listGroups(request.ids)) {
     addRecords(collection, await database.listByIds(collection, ids));
   }
   await addBatches(
+    `${BATCHES_SQL} and qtyLeft > 0`,
     request.stock.map((item) => item.productId),
-    Q.gt(0),
   );
-  await addBatches(request.shortfallProductIds, Q.lt(0));
+  await addBatches(`${BATCHES_SQL} and qtyLeft < 0`, request.shortfallProductIds);
   for (const { productId, since } of request.stock) {
-    const conditions = [Q.where('productId', productId), Q.where('at', Q.gte(since))];
-    const newest = [Q.sortBy('at', Q.desc), Q.take(MAX_REPLAYED_LINES)];
-    addRecords('stockLines', await database.list('stockLines', ...conditions, ...newest));
+    addRecords(
+      'stockLines',
+      await database.listBySql('stockLines', STOCK_LINES_SQL, [productId, since]),
+    );
   }
   if (request.includesPromotions) addRecords('promotions', await database.list('promotions'));
   return records;

@@ -12,6 +12,7 @@ import { appSchema, tableSchema } from '@nozbe/watermelondb';
 import type { ColumnSchema, TableSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
 import { mapValues, memoize, omitBy } from 'es-toolkit';
+import type { ClockReading } from '../clock/readings.ts';
 import { isSearchable } from './search-keys.ts';
 
 /**
@@ -25,7 +26,12 @@ export type OutboxEntry = ChangeInput & {
   createdAt: number;
   sequence: number;
   status: OutboxStatus;
+  clockReading: ClockReading;
   refusal?: Refusal;
+  /** The device's cursor when the change was last refused. */
+  refusedAtCursor?: string;
+  /** Until this server time, the change is retried whatever the reason for its refusal. */
+  retryUntil?: number;
   appliedAt?: number;
 };
 
@@ -50,7 +56,10 @@ const LOCAL_COLUMNS: Record<keyof LocalRecords, ColumnKinds> = {
     createdAt: 'integer',
     data: 'json',
     status: 'text',
+    clockReading: 'json',
     refusal: 'json',
+    refusedAtCursor: 'text',
+    retryUntil: 'integer',
     appliedAt: 'integer',
   },
   beforeImages: { collection: 'text', record: 'json' },
@@ -60,7 +69,7 @@ const LOCAL_COLUMNS: Record<keyof LocalRecords, ColumnKinds> = {
 
 /** Every document table is also indexed by `at`. */
 const INDEXES: Partial<Record<Table, string[]>> = {
-  outbox: ['sequence', 'status, appliedAt'],
+  outbox: ['sequence', 'status, sequence', 'appliedAt'],
   products: ['searchKey', 'barcode', 'traceKey'],
   customers: ['searchKey', 'balance', 'mergedIntoId', 'village, name'],
   sales: ['customerId, at', 'receiptNumber, at'],

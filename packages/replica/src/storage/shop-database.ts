@@ -19,6 +19,8 @@ const CONNECTION_SETTINGS = `
   pragma temp_store = memory;
   pragma cache_size = -16000;`;
 
+const MODEL_CLASSES = TABLES.map((table) => Object.assign(class extends Model {}, { table }));
+
 /**
  * One user's copy of one shop, in WatermelonDB. Rows are read and written raw, because its model
  * cache would keep every row of a shop's history in memory.
@@ -35,10 +37,15 @@ export class ShopDatabase {
   }
 
   static async open(driver: SqlDriver): Promise<ShopDatabase> {
-    await driver.executeScript(CONNECTION_SETTINGS);
-    const adapter = await createSqliteAdapter(driver, SCHEMA, MIGRATIONS);
-    const modelClasses = TABLES.map((table) => Object.assign(class extends Model {}, { table }));
-    return new ShopDatabase(new Database({ adapter, modelClasses }), driver);
+    try {
+      await driver.executeScript(CONNECTION_SETTINGS);
+      const adapter = await createSqliteAdapter(driver, SCHEMA, MIGRATIONS);
+      return new ShopDatabase(new Database({ adapter, modelClasses: MODEL_CLASSES }), driver);
+    } catch (error) {
+      // The connection's exclusive lock would make the next attempt fail too.
+      await driver.close();
+      throw error;
+    }
   }
 
   async list<Name extends Table>(

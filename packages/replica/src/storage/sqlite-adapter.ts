@@ -72,8 +72,9 @@ async function migrateSchema(
   const [row] = await driver.executeQuery('pragma user_version', []);
   const fromVersion = Number(row?.user_version);
   if (fromVersion === schema.version) return;
+  const tables = await driver.executeQuery('select name from sqlite_schema limit 1', []);
   const script =
-    fromVersion === 0
+    tables.length === 0
       ? encodeSchema(schema)
       : encodeUpgrade(migrations, fromVersion, schema.version);
   await runTransaction(driver, () =>

@@ -10,6 +10,8 @@ const LONG_POLL_SECONDS = 25;
 export type Connection =
   'connecting' | 'online' | 'offline' | 'signedOut' | 'removed' | 'forbidden' | 'storageError';
 
+type LoopConnections = Record<'push' | 'pull', Connection>;
+
 export interface SyncHandle {
   /** Retries at once. Called when the app returns to the foreground. */
   syncNow(): void;
@@ -23,44 +25,44 @@ export function startSync(
   onConnectionChange: (connection: Connection) => void,
 ): SyncHandle {
   const synchronizer = new Synchronizer(replica, api);
-  let connection: Connection = 'connecting';
+  const connections: LoopConnections = { push: 'online', pull: 'connecting' };
 
-  function setConnection(next: Connection): void {
-    if (next === connection) return;
-    if (next !== 'online') void replica.events.recordEvent('sync_failed');
-    connection = next;
-    onConnectionChange(next);
+  function setConnection(loop: keyof LoopConnections, connection: Connection): void {
+    const previous = combineConnections(connections);
+    connections[loop] = connection;
+    const current = combineConnections(connections);
+    if (current === previous) return;
+    if (current !== 'online') void replica.events.recordEvent('sync_failed');
+    onConnectionChange(current);
   }
 
-  const pushLoop = startRetryLoop(
-    (signal) => synchronizer.pushBatch(signal),
-    (error) => {
-      const wasOnline = connection === 'online';
-      setConnection(classifyError(error));
-      // The long poll cannot notice a dead network by itself until it times out.
-      if (wasOnline) pullLoop.restart();
-    },
-  );
+  async function runPushStep(signal: AbortSignal): Promise<boolean> {
+    const hasPushed = await synchronizer.pushBatch(signal);
+    setConnection('push', 'online');
+    if (hasPushed && connections.pull === 'offline') pullLoop.wake();
+    return hasPushed;
+  }
 
-  async function pullNextPage(signal: AbortSignal): Promise<boolean> {
-    const wasOnline = connection === 'online';
-    try {
-      await synchronizer.pullPage(wasOnline ? LONG_POLL_SECONDS : 0, signal);
-    } catch (error) {
-      hasPullFailed = !signal.aborted;
-      if (classifyError(error) === 'removed') await replica.eraseRecords();
-      throw error;
-    }
-    setConnection('online');
+  function handlePushError(error: unknown): void {
+    // The long poll cannot notice a dead network by itself until it times out.
+    if (combineConnections(connections) === 'online') pullLoop.restart();
+    setConnection('push', classifyError(error));
+  }
+
+  async function runPullStep(signal: AbortSignal): Promise<boolean> {
+    const wasOnline = connections.pull === 'online';
+    await synchronizer.pullPage(wasOnline ? LONG_POLL_SECONDS : 0, signal);
+    setConnection('pull', 'online');
     // A push that fails while pulls succeed must keep its backoff.
-    if (wasOnline || hasPullFailed) pushLoop.wake();
-    hasPullFailed = false;
+    if (!wasOnline || connections.push === 'online') pushLoop.wake();
     void replica.events.sendEvents();
     return true;
   }
 
-  let hasPullFailed = false;
-  const pullLoop = startRetryLoop(pullNextPage, (error) => setConnection(classifyError(error)));
+  const pushLoop = startRetryLoop(runPushStep, handlePushError);
+  const pullLoop = startRetryLoop(runPullStep, (error) =>
+    setConnection('pull', classifyError(error)),
+  );
   const subscription = replica.database.commits.subscribe((tables) => {
     if (tables.has('outbox')) pushLoop.wake();
   });
@@ -75,6 +77,10 @@ export function startSync(
       await Promise.all([pushLoop.stop(), pullLoop.stop()]);
     },
   };
+}
+
+function combineConnections({ push, pull }: LoopConnections): Connection {
+  return pull === 'online' ? push : pull;
 }
 
 function classifyError(error: unknown): Connection {

@@ -1,0 +1,123 @@
+import type { PullResponse } from '@books/ledger';
+import { sumBy } from 'es-toolkit';
+import { ApiError } from '../api/transport.ts';
+import { hasRecords } from '../apply-pull.ts';
+import type { Pull } from '../apply-pull.ts';
+import type { Replica } from '../replica.ts';
+import { getSyncState, hasEssentials } from '../sync-state.ts';
+import type { SyncState } from '../sync-state.ts';
+import { PageSizer } from './page-sizer.ts';
+import type { ShopApi } from './shop-api.ts';
+
+/** The buffer grows with the overlay, so that a large one is rebuilt only a few times. */
+const BUFFERED_RECORDS_PER_CHANGE = 10;
+
+export interface PullerOptions {
+  maxBufferedRecords: number;
+  onRecordsStored: () => void;
+}
+
+/** Fetches pages. Only the shop's head is a consistent state, so pages before it are stored together. */
+export class Puller {
+  private readonly replica: Replica;
+  private readonly api: ShopApi;
+  private readonly options: PullerOptions;
+  private readonly pageSizer = new PageSizer();
+  private buffered: Pull | undefined;
+  private hasErasedRecords = false;
+
+  constructor(replica: Replica, api: ShopApi, options: PullerOptions) {
+    this.replica = replica;
+    this.api = api;
+    this.options = options;
+  }
+
+  async pullPage(waitSeconds: number, signal?: AbortSignal): Promise<boolean> {
+    try {
+      const hasMore = await this.pullNextPage(waitSeconds, signal);
+      this.hasErasedRecords = false;
+      return hasMore;
+    } catch (error) {
+      const isRemoved = error instanceof ApiError && error.code === 'member_removed';
+      if (isRemoved && !this.hasErasedRecords) {
+        this.buffered = undefined;
+        await this.replica.eraseRecords();
+        this.hasErasedRecords = true;
+      }
+      throw error;
+    }
+  }
+
+  private async pullNextPage(waitSeconds: number, signal?: AbortSignal): Promise<boolean> {
+    const state = await getSyncState(this.replica.database);
+    await this.updateTillNumber(state, signal);
+    const previous = this.buffered ?? (await this.createEmptyPull(state));
+    const page = await this.fetchPage(state, waitSeconds, signal);
+    const pull = appendPage(previous, page);
+
+    const isAtHead = !page.more || page.download?.phase === 'history';
+    // A device without essentials shows no records, and keeps each page in case it is restarted.
+    if (!isAtHead && hasEssentials(state) && !this.isBufferFull(pull)) {
+      this.buffered = pull;
+      return true;
+    }
+    this.buffered = undefined;
+    await this.replica.applyPull(page.more ? { ...pull, expectedIds: [] } : pull);
+    if (pull.pages.some(({ records }) => hasRecords(records))) this.options.onRecordsStored();
+    return page.more;
+  }
+
+  private async updateTillNumber(
+    { tillNumber, tillStatus }: SyncState,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    if (tillStatus === 'allocated') return;
+    if (tillNumber !== undefined) await this.api.reserveTillNumber(tillNumber, signal);
+    const keptNumber = tillStatus === 'unreserved' ? tillNumber : undefined;
+    await this.replica.setTillNumber(keptNumber ?? (await this.api.allocateTillNumber(signal)));
+  }
+
+  private async createEmptyPull({ cursor }: SyncState): Promise<Pull> {
+    const sql = `select id from outbox where status = 'accepted'`;
+    const accepted = await this.replica.database.selectRows<{ id: string }>(sql);
+    return { pages: [], isReset: cursor === '', expectedIds: accepted.map(({ id }) => id) };
+  }
+
+  private async fetchPage(
+    state: SyncState,
+    wait: number,
+    signal?: AbortSignal,
+  ): Promise<PullResponse> {
+    const { pageSize: limit, timeoutMs } = this.pageSizer;
+    const since = this.buffered?.pages.at(-1)?.cursor ?? state.cursor;
+    // A new device has no use for the ids of every change that its user has ever made.
+    const skipApplied = since === '' && state.sequence === 0;
+    const startTime = this.replica.readClock().runTime;
+    const getDuration = () => this.replica.readClock().runTime - startTime;
+    try {
+      const page = await this.api.pullChanges(
+        { since, wait, limit, skipApplied },
+        { timeoutMs, signal },
+      );
+      this.pageSizer.recordSuccess(getDuration());
+      return page;
+    } catch (error) {
+      const isNetworkError = error instanceof ApiError && error.status === 0;
+      if (isNetworkError && !signal?.aborted) this.pageSizer.recordFailure(getDuration());
+      throw error;
+    }
+  }
+
+  private isBufferFull({ pages, expectedIds }: Pull): boolean {
+    const groups = pages.flatMap((page) => Object.values(page.records));
+    const capacity =
+      this.options.maxBufferedRecords + BUFFERED_RECORDS_PER_CHANGE * expectedIds.length;
+    return sumBy(groups, (group) => group.length) >= capacity;
+  }
+}
+
+function appendPage(pull: Pull, page: PullResponse): Pull {
+  if (!page.reset) return { ...pull, pages: [...pull.pages, page] };
+  const restored = [...pull.pages, page].some((item) => item.restored);
+  return { ...pull, pages: [{ ...page, restored }], isReset: true };
+}
