@@ -27,7 +27,7 @@ export function parseLabel(code: string): ProductLabel {
   return parseSeedLabel(code) ?? parsePesticideCode(code) ?? { barcode: normalizeCode(code) };
 }
 
-/** Lists the spellings of `barcode`. A UPC-A is an EAN-13 less its leading 0; scanners give either. */
+/** Lists the spellings of `barcode`, shortest first. A UPC-A is an EAN-13 less its leading 0. */
 export function listEquivalentBarcodes(barcode: string): string[] {
   const upc = /^0?(\d{12})$/.exec(barcode)?.[1];
   return upc ? [upc, `0${upc}`] : [barcode];

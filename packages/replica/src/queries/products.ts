@@ -35,7 +35,9 @@ export function listProducts(database: ShopDatabase, filter: ProductFilter): Pro
     conditions.push('id not in (select value from json_each(?))');
     parameters.push(JSON.stringify(filter.excludedIds));
   }
-  return searchRecords(database, 'products', filter, { conditions, parameters });
+  // A barcode's shortest spelling is part of its other one, so it matches both.
+  const [search] = listEquivalentBarcodes(filter.search ?? '');
+  return searchRecords(database, 'products', { ...filter, search }, { conditions, parameters });
 }
 
 /** Lists the products, archived ones too, that have the barcode or the trace key of a label. */
@@ -105,19 +107,6 @@ export async function listOpenBatches(
   return batches
     .sort(compareBatchOrder)
     .map((batch) => ({ ...batch, supplierName: suppliers[batch.supplierId ?? '']?.name }));
-}
-
-export function listStockLines(
-  database: ShopDatabase,
-  productId: string,
-  limit: number,
-): Promise<Visible<'stockLines'>[]> {
-  return database.list(
-    'stockLines',
-    Q.where('productId', productId),
-    Q.sortBy('at', Q.desc),
-    Q.take(limit),
-  );
 }
 
 export function listActivePromotions(database: ShopDatabase): Promise<Visible<'promotions'>[]> {

@@ -1,12 +1,20 @@
-import { calculateShare, getPackSize, getShopDate } from '@books/ledger';
+import { formatMargin } from '@books/ledger';
 import { listOpenBatches } from '@books/replica/queries/products';
 import type { Product } from '@books/replica/queries/products';
+import { getProductSales, listStockMovements } from '@books/replica/queries/stock';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { formatStock, joinDetails } from '@/i18n/formats';
+import { formatStock } from '@/i18n/formats';
 import { useRecord, useShop, useShopQuery, useVisibility } from '@/shop';
-import { Card, IconButton, ListRow, Money, RowCard, Screen, Section, Stat, Text } from '@/ui';
+import { Card, DetailRow, IconButton, ListRow, Money, RowCard, Screen, Section } from '@/ui';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { BatchRow } from '../stock/BatchRow';
+import { MovementRow } from '../stock/MovementRow';
+import { ArchivedNotice, ProductActions, StockButtons } from './ProductActions';
+import { ProductFacts } from './ProductFacts';
+import { ProductHero } from './ProductHero';
+
+const RECENT_MOVEMENT_COUNT = 5;
 
 export function ProductScreen() {
   const { t } = useLingui();
@@ -14,11 +22,13 @@ export function ProductScreen() {
   const result = useRecord('products', useLocalSearchParams<{ id: string }>().id);
   const product = result?.value;
   if (!product) return result && <NotFoundScreen />;
+  const canEdit = canMakeChange('product.save');
+  const canMoveStock = canMakeChange('adjustment.post') || canMakeChange('purchase.post');
   return (
     <Screen
       title={product.name}
       headerActions={
-        canMakeChange('product.save') && (
+        canEdit && (
           <IconButton
             icon="pencil-outline"
             label={t`Edit product`}
@@ -26,47 +36,89 @@ export function ProductScreen() {
           />
         )
       }
+      footer={canMoveStock && <StockButtons product={product} />}
     >
-      <Card color="hero">
-        <Stat label={t`Stock`} tone="onHeroMuted">
-          <Text variant="display" tone="onHero">
-            {formatStock(product.stock, product)}
-          </Text>
-        </Stat>
-        <Stat label={t`Pack price`} tone="onHeroMuted">
-          <Money fen={product.packPrice} variant="heading" tone="onHero" />
-        </Stat>
-      </Card>
+      {product.archived && <ArchivedNotice product={product} />}
+      <ProductHero product={product} />
       <OpenBatches product={product} />
+      <SalesToDate product={product} />
+      <RecentMovements product={product} />
+      <ProductFacts product={product} />
+      {canEdit && <ProductActions product={product} />}
     </Screen>
   );
 }
 
 function OpenBatches({ product }: { product: Product }) {
   const { t } = useLingui();
-  const { shop } = useShop();
   const { isCostVisible } = useVisibility();
   const batches = useShopQuery(listOpenBatches, product.id);
   return (
     <Section title={t`Batches in stock`}>
       <RowCard>
-        {batches?.map(({ id, qtyLeft, qtyIn, costIn = 0, receivedAt, supplierName }) => (
+        {batches?.length === 0 && (
           <ListRow
-            key={id}
-            title={formatStock(qtyLeft, product)}
-            subtitle={joinDetails(getShopDate(receivedAt, shop.utcOffsetMinutes), supplierName)}
-          >
-            {isCostVisible && (
-              <Money
-                fen={calculateShare(
-                  Math.abs(costIn),
-                  getPackSize(product.perPack),
-                  Math.abs(qtyIn),
-                )}
-              />
-            )}
-          </ListRow>
+            icon="package-variant"
+            tone="muted"
+            title={t`Nothing in stock`}
+            subtitle={t`Each purchase adds a batch here.`}
+          />
+        )}
+        {batches?.map((batch) => (
+          <BatchRow key={batch.id} batch={batch} product={product} isCostVisible={isCostVisible} />
         ))}
+      </RowCard>
+    </Section>
+  );
+}
+
+function SalesToDate({ product }: { product: Product }) {
+  const { t } = useLingui();
+  const { isProfitVisible } = useVisibility();
+  const sales = useShopQuery(getProductSales, product.id);
+  if (!sales || !product.hasDocuments) return null;
+  const { qty, amount, profit } = sales;
+  return (
+    <Section title={t`Sales to date`}>
+      <Card>
+        <DetailRow label={t`Quantity sold`}>{formatStock(qty, product)}</DetailRow>
+        <DetailRow label={t`Sold for`}>
+          <Money fen={amount} />
+        </DetailRow>
+        {isProfitVisible && (
+          <DetailRow label={product.stock < 0 ? t`Profit to date (estimate)` : t`Profit to date`}>
+            {profit === null ? (
+              t`Shown after the next sync`
+            ) : (
+              <Money fen={profit} tone={profit < 0 ? 'debt' : 'accent'} />
+            )}
+          </DetailRow>
+        )}
+        {isProfitVisible && profit !== null && (
+          <DetailRow label={t`Margin`}>{formatMargin(profit, amount)}</DetailRow>
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+function RecentMovements({ product }: { product: Product }) {
+  const { t } = useLingui();
+  const movements = useShopQuery(listStockMovements, product.id, RECENT_MOVEMENT_COUNT);
+  if (!movements?.length) return null;
+  return (
+    <Section title={t`Stock movements`}>
+      <RowCard>
+        {movements.map((movement) => (
+          <MovementRow key={movement.id} movement={movement} product={product} />
+        ))}
+        {movements.length === RECENT_MOVEMENT_COUNT && (
+          <ListRow
+            icon="history"
+            title={t`All movements`}
+            onPress={() => router.push(`/products/movements?id=${product.id}`)}
+          />
+        )}
       </RowCard>
     </Section>
   );

@@ -7,6 +7,7 @@ import type { StockInputs } from './stock-input';
 
 interface StockFieldProps {
   label: string;
+  hint?: string;
   units: { perPack: number; packUnit: string; looseUnit: string };
   autoFocus?: boolean;
   onSubmitEditing?: () => void;
@@ -17,6 +18,7 @@ export function StockField<Inputs extends FieldValues, Output>({
   control,
   name,
   label,
+  hint,
   units,
   autoFocus,
   onSubmitEditing,
@@ -60,6 +62,11 @@ export function StockField<Inputs extends FieldValues, Output>({
       {error ? (
         <Text role="alert" variant="detail" tone="danger">
           {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="detail" tone="muted">
+          {hint}
         </Text>
       ) : null}
     </Column>

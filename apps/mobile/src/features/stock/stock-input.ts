@@ -47,3 +47,10 @@ export function getStockInputs(qty?: number, perPack = 1): StockInputs {
   const { packs, looseQty } = splitIntoPacks(qty, perPack);
   return { packs: String(packs), loose: looseQty > 0 ? formatQuantity(looseQty) : '' };
 }
+
+/** Reads inputs that are still being typed. Returns undefined while they are empty or invalid. */
+export function parseStockInputs(inputs: StockInputs, perPack: number): number | undefined {
+  return stockInput.isValidSync(inputs)
+    ? calculateStockQty(stockInput.cast(inputs), perPack)
+    : undefined;
+}

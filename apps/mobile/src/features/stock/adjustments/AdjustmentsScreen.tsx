@@ -1,0 +1,67 @@
+import { getShopDate } from '@books/ledger';
+import type { Product } from '@books/replica/queries/products';
+import { listAdjustments } from '@books/replica/queries/stock';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { formatDayHeading, joinDetails } from '@/i18n/formats';
+import { useShop, useShopQuery, useToday } from '@/shop';
+import { Badge, EmptyState, ListRow, RecordList, Screen, Section, Text, usePageLimit } from '@/ui';
+import { formatStockChange, getMovementName } from '../stock-formats';
+import type { Adjustment } from './adjustment-form';
+
+export function AdjustmentsScreen() {
+  const { t } = useLingui();
+  const { shop } = useShop();
+  const today = useToday();
+  const { limit, onEndReached } = usePageLimit();
+  const adjustments = useShopQuery(listAdjustments, limit);
+  return (
+    <Screen isList title={t`Counts and losses`}>
+      <RecordList
+        items={adjustments}
+        getKey={(adjustment) => adjustment.id}
+        getGroup={(adjustment) => getShopDate(adjustment.at, shop.utcOffsetMinutes)}
+        renderGroupHeader={(date) => <Section title={formatDayHeading(date, today)} />}
+        renderItem={(adjustment) => <AdjustmentRow {...adjustment} />}
+        empty={
+          <EmptyState
+            icon="clipboard-check-outline"
+            title={t`No counts or losses yet`}
+            message={t`Take stock, or record a loss on a product’s page.`}
+          />
+        }
+        onEndReached={onEndReached}
+      />
+    </Screen>
+  );
+}
+
+function AdjustmentRow({
+  id,
+  kind,
+  reason,
+  status,
+  lines,
+  products,
+}: Adjustment & { products: Product[] }) {
+  const { t } = useLingui();
+  const isVoid = status === 'void';
+  const productCount = lines.length;
+  const names = joinDetails(...products.map((product) => product.name));
+  const onlyLine = productCount === 1 ? lines[0] : undefined;
+  return (
+    <ListRow
+      title={productCount > products.length ? `${names}…` : names}
+      subtitle={joinDetails(getMovementName(kind), reason)}
+      badges={isVoid && <Badge tone="muted" label={t`Voided`} />}
+      onPress={() => router.push(`/adjustments/${id}`)}
+    >
+      <Text variant="strong" tone={isVoid ? 'muted' : 'text'} isStruckOut={isVoid}>
+        {onlyLine
+          ? formatStockChange(onlyLine.delta, products[0])
+          : plural(productCount, { one: '# product', other: '# products' })}
+      </Text>
+    </ListRow>
+  );
+}

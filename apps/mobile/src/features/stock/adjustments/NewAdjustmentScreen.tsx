@@ -1,0 +1,119 @@
+import { ADJUSTMENT_KINDS } from '@books/ledger';
+import type { Product } from '@books/replica/queries/products';
+import { getAdjustment } from '@books/replica/queries/stock';
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { FormDateField, FormScreen, FormTextField, useChangeForm } from '@/forms';
+import { useRecord, useShop, useShopQueryResult } from '@/shop';
+import { Card, Column, goBack, SegmentedChoice } from '@/ui';
+import { useDocumentDate } from '../../documents/use-document-date';
+import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import { PresetChips, USER_EDIT } from '../../products/form/PresetChips';
+import { getMovementName } from '../stock-formats';
+import { adjustmentSchema, buildAdjustmentLines, getLineInputs } from './adjustment-form';
+import type { Adjustment, AdjustmentInputs } from './adjustment-form';
+import { AdjustmentLines } from './AdjustmentLines';
+
+export function NewAdjustmentScreen() {
+  const { productId, replaces } = useLocalSearchParams<{ productId?: string; replaces?: string }>();
+  const productResult = useRecord('products', productId);
+  const replacedResult = useShopQueryResult(getAdjustment, replaces);
+  if (!productResult || !replacedResult) return null;
+
+  if (replacedResult.value) {
+    const { adjustment, products } = replacedResult.value;
+    return (
+      <AdjustmentForm
+        replaced={adjustment}
+        products={products}
+        lines={adjustment.lines.map(getLineInputs)}
+      />
+    );
+  }
+  const product = productResult.value;
+  if (!product) return <NotFoundScreen />;
+  const line = getLineInputs({ productId: product.id, perPack: product.perPack });
+  return <AdjustmentForm products={{ [product.id]: product }} lines={[line]} />;
+}
+
+interface AdjustmentFormProps {
+  replaced?: Adjustment;
+  products: Record<string, Product>;
+  lines: AdjustmentInputs['lines'];
+}
+
+function AdjustmentForm({ replaced, products, lines }: AdjustmentFormProps) {
+  const { t } = useLingui();
+  const { hasPermission } = useShop();
+  const { defaultDate, dateFieldProps, getDocumentTime } = useDocumentDate(replaced);
+  const defaultValues: AdjustmentInputs = {
+    kind: replaced?.kind ?? 'loss',
+    replaces: replaced?.id,
+    reason: replaced?.reason ?? '',
+    date: defaultDate,
+    lines,
+  };
+  const form = useChangeForm({
+    schema: adjustmentSchema,
+    defaultValues,
+    buildChanges: ({ date, ...values }, id) => [
+      {
+        type: 'adjustment.post',
+        data: {
+          ...values,
+          id,
+          at: getDocumentTime(date),
+          note: replaced?.note,
+          lines: buildAdjustmentLines(values.lines),
+        },
+      },
+    ],
+    onSaved: (id) => (replaced ? router.dismissTo(`/adjustments/${id}`) : goBack()),
+  });
+  const { control } = form;
+  const [kind, reason, date] = form.watch(['kind', 'reason', 'date']);
+  const reasonPresets = {
+    loss: [t`Damaged`, t`Damp or caked`, t`Past its expiry`, t`Lost`, t`Own use`],
+    count: [t`Routine count`, t`Missed entry`, t`Weighing difference`],
+  };
+
+  return (
+    <FormScreen title={replaced ? t`Correct the adjustment` : t`Stock adjustment`} form={form}>
+      {!replaced && (
+        <SegmentedChoice
+          label={t`Stock adjustment`}
+          options={ADJUSTMENT_KINDS.map((value) => ({ value, label: getMovementName(value) }))}
+          value={kind}
+          // A quantity lost is not a quantity counted, so none carries over.
+          onChange={(pickedKind) =>
+            pickedKind !== kind && form.reset({ ...defaultValues, kind: pickedKind })
+          }
+        />
+      )}
+      <AdjustmentLines
+        control={control}
+        lines={lines}
+        products={products}
+        replaced={replaced}
+        isDateChanged={date !== defaultDate}
+      />
+      {kind !== 'opening' && (
+        <Card>
+          <Column gap="xs">
+            <FormTextField control={control} name="reason" label={t`Reason`} />
+            <PresetChips
+              presets={reasonPresets[kind]}
+              value={reason}
+              onPick={(preset) => form.setValue('reason', preset, USER_EDIT)}
+            />
+          </Column>
+        </Card>
+      )}
+      {hasPermission('owner') && (
+        <Card>
+          <FormDateField control={control} name="date" {...dateFieldProps} />
+        </Card>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Product } from '@books/replica/queries/products';
+import { useLingui } from '@lingui/react/macro';
+import { object } from 'yup';
+import { useValidatedForm } from '@/forms';
+import { formatStock, joinDetails } from '@/i18n/formats';
+import { Button, Card, DetailRow, Row, Sheet } from '@/ui';
+import { calculateStockQty, getStockInputs, parseStockInputs, stockInput } from '../stock-input';
+import { StockDifference } from '../StockDifference';
+import { StockField } from '../StockField';
+
+const schema = object({ quantity: stockInput });
+
+interface CountSheetProps {
+  product: Product;
+  countedQty: number | undefined;
+  /** An uncounted product to offer next. */
+  nextProduct: Product | undefined;
+  /** Receives undefined when the count is removed. */
+  onCount: (qty: number | undefined) => void;
+  /** Receives undefined to close the sheet. */
+  onOpenProduct: (product: Product | undefined) => void;
+}
+
+/** Stays mounted from one product to the next, so that the keyboard stays open. */
+export function CountSheet({
+  product,
+  countedQty,
+  nextProduct,
+  onCount,
+  onOpenProduct,
+}: CountSheetProps) {
+  const { t } = useLingui();
+  const form = useValidatedForm(schema, { quantity: getStockInputs(countedQty, product.perPack) });
+  const typedQty = parseStockInputs(form.watch('quantity'), product.perPack);
+
+  function recordCount(qty: number | undefined, productToOpen?: Product) {
+    onCount(qty);
+    form.reset({ quantity: getStockInputs() });
+    onOpenProduct(productToOpen);
+  }
+
+  function submitCount(productToOpen?: Product) {
+    return form.handleSubmit(({ quantity }) => {
+      if (productToOpen) form.setFocus('quantity');
+      recordCount(calculateStockQty(quantity, product.perPack), productToOpen);
+    })();
+  }
+
+  const footer = (
+    <Row>
+      <Button
+        fill
+        variant={nextProduct ? 'secondary' : 'primary'}
+        label={t`Done`}
+        onPress={() => submitCount()}
+      />
+      {nextProduct && (
+        <Button fill label={t`Next product`} onPress={() => submitCount(nextProduct)} />
+      )}
+    </Row>
+  );
+  return (
+    <Sheet
+      title={joinDetails(product.name, product.spec)}
+      footer={footer}
+      onClose={() => onOpenProduct(undefined)}
+    >
+      <Card>
+        <StockField
+          autoFocus
+          control={form.control}
+          name="quantity"
+          label={t`Quantity counted`}
+          units={product}
+          onSubmitEditing={() => void submitCount()}
+        />
+        <DetailRow label={t`In the books`}>{formatStock(product.stock, product)}</DetailRow>
+        {typedQty !== undefined && (
+          <DetailRow label={t`Against the books`}>
+            <StockDifference difference={typedQty - product.stock} product={product} />
+          </DetailRow>
+        )}
+        {typedQty === undefined && product.stock >= 0 && (
+          <Button
+            variant="secondary"
+            icon="check"
+            label={t`Same as the books`}
+            onPress={() => recordCount(product.stock, nextProduct)}
+          />
+        )}
+      </Card>
+      {countedQty !== undefined && (
+        <Button
+          variant="plain"
+          label={t`Mark as not counted`}
+          onPress={() => recordCount(undefined)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,102 @@
+import type { Product } from '@books/replica/queries/products';
+import { useLingui } from '@lingui/react/macro';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { FormScreen, FormTextField, positiveCountInput, useChangeForm } from '@/forms';
+import { formatStock } from '@/i18n/formats';
+import { Card, DetailRow, Notice, Row, Text } from '@/ui';
+import { productSchema } from '../../products/form/product-form';
+import { formatPackSize } from '../stock-formats';
+import { calculateStockQty, getStockInputs, optionalStockInput } from '../stock-input';
+import { StockField } from '../StockField';
+import { buildPackSizeChanges, convertToPackSize } from './pack-size-changes';
+import { TargetButton } from './TargetButton';
+
+interface PackSizeFormProps {
+  source: Product;
+  onPickTarget: (target: Product) => void;
+}
+
+/** Replaces a product whose pack size is wrong with a corrected copy. */
+export function PackSizeForm({ source, onPickTarget }: PackSizeFormProps) {
+  const { t } = useLingui();
+  const form = useChangeForm({
+    schema: productSchema.pick(['looseUnit', 'spec']).shape({
+      perPack: positiveCountInput.notOneOf([source.perPack], t`This is the size that it has now`),
+      quantity: optionalStockInput,
+    }),
+    defaultValues: {
+      perPack: '',
+      looseUnit: source.looseUnit,
+      spec: source.spec,
+      quantity: getStockInputs(),
+    },
+    buildChanges: ({ quantity, ...edits }, productId) =>
+      buildPackSizeChanges(source, {
+        ...edits,
+        productId,
+        transferId: randomUUID(),
+        targetQty: calculateStockQty(quantity, edits.perPack) || undefined,
+      }),
+    onSaved: (productId) => router.replace(`/products/${productId}`),
+  });
+  const { control } = form;
+  const [perPackText, looseUnit] = form.watch(['perPack', 'looseUnit']);
+  const perPack = positiveCountInput.isValidSync(perPackText)
+    ? positiveCountInput.cast(perPackText)
+    : source.perPack;
+  const units = { packUnit: source.packUnit, looseUnit, perPack };
+  const defaultStock = formatStock(
+    convertToPackSize(Math.max(0, source.stock), source, perPack),
+    units,
+  );
+
+  return (
+    <FormScreen title={t`Fix a wrong pack size`} form={form}>
+      <Notice
+        tone="muted"
+        message={t`A corrected copy takes over the stock at its cost. The old product is archived, and its documents stay as they are.`}
+      />
+      <Notice
+        tone="debt"
+        message={
+          source.stock < 0 &&
+          t`This product was sold short, and the shortfall stays with the old one. Enter its missing purchase first.`
+        }
+      />
+      <Card>
+        <Text variant="heading">{source.name}</Text>
+        <DetailRow label={t`Pack size now`}>{formatPackSize(source)}</DetailRow>
+        <Row align="flex-start">
+          <FormTextField
+            fill
+            control={control}
+            name="perPack"
+            kind="integer"
+            label={t`Right units per pack`}
+          />
+          <FormTextField fill control={control} name="looseUnit" label={t`Loose unit`} />
+        </Row>
+        <FormTextField control={control} name="spec" label={t`Spec`} />
+      </Card>
+      {source.stock > 0 && (
+        <>
+          <Card>
+            <StockField
+              control={control}
+              name="quantity"
+              label={t`Quantity counted`}
+              hint={t`If left empty: ${defaultStock}`}
+              units={units}
+            />
+          </Card>
+          <TargetButton
+            label={t`Move the stock to an existing product`}
+            source={source}
+            onPick={onPickTarget}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Product } from '@books/replica/queries/products';
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { Button, Notice } from '@/ui';
+import { ProductPicker } from '../../products/ProductPicker';
+
+interface TargetButtonProps {
+  label: string;
+  source: Product;
+  onPick: (target: Product) => void;
+}
+
+/** Picks the product that receives the stock of `source`. */
+export function TargetButton({ label, source, onPick }: TargetButtonProps) {
+  const { t } = useLingui();
+  const [isPicking, setIsPicking] = useState(false);
+  const [isSourcePicked, setIsSourcePicked] = useState(false);
+
+  function pickTarget(product: Product) {
+    setIsPicking(false);
+    setIsSourcePicked(product.id === source.id);
+    if (product.id !== source.id) onPick(product);
+  }
+
+  return (
+    <>
+      <Notice
+        message={isSourcePicked && t`Choose a product other than the one that the stock leaves.`}
+      />
+      <Button variant="plain" label={label} onPress={() => setIsPicking(true)} />
+      {isPicking && <ProductPicker onPick={pickTarget} onClose={() => setIsPicking(false)} />}
+    </>
+  );
+}

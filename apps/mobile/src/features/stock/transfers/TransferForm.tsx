@@ -1,0 +1,79 @@
+import type { Visible } from '@books/ledger';
+import type { Product } from '@books/replica/queries/products';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { object } from 'yup';
+import { FormScreen, FormTextField, noteInput, useChangeForm } from '@/forms';
+import { joinDetails } from '@/i18n/formats';
+import { Card, goBack, Text } from '@/ui';
+import { formatPackSize } from '../stock-formats';
+import { calculateStockQty, getStockInputs, positiveStockInput } from '../stock-input';
+import { StockField } from '../StockField';
+import { convertToPackSize } from './pack-size-changes';
+import { TargetButton } from './TargetButton';
+
+const schema = object({
+  sourceQuantity: positiveStockInput,
+  targetQuantity: positiveStockInput,
+  note: noteInput,
+});
+
+interface TransferFormProps {
+  source: Product;
+  target: Product;
+  replaced?: Visible<'transfers'>;
+}
+
+export function TransferForm({ source, target: initialTarget, replaced }: TransferFormProps) {
+  const { t } = useLingui();
+  const [target, setTarget] = useState(initialTarget);
+  const sourceQty = replaced?.sourceQty ?? Math.max(0, source.stock);
+  const targetQty = replaced?.targetQty ?? convertToPackSize(sourceQty, source, target.perPack);
+  const form = useChangeForm({
+    schema,
+    defaultValues: {
+      sourceQuantity: getStockInputs(sourceQty, source.perPack),
+      targetQuantity: getStockInputs(targetQty, target.perPack),
+      note: replaced?.note ?? '',
+    },
+    buildChanges: ({ sourceQuantity, targetQuantity, note }, id) => [
+      {
+        type: 'transfer.post',
+        data: {
+          id,
+          replaces: replaced?.id,
+          note: note || undefined,
+          sourceProductId: source.id,
+          sourceQty: calculateStockQty(sourceQuantity, source.perPack),
+          targetProductId: target.id,
+          targetQty: calculateStockQty(targetQuantity, target.perPack),
+        },
+      },
+    ],
+    onSaved: (id) => (replaced ? router.dismissTo(`/transfers/${id}`) : goBack()),
+  });
+  const { control } = form;
+  return (
+    <FormScreen title={t`Stock transfer`} form={form}>
+      <Card>
+        <Text variant="heading">{joinDetails(source.name, formatPackSize(source))}</Text>
+        <StockField control={control} name="sourceQuantity" label={t`Moved out`} units={source} />
+      </Card>
+      <Card>
+        <Text variant="heading">{joinDetails(target.name, formatPackSize(target))}</Text>
+        <StockField
+          control={control}
+          name="targetQuantity"
+          label={t`Moved in`}
+          hint={t`The cost moves with the goods, so profit does not change.`}
+          units={target}
+        />
+        <TargetButton label={t`Choose another product`} source={source} onPick={setTarget} />
+      </Card>
+      <Card>
+        <FormTextField control={control} name="note" label={t`Note`} />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Visible } from '@books/ledger';
+import type { ShopDatabase } from '../storage/shop-database.ts';
+
+export type Promotion = Visible<'promotions'>;
+
+/** Lists promotions by start date, newest first. Those that ended before `today` come last. */
+export function listPromotions(
+  database: ShopDatabase,
+  today: string,
+  limit: number,
+): Promise<Promotion[]> {
+  return database.listBySql(
+    'promotions',
+    'select * from promotions order by "end" < ?, start desc, id limit ?',
+    [today, limit],
+  );
+}
