@@ -7,6 +7,8 @@ export interface SampleCustomer {
   village: string;
   phone?: string;
   balance: number;
+  /** Seldom repays and never in full, so the shop has old debts in every season. */
+  isLatePayer: boolean;
 }
 
 const CUSTOMER_COUNT = 96;
@@ -28,5 +30,6 @@ export function generateCustomers(random: SeededRandom): SampleCustomer[] {
     village: VILLAGES[index % VILLAGES.length] ?? '',
     phone: random.nextBoolean(0.85) ? generatePhone(random) : undefined,
     balance: 0,
+    isLatePayer: index % 5 === 1,
   }));
 }

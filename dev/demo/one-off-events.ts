@@ -70,7 +70,12 @@ function sellOnCredit(
 function mergeDuplicateCustomer(scenario: Scenario): void {
   const target = scenario.random.pickItem(scenario.customers);
   const fields = { name: `老${target.name.charAt(0)}`, village: target.village };
-  const source = { ...fields, id: scenario.addRecord('customer.save', fields), balance: 0 };
+  const source = {
+    ...fields,
+    id: scenario.addRecord('customer.save', fields),
+    balance: 0,
+    isLatePayer: false,
+  };
   sellOnCredit(scenario, '尿素', source);
   target.balance += source.balance;
   scenario.addRecord('customerMerge.post', { sourceId: source.id, targetId: target.id });

@@ -12,7 +12,7 @@ const WINTER = {
   creditRate: 0.2,
   returnRate: 0,
   repaymentCount: 1,
-  prepaymentRate: 0.3,
+  prepaymentRate: 0.2,
 };
 const SPRING = {
   saleCount: 13,
@@ -165,7 +165,9 @@ function collectDebt(scenario: Scenario, role: DemoRole): void {
   const debtors = scenario.customers.filter(({ balance }) => balance >= 10_00);
   if (debtors.length === 0) return;
   const customer = scenario.random.pickItem(debtors);
-  const isPartial = customer.balance > 1000_00 && scenario.random.nextBoolean(0.4);
+  if (customer.isLatePayer && customer.balance < 4000_00) return;
+  const isPartial =
+    customer.isLatePayer || (customer.balance > 1000_00 && scenario.random.nextBoolean(0.4));
   const forgiven = isPartial ? 0 : customer.balance % 5_00;
   const amount = isPartial ? getPartPayment(customer.balance) : customer.balance - forgiven;
   addRepayment(scenario, customer, { amount, forgiven }, role);

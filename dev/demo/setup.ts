@@ -85,7 +85,7 @@ function addCustomer(scenario: Scenario, customer: SampleCustomer, lastDate: str
     : undefined;
   scenario.addInput({
     type: 'customer.save',
-    data: { ...omit(customer, ['balance']), creditLimit, dueDate },
+    data: { ...omit(customer, ['balance', 'isLatePayer']), creditLimit, dueDate },
   });
   if (!random.nextBoolean(0.25)) return;
 
