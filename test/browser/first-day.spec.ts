@@ -16,7 +16,11 @@ async function buyBags(app, count, yuan) {
   await app.tapButton('选择商品');
   await app.tapButton(/复合肥/);
   await app.fillFields({ 数量: count, 进价: yuan });
+  await app.tapButton('下一步');
+  await app.tapOption('已付清');
   await app.tapButton('保存');
+  await expect(app.getButton('作废')).toBeVisible();
+  await app.tapButton('返回');
 }
 
 async function startSale(app, quantity, unit) {

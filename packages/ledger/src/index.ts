@@ -35,6 +35,7 @@ export * from './numbers/decimal.ts';
 export * from './numbers/money.ts';
 export * from './numbers/quantity.ts';
 export * from './numbers/share.ts';
+export * from './pack-weight.ts';
 export * from './permissions.ts';
 export * from './pricing.ts';
 export * from './protocol.ts';

@@ -5,6 +5,7 @@ export * from './FormScreen';
 export * from './parse-input';
 export * from './use-change-form';
 export * from './use-discard-guard';
+export * from './use-inputs-listener';
 export * from './use-request';
 export * from './use-single-flight';
 export * from './use-validated-form';

@@ -13,3 +13,34 @@ export function listSuppliers(
     conditions: [filter.isArchived ? 'archived' : 'not archived'],
   });
 }
+
+export interface SupplierTotals {
+  owed: number;
+  prepaid: number;
+  archivedCount: number;
+}
+
+/** Archived suppliers count too, because archiving does not settle a balance. */
+export async function getSupplierTotals(
+  database: ShopDatabase,
+): Promise<SupplierTotals | undefined> {
+  const [totals] = await database.selectRows<SupplierTotals>(
+    `select coalesce(sum(max(balance, 0)), 0) as owed,
+       coalesce(sum(max(-balance, 0)), 0) as prepaid,
+       coalesce(sum(archived), 0) as archivedCount
+     from suppliers`,
+  );
+  return totals;
+}
+
+export async function hasOpeningBalance(
+  database: ShopDatabase,
+  supplierId: string | undefined,
+): Promise<boolean> {
+  const rows = await database.selectRows(
+    `select 1 from supplierAdjustments
+     where supplierId = ? and kind = 'opening' and status = 'posted' limit 1`,
+    [supplierId ?? null],
+  );
+  return rows.length > 0;
+}

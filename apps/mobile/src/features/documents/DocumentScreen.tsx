@@ -1,9 +1,11 @@
 import { getVoidChangeType } from '@books/ledger';
 import type { DocumentCollection, DocumentHeader } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import type { ReactNode } from 'react';
 import { formatDateTime } from '@/i18n/formats';
+import { describeRefusal } from '@/i18n/refusal-messages';
 import { useSaveChanges, useShop } from '@/shop';
 import { Button, Card, confirmAction, DetailRow, ListRow, Notice, RowCard, Screen } from '@/ui';
 import type { ScreenProps } from '@/ui';
@@ -34,11 +36,25 @@ export function DocumentScreen({
   ...props
 }: DocumentScreenProps) {
   const { t } = useLingui();
-  const { saveChanges, error } = useSaveChanges();
+  const { saveChanges, error, setError } = useSaveChanges();
+  useFocusEffect(useCallback(() => setError(undefined), [setError]));
+  const { replaces } = document;
   const voidType = getVoidChangeType(collection);
   const canVoid = useShop().canMakeChange(voidType) && !isLocked && document.status === 'posted';
 
+  // The ledger would refuse only at the end, after a whole correction had been typed.
+  const returnsRefusal = document.returnIds?.length
+    ? describeRefusal({ code: 'document_has_returns' })
+    : undefined;
+
+  function correctDocument() {
+    setError(returnsRefusal);
+    if (!returnsRefusal) router.push(getCorrectionHref(collection, document.id));
+  }
+
   async function voidDocument() {
+    setError(returnsRefusal);
+    if (returnsRefusal) return;
     const isConfirmed = await confirmAction({
       title: t`Void this document?`,
       message: t`Stock, balances and profit go back to how they would be without it. This cannot be undone.`,
@@ -55,7 +71,11 @@ export function DocumentScreen({
       footer={
         error ? (
           <>
-            <Notice message={error} />
+            <Notice message={error}>
+              {collection === 'purchases' && !returnsRefusal && (
+                <Button variant="plain" label={t`Correct it instead`} onPress={correctDocument} />
+              )}
+            </Notice>
             {props.footer}
           </>
         ) : (
@@ -68,13 +88,14 @@ export function DocumentScreen({
       <DocumentFacts document={document} />
       <RowCard>
         {actions}
-        {canVoid && (
+        {replaces !== undefined && (
           <ListRow
-            icon="pencil-outline"
-            title={t`Correct`}
-            onPress={() => router.push(getCorrectionHref(collection, document.id))}
+            icon="history"
+            title={t`See it before the correction`}
+            onPress={() => router.push(getDocumentHref(collection, replaces))}
           />
         )}
+        {canVoid && <ListRow icon="pencil-outline" title={t`Correct`} onPress={correctDocument} />}
         {canVoid && <ListRow icon="cancel" tone="danger" title={t`Void`} onPress={voidDocument} />}
       </RowCard>
     </Screen>

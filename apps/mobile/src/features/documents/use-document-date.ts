@@ -1,7 +1,10 @@
 import { addDays, getShopDate, getTimeOnDate } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
+import { string } from 'yup';
 import { getCurrentTime, useShop } from '@/shop';
+
+const EARLIEST_DATE = '2000-01-01';
 
 /** The date of a new document, or of the correction of `replaced`. */
 export function useDocumentDate(replaced?: { at: number }) {
@@ -11,6 +14,14 @@ export function useDocumentDate(replaced?: { at: number }) {
   const defaultDate = replaced ? getShopDate(replaced.at, shop.utcOffsetMinutes) : today;
   return {
     defaultDate,
+    /** A browser's date field accepts typed dates outside its bounds. */
+    dateInput: string()
+      .required()
+      .test(
+        'range',
+        t`Pick a date from 2000 to today`,
+        (date) => date >= EARLIEST_DATE && date <= getToday(),
+      ),
     dateFieldProps: {
       label: t`Date`,
       maximumDate: today,

@@ -1,132 +1,77 @@
-import { calculateLandedCosts } from '@books/ledger';
-import type { Product } from '@books/replica/queries/products';
-import type { Supplier } from '@books/replica/queries/suppliers';
-import { t } from '@lingui/core/macro';
-import { sum } from 'es-toolkit';
-import { useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
-import { array, mixed, object } from 'yup';
-import {
-  FormScreen,
-  FormTextField,
-  moneyInput,
-  optionalMoneyInput,
-  positiveCountInput,
-  useChangeForm,
-} from '@/forms';
-import { Button, Card, IconButton, ListRow, Notice, Row, RowCard, Sheet, Text } from '@/ui';
-import { ProductPicker } from '../products/ProductPicker';
-import { SupplierList } from '../suppliers/SupplierList';
+import { getAccessLevel, isJsonEqual } from '@books/ledger';
+import type { ShopDatabase } from '@books/replica';
+import { findLastPackCost, getPurchaseView } from '@books/replica/queries/purchases';
+import { findRecord } from '@books/replica/queries/records';
+import { differenceBy } from 'es-toolkit';
+import { useLocalSearchParams } from 'expo-router';
+import { useDraft, useShop, useShopQuery, useVisibility } from '@/shop';
+import { useDocumentDate } from '../documents/use-document-date';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { createLineInputs, createPurchaseInputs } from './purchase-form';
+import type { PurchaseInputs } from './purchase-form';
+import { PurchaseForm } from './PurchaseForm';
 
-const lineSchema = object({
-  product: mixed<Product>().required(),
-  packs: positiveCountInput,
-  packCost: moneyInput,
-});
-const schema = object({
-  supplier: mixed<Supplier>().required(() => t`Choose a supplier`),
-  lines: array(lineSchema)
-    .min(1, () => t`Add at least one product`)
-    .required(),
-  paid: optionalMoneyInput,
-});
+type Params = { supplierId?: string; productId?: string; replaces?: string };
 
-interface PurchaseInputs {
-  supplier?: Supplier;
-  lines: { product: Product; packs: string; packCost: string }[];
-  paid: string;
+/** `date` is stored only if the user changed it, so that an old draft is not back-dated. */
+type Draft = Omit<PurchaseInputs, 'date'> & { date?: string };
+
+async function loadSources(database: ShopDatabase, { productId, replaces }: Params) {
+  return {
+    replaced: await getPurchaseView(database, replaces),
+    product: await findRecord(database, 'products', productId),
+    lastPackCost: productId ? await findLastPackCost(database, productId) : undefined,
+  };
 }
 
-const EMPTY_INPUTS: PurchaseInputs = { lines: [], paid: '' };
-
 export function NewPurchaseScreen() {
-  const [picker, setPicker] = useState<'supplier' | 'product'>();
-  const form = useChangeForm({
-    schema,
-    defaultValues: EMPTY_INPUTS,
-    buildChanges(values, id) {
-      const lines = values.lines.map(({ product, packs, packCost }) => ({
-        productId: product.id,
-        perPack: product.perPack,
-        packs,
-        packCost,
-      }));
-      const paid = values.paid ?? sum(calculateLandedCosts(lines, 0));
-      return [{ type: 'purchase.post', data: { id, supplierId: values.supplier.id, lines, paid } }];
-    },
-  });
-  const { control, formState } = form;
-  const lines = useFieldArray({ control, name: 'lines' });
-  const closePicker = () => setPicker(undefined);
+  const { supplierId, productId, replaces } = useLocalSearchParams<Params>();
+  const { isCostVisible } = useVisibility();
+  // A draft can hold stored costs, so it must not be shown after viewCost is revoked.
+  const draftKey = `purchaseDraft:${getAccessLevel(useShop().member)}:${replaces ?? 'new'}`;
+  const { draft, updateDraft } = useDraft<{ inputs?: Draft }>(draftKey, () => ({}));
+  const sources = useShopQuery(loadSources, { productId, replaces });
+  const { defaultDate } = useDocumentDate(sources?.replaced?.document);
+  if (!draft || !sources) return null;
+  const { replaced, product, lastPackCost } = sources;
+  if (replaces && !replaced) return <NotFoundScreen />;
 
-  function pickSupplier(supplier: Supplier) {
-    form.setValue('supplier', supplier, { shouldValidate: true });
-    closePicker();
-  }
+  const initialInputs = createPurchaseInputs(replaced, defaultDate);
+  if (supplierId) initialInputs.supplierId = supplierId;
+  if (product)
+    initialInputs.lines.push(
+      createLineInputs(product, {}, isCostVisible ? lastPackCost : undefined),
+    );
 
-  function pickProduct(product: Product) {
-    lines.append({ product, packs: '', packCost: '' });
-    closePicker();
+  function storeDraft(inputs: PurchaseInputs) {
+    const date = inputs.date === defaultDate ? undefined : inputs.date;
+    updateDraft(() => (isJsonEqual(inputs, initialInputs) ? {} : { inputs: { ...inputs, date } }));
   }
 
   return (
-    <FormScreen title={t`New purchase`} form={form}>
-      <Notice message={formState.errors.supplier?.message ?? formState.errors.lines?.message} />
-      <RowCard>
-        <ListRow
-          icon="factory"
-          title={form.watch('supplier')?.name ?? t`Choose a supplier`}
-          onPress={() => setPicker('supplier')}
-        />
-      </RowCard>
-      {lines.fields.map(({ id, product }, index) => (
-        <Card key={id}>
-          <Row>
-            <Text variant="strong" fill>
-              {product.name}
-            </Text>
-            <IconButton icon="close" label={t`Remove`} onPress={() => lines.remove(index)} />
-          </Row>
-          <Row align="flex-start">
-            <FormTextField
-              fill
-              control={control}
-              name={`lines.${index}.packs`}
-              kind="integer"
-              label={t`Quantity`}
-              suffix={product.packUnit}
-            />
-            <FormTextField
-              fill
-              control={control}
-              name={`lines.${index}.packCost`}
-              kind="money"
-              label={t`Cost per pack`}
-            />
-          </Row>
-        </Card>
-      ))}
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={t`Choose a product`}
-        onPress={() => setPicker('product')}
-      />
-      <Card>
-        <FormTextField
-          control={control}
-          name="paid"
-          kind="money"
-          label={t`Amount paid`}
-          placeholder={t`In full`}
-        />
-      </Card>
-      {picker === 'product' && <ProductPicker onPick={pickProduct} onClose={closePicker} />}
-      {picker === 'supplier' && (
-        <Sheet isList title={t`Choose a supplier`} onClose={closePicker}>
-          <SupplierList onPick={pickSupplier} />
-        </Sheet>
-      )}
-    </FormScreen>
+    <PurchaseForm
+      replaced={replaced?.document}
+      initialInputs={initialInputs}
+      restoredInputs={draft.inputs && restoreDraft(draft.inputs, initialInputs, Boolean(replaced))}
+      draftKey={draftKey}
+      onChange={storeDraft}
+    />
   );
+}
+
+/** A draft with lines keeps its supplier, and gains the product that the route names. */
+function restoreDraft(
+  draft: Draft,
+  initialInputs: PurchaseInputs,
+  isCorrection: boolean,
+): PurchaseInputs {
+  const inputs = { ...draft, date: draft.date ?? initialInputs.date };
+  if (isCorrection) return inputs;
+  const keptSupplierId = draft.lines.length > 0 ? draft.supplierId : '';
+  const addedLines = differenceBy(initialInputs.lines, draft.lines, ({ product }) => product.id);
+  return {
+    ...inputs,
+    supplierId: keptSupplierId || initialInputs.supplierId || draft.supplierId,
+    lines: [...draft.lines, ...addedLines],
+  };
 }

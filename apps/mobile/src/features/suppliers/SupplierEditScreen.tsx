@@ -1,20 +1,35 @@
+import type { ChangeInput } from '@books/ledger';
+import { hasOpeningBalance } from '@books/replica/queries/suppliers';
 import type { Supplier } from '@books/replica/queries/suppliers';
 import { useLingui } from '@lingui/react/macro';
+import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { object } from 'yup';
 import {
   createRequiredTextInput,
+  FormChipChoice,
+  FormDateField,
   FormScreen,
   FormTextField,
   noteInput,
+  optionalMoneyInput,
+  phoneInput,
   pickChangedFields,
   useChangeForm,
 } from '@/forms';
-import { useRecord } from '@/shop';
+import { useRecord, useShop, useShopQuery } from '@/shop';
 import { Card } from '@/ui';
+import { useDocumentDate } from '../documents/use-document-date';
+import { directionInput, getSignedBalance, listDirectionOptions } from './opening-balance';
 
-const schema = object({ name: createRequiredTextInput(), note: noteInput });
+const schema = object({
+  name: createRequiredTextInput(),
+  phone: phoneInput,
+  note: noteInput,
+  openingAmount: optionalMoneyInput,
+  direction: directionInput,
+});
 
 export function SupplierEditScreen() {
   const result = useRecord('suppliers', useLocalSearchParams<{ id?: string }>().id);
@@ -24,22 +39,76 @@ export function SupplierEditScreen() {
 function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
   const { t } = useLingui();
   const [original] = useState(supplier);
+  const isOwner = useShop().hasPermission('owner');
+  const lacksOpening = useShopQuery(hasOpeningBalance, original?.id) === false;
+  const { defaultDate, dateInput, dateFieldProps, getDocumentTime } = useDocumentDate();
   const form = useChangeForm({
-    schema,
-    defaultValues: { name: original?.name ?? '', note: original?.note ?? '' },
-    buildChanges: (values, newId) => [
-      {
-        type: 'supplier.save',
-        data: { id: original?.id ?? newId, ...pickChangedFields(values, original) },
-      },
-    ],
+    schema: schema.shape({ date: dateInput }),
+    defaultValues: {
+      name: original?.name ?? '',
+      phone: original?.phone ?? '',
+      note: original?.note ?? '',
+      openingAmount: '',
+      direction: 'owed',
+      date: defaultDate,
+    },
+    buildChanges({ name, phone, note, openingAmount, direction, date }, newId) {
+      const supplierId = original?.id ?? newId;
+      const fields = pickChangedFields({ name, phone: phone || null, note }, original);
+      const changes: ChangeInput[] = [
+        { type: 'supplier.save', data: { id: supplierId, ...fields } },
+      ];
+      if (openingAmount) {
+        const amount = getSignedBalance(direction, openingAmount);
+        const at = getDocumentTime(date);
+        changes.push({
+          type: 'supplierAdjustment.post',
+          data: { id: randomUUID(), kind: 'opening', supplierId, amount, at },
+        });
+      }
+      return changes;
+    },
   });
+  const { control } = form;
+  const addAnother = () => form.submitAndAddAnother({ date: form.getValues('date') });
   return (
-    <FormScreen title={original ? t`Edit supplier` : t`Add supplier`} form={form}>
+    <FormScreen
+      title={original ? t`Edit supplier` : t`Add supplier`}
+      form={form}
+      onAddAnother={original ? undefined : addAnother}
+    >
       <Card>
-        <FormTextField control={form.control} name="name" label={t`Supplier name`} />
-        <FormTextField control={form.control} name="note" label={t`Note`} />
+        <FormTextField control={control} name="name" label={t`Supplier name`} />
+        <FormTextField control={control} name="phone" kind="phone" label={t`Phone`} />
+        <FormTextField
+          control={control}
+          name="note"
+          label={t`Note`}
+          placeholder={t`Contact person, address, bank account`}
+        />
       </Card>
+      {isOwner && lacksOpening && (
+        <Card>
+          <FormTextField
+            control={control}
+            name="openingAmount"
+            kind="money"
+            label={t`Opening balance`}
+            hint={t`What the paper book shows as unsettled with this supplier, if anything.`}
+          />
+          {form.watch('openingAmount') !== '' && (
+            <>
+              <FormChipChoice
+                control={control}
+                name="direction"
+                label={t`This amount is`}
+                options={listDirectionOptions()}
+              />
+              <FormDateField control={control} name="date" {...dateFieldProps} />
+            </>
+          )}
+        </Card>
+      )}
     </FormScreen>
   );
 }

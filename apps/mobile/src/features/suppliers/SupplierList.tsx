@@ -1,33 +1,38 @@
 import { listSuppliers } from '@books/replica/queries/suppliers';
 import type { Supplier } from '@books/replica/queries/suppliers';
 import { useLingui } from '@lingui/react/macro';
-import { useShopQuery, useVisibility } from '@/shop';
-import { EmptyState, ListRow, Money, Monogram, RecordList, usePageLimit } from '@/ui';
+import type { ReactElement } from 'react';
+import { useShopQuery } from '@/shop';
+import { EmptyState, RecordList, usePageLimit } from '@/ui';
+import { SupplierRow } from './SupplierRow';
 
-export function SupplierList({ onPick }: { onPick: (supplier: Supplier) => void }) {
+interface SupplierListProps {
+  search: string;
+  isArchived?: boolean;
+  header?: ReactElement;
+  onPick: (supplier: Supplier) => void;
+}
+
+export function SupplierList({ search, isArchived, header, onPick }: SupplierListProps) {
   const { t } = useLingui();
-  const { isCostVisible } = useVisibility();
   const { limit, onEndReached } = usePageLimit();
-  const suppliers = useShopQuery(listSuppliers, { limit });
   return (
     <RecordList
-      items={suppliers}
+      items={useShopQuery(listSuppliers, { search, isArchived, limit })}
       getKey={(supplier) => supplier.id}
       renderItem={(supplier) => (
-        <ListRow
-          title={supplier.name}
-          subtitle={supplier.note}
-          leading={<Monogram name={supplier.name} isRound />}
-          onPress={() => onPick(supplier)}
-        >
-          {isCostVisible && <Money fen={supplier.balance ?? 0} />}
-        </ListRow>
+        <SupplierRow supplier={supplier} onPress={() => onPick(supplier)} />
       )}
+      header={header}
       empty={
         <EmptyState
           icon="factory"
-          title={t`No suppliers yet`}
-          message={t`Add the companies that you buy from.`}
+          title={search ? t`No such supplier` : t`No suppliers yet`}
+          message={
+            search
+              ? t`Try fewer characters, or add this supplier.`
+              : t`Add the companies that you buy from.`
+          }
         />
       }
       onEndReached={onEndReached}

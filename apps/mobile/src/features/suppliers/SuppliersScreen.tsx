@@ -1,14 +1,45 @@
+import { formatMoney } from '@books/ledger';
+import { getSupplierTotals } from '@books/replica/queries/suppliers';
+import type { SupplierTotals } from '@books/replica/queries/suppliers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { Button, Screen } from '@/ui';
+import { useState } from 'react';
+import { useShopQuery, useVisibility } from '@/shop';
+import { Button, Card, Chip, Column, Money, Row, Screen, SearchField, Stat, Text } from '@/ui';
+import { ProfitToggle } from '../settings/ProfitToggle';
 import { SupplierList } from './SupplierList';
+import { openSupplier } from './SupplierRow';
 
 export function SuppliersScreen() {
   const { t } = useLingui();
+  const { isCostVisible } = useVisibility();
+  const [search, setSearch] = useState('');
+  const [isArchiveSelected, setIsArchiveSelected] = useState(false);
+  const totals = useShopQuery(getSupplierTotals);
+  const hasArchived = Boolean(totals?.archivedCount);
+  const isArchived = isArchiveSelected && hasArchived;
+  const header = (
+    <Column gap="xs">
+      {totals && isCostVisible && search === '' && <TotalsCard totals={totals} />}
+      {hasArchived && (
+        <Row>
+          <Chip
+            label={t`Archived`}
+            isSelected={isArchived}
+            onPress={() => setIsArchiveSelected(!isArchived)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
   return (
     <Screen
       isList
       title={t`Suppliers`}
+      headerActions={<ProfitToggle />}
+      toolbar={
+        <SearchField label={t`Name, initials or phone`} value={search} onChangeText={setSearch} />
+      }
       footer={
         <Button
           icon="plus"
@@ -17,7 +48,22 @@ export function SuppliersScreen() {
         />
       }
     >
-      <SupplierList onPick={({ id }) => router.push(`/suppliers/edit?id=${id}`)} />
+      <SupplierList search={search} isArchived={isArchived} header={header} onPick={openSupplier} />
     </Screen>
+  );
+}
+
+function TotalsCard({ totals }: { totals: SupplierTotals }) {
+  const { t } = useLingui();
+  const amount = formatMoney(totals.prepaid);
+  return (
+    <Card color="hero" gap="xs">
+      <Stat label={t`Owed to suppliers`} tone="onHeroMuted">
+        <Money fen={totals.owed} variant="figure" tone="onHero" />
+      </Stat>
+      {totals.prepaid > 0 && (
+        <Text variant="detail" tone="onHeroMuted">{t`Also paid in advance: ${amount}`}</Text>
+      )}
+    </Card>
   );
 }

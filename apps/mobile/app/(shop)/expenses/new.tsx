@@ -1,0 +1,4 @@
+import { requirePermission } from '@/features/navigation/require-permission';
+import { NewExpenseScreen } from '@/features/expenses/NewExpenseScreen';
+
+export default requirePermission('owner', NewExpenseScreen);

@@ -1,0 +1,4 @@
+import { requirePermission } from '@/features/navigation/require-permission';
+import { ReturnSourceScreen } from '@/features/purchase-returns/ReturnSourceScreen';
+
+export default requirePermission('purchase', ReturnSourceScreen);

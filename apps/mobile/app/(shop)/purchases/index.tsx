@@ -1,0 +1,4 @@
+import { requirePermission } from '@/features/navigation/require-permission';
+import { PurchasesScreen } from '@/features/purchases/PurchasesScreen';
+
+export default requirePermission('purchase', PurchasesScreen);

@@ -1,0 +1,1 @@
+export { SupplierAdjustmentScreen as default } from '@/features/suppliers/SupplierAdjustmentScreen';

@@ -1,0 +1,96 @@
+import { parseMoney } from '@books/ledger';
+import type { Tender } from '@books/ledger';
+import { useLingui } from '@lingui/react/macro';
+import {
+  FormChipChoice,
+  FormTextField,
+  useInputsListener,
+  useSingleFlight,
+  useValidatedForm,
+} from '@/forms';
+import { Button, Card, Notice, Sheet } from '@/ui';
+import { MoneyRow } from './MoneyRow';
+import { createSettlementSchema, getSettledAmount } from './settlement';
+import type { SettlementExtent, SettlementInputs } from './settlement';
+import { createTender, listTenderOptions } from './tenders';
+
+const EXTENTS: SettlementExtent[] = ['full', 'part', 'none'];
+
+interface SettlementSheetProps {
+  total: number;
+  labels: Record<SettlementExtent | 'title' | 'question' | 'partAmount' | 'remainder', string>;
+  notice?: string | false;
+  defaultValues: SettlementInputs;
+  error: string | undefined;
+  onChange: (inputs: SettlementInputs) => void;
+  onSave: (amount: number, tender: Tender) => Promise<void>;
+  onClose: () => void;
+}
+
+/** The last step of a document with a supplier: how much of it was settled in money, and how. */
+export function SettlementSheet({
+  total,
+  labels,
+  notice,
+  defaultValues,
+  error,
+  onChange,
+  onSave,
+  onClose,
+}: SettlementSheetProps) {
+  const { t } = useLingui();
+  const { control, handleSubmit, watch } = useValidatedForm(
+    createSettlementSchema(total),
+    defaultValues,
+  );
+  const inputs = watch();
+  useInputsListener(inputs, onChange);
+  const submit = useSingleFlight(
+    handleSubmit(({ extent, partAmount, tender }) =>
+      onSave(getSettledAmount(extent, partAmount, total), createTender(tender)),
+    ),
+  );
+
+  const { extent } = inputs;
+  const remainder = extent
+    ? total - getSettledAmount(extent, parseMoney(inputs.partAmount), total)
+    : 0;
+  const footer = (
+    <>
+      <Notice message={error} />
+      <Button label={t`Save`} onPress={submit} />
+    </>
+  );
+  return (
+    <Sheet title={labels.title} footer={footer} onClose={onClose}>
+      <Card gap="xs">
+        <MoneyRow label={t`Total`} fen={total} variant="figure" />
+        {remainder > 0 && <MoneyRow label={labels.remainder} fen={remainder} tone="debt" />}
+      </Card>
+      <Notice tone="muted" message={notice} />
+      <FormChipChoice
+        control={control}
+        name="extent"
+        label={labels.question}
+        options={EXTENTS.map((value) => ({ value, label: labels[value] }))}
+      />
+      {extent === 'part' && (
+        <FormTextField
+          autoFocus
+          control={control}
+          name="partAmount"
+          kind="money"
+          label={labels.partAmount}
+        />
+      )}
+      {extent && extent !== 'none' && (
+        <FormChipChoice
+          control={control}
+          name="tender"
+          label={t`Payment method`}
+          options={listTenderOptions()}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,10 @@
+import type { DocumentHeader } from '@books/ledger';
+import { useLingui } from '@lingui/react/macro';
+import { Badge } from '@/ui';
+
+/** Renders nothing for a posted document. */
+export function VoidBadge({ document }: { document: DocumentHeader }) {
+  const { t } = useLingui();
+  if (document.status === 'posted') return null;
+  return <Badge tone="muted" label={document.replacedBy ? t`Replaced` : t`Voided`} />;
+}

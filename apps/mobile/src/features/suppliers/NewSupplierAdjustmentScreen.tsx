@@ -1,0 +1,84 @@
+import type { Visible } from '@books/ledger';
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { FormChipChoice, FormScreen, FormTextField, useChangeForm } from '@/forms';
+import { useRecord, useShop } from '@/shop';
+import { Card } from '@/ui';
+import { DocumentFields } from '../documents/DocumentFields';
+import { listTenderOptions } from '../documents/tenders';
+import { useAmountDocument } from '../documents/use-amount-document';
+import { describeAdjustmentKind } from './adjustment-kinds';
+import type { AdjustmentKind } from './adjustment-kinds';
+import { directionInput, getSignedBalance, listDirectionOptions } from './opening-balance';
+import { SupplierField, supplierInput } from './SupplierField';
+
+interface AdjustmentFormProps {
+  kind: AdjustmentKind;
+  supplierId: string;
+  replaced?: Visible<'supplierAdjustments'>;
+}
+
+export function NewSupplierAdjustmentScreen() {
+  const {
+    kind,
+    supplierId = '',
+    replaces,
+  } = useLocalSearchParams<{ kind?: string; supplierId?: string; replaces?: string }>();
+  const result = useRecord('supplierAdjustments', replaces);
+  if (!result) return null;
+  const replaced = result.value;
+  return (
+    <AdjustmentForm
+      kind={replaced?.kind ?? (kind === 'rebate' ? kind : 'refund')}
+      supplierId={replaced?.supplierId ?? supplierId}
+      replaced={replaced}
+    />
+  );
+}
+
+function AdjustmentForm({ kind, supplierId, replaced }: AdjustmentFormProps) {
+  const { t } = useLingui();
+  const isOwner = useShop().hasPermission('owner');
+  const { schema, defaultValues, buildData, onSaved } = useAmountDocument(
+    'supplierAdjustments',
+    replaced,
+  );
+  const direction = (replaced?.amount ?? 0) < 0 ? 'prepaid' : 'owed';
+  const form = useChangeForm({
+    schema: schema.shape({ supplierId: supplierInput, direction: directionInput }),
+    defaultValues: { ...defaultValues, supplierId, direction },
+    buildChanges(values, id) {
+      const amount = getSignedBalance(values.direction, values.amount);
+      const data = { ...buildData(values, id), kind, supplierId: values.supplierId, amount };
+      return [{ type: 'supplierAdjustment.post', data }];
+    },
+    onSaved,
+  });
+  const { control } = form;
+  const { name, hint } = describeAdjustmentKind(kind);
+  return (
+    <FormScreen title={name} form={form}>
+      <SupplierField control={control} name="supplierId" />
+      <Card>
+        <FormTextField control={control} name="amount" kind="money" label={t`Amount`} hint={hint} />
+        {kind === 'opening' && (
+          <FormChipChoice
+            control={control}
+            name="direction"
+            label={t`This amount is`}
+            options={listDirectionOptions()}
+          />
+        )}
+        {kind === 'refund' && (
+          <FormChipChoice
+            control={control}
+            name="tender"
+            label={t`Payment method`}
+            options={listTenderOptions()}
+          />
+        )}
+      </Card>
+      <DocumentFields control={control} canBackdate={isOwner} />
+    </FormScreen>
+  );
+}

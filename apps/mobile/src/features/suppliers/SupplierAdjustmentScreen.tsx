@@ -1,0 +1,40 @@
+import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { useShop, useShopQueryResult, useVisibility } from '@/shop';
+import { AmountCard } from '../documents/AmountCard';
+import { DocumentScreen } from '../documents/DocumentScreen';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { describeAdjustmentKind } from './adjustment-kinds';
+import { getSupplierBalanceLabel, SupplierLink } from './SupplierRow';
+
+export function SupplierAdjustmentScreen() {
+  const { t } = useLingui();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isOwner = useShop().hasPermission('owner');
+  const { isCostVisible } = useVisibility();
+  const result = useShopQueryResult(
+    getSupplierDocument<'supplierAdjustments'>,
+    'supplierAdjustments',
+    id,
+  );
+  if (!result?.value) return result && <NotFoundScreen />;
+  const { collection, document: adjustment, supplier } = result.value;
+  const { kind } = adjustment;
+  const amount = isCostVisible ? adjustment.amount : undefined;
+  return (
+    <DocumentScreen
+      collection={collection}
+      document={adjustment}
+      title={describeAdjustmentKind(kind).name}
+      isLocked={kind !== 'refund' && !isOwner}
+    >
+      <AmountCard
+        label={kind === 'opening' && amount ? getSupplierBalanceLabel(amount) : t`Amount`}
+        fen={amount && Math.abs(amount)}
+        document={adjustment}
+      />
+      <SupplierLink supplier={supplier} />
+    </DocumentScreen>
+  );
+}
