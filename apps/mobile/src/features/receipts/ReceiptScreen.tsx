@@ -9,6 +9,7 @@ import { getDocumentHref } from '../documents/document-links';
 import { useMemberName } from '../documents/use-member-name';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { SlipPreview } from '../printing/SlipPreview';
+import { AnotherSaleButton } from '../sales/AnotherSaleButton';
 import { buildReceiptSlip } from './receipt-slip';
 import { ReceiptSummary } from './ReceiptSummary';
 
@@ -55,9 +56,7 @@ function ReceiptContent({ receipt, memberName }: { receipt: Receipt; memberName:
             label={t`Done`}
             onPress={goBack}
           />
-          {isSale && (
-            <Button fill label={t`Another sale`} onPress={() => router.replace('/sales/new')} />
-          )}
+          {isSale && <AnotherSaleButton />}
         </Row>
       }
     >

@@ -1,18 +1,7 @@
 import { negateInteger } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useShop } from '@/shop';
-import {
-  Button,
-  Chip,
-  Column,
-  DetailRow,
-  EmptyState,
-  Money,
-  Row,
-  RowCard,
-  SPACE,
-  Text,
-} from '@/ui';
+import { Chip, Column, DetailRow, EmptyState, Money, Row, RowCard, SPACE, Text } from '@/ui';
 import { formatUnitPrice } from '../line-inputs';
 import { OfferBadge } from '../OfferBadge';
 import type { Bill } from './bill';
