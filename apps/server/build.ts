@@ -2,7 +2,11 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: { main: 'src/main.ts', 'import-process': 'src/imports/import-process.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    'audit-books': 'src/audit-books.ts',
+    'import-process': 'src/imports/import-process.ts',
+  },
   outdir: 'dist',
   bundle: true,
   sourcemap: true,

@@ -13,8 +13,12 @@ export class ServerProcess {
   /** Standard output and standard error so far. */
   output = '';
 
-  constructor(entryPoint, env) {
-    this.child = spawn(process.execPath, [path.join(BUILD_DIRECTORY, `${entryPoint}.js`)], { env });
+  constructor(entryPoint, env, args = []) {
+    this.child = spawn(
+      process.execPath,
+      [path.join(BUILD_DIRECTORY, `${entryPoint}.js`), ...args],
+      { env },
+    );
     for (const stream of [this.child.stdout, this.child.stderr]) {
       stream.setEncoding('utf8').on('data', (text) => (this.output += text));
     }
@@ -24,14 +28,16 @@ export class ServerProcess {
     }));
   }
 
-  /** Resolves to the server's URL. */
-  waitUntilListening() {
+  /** Resolves to the match, or rejects if the process exits without one. */
+  waitForOutput(pattern) {
     return new Promise((resolve, reject) => {
-      this.child.stdout.on('data', () => {
-        const url = /listening at (http:[^"]+)"/.exec(this.output)?.[1];
-        if (url) resolve(url);
-      });
-      this.exited.then(({ output }) => reject(new Error(`the server exited: ${output}`)));
+      const resolveOnMatch = () => {
+        const match = pattern.exec(this.output);
+        if (match) resolve(match);
+      };
+      resolveOnMatch();
+      this.child.stdout.on('data', resolveOnMatch);
+      this.exited.then(({ output }) => reject(new Error(`the process exited: ${output}`)));
     });
   }
 
@@ -68,7 +74,7 @@ export class Deployment {
 
   async startServer(env) {
     const server = this.spawnServer(env);
-    server.url = await server.waitUntilListening();
+    [, server.url] = await server.waitForOutput(/listening at (http:[^"]+)"/);
     return server;
   }
 
@@ -88,6 +94,6 @@ export class Deployment {
 }
 
 /** Runs the built `audit-books` command. Resolves to `{ exitCode, output }`. */
-export function runAudit(database) {
-  return new ServerProcess('audit-books', { DATABASE_URL: database.url }).exited;
+export function runAudit(database, ...shopIds) {
+  return new ServerProcess('audit-books', { DATABASE_URL: database.url }, shopIds).exited;
 }

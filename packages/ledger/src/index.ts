@@ -1,4 +1,5 @@
 export { Books } from './books/books.ts';
+export * from './books/derive-books.ts';
 export * from './books/load-books.ts';
 export * from './books/read-request.ts';
 export * from './calendar.ts';

@@ -1,6 +1,7 @@
 import type { Books } from '../books/books.ts';
 import { DOCUMENT_TYPES } from '../document-types/index.ts';
 import type { AnyDocumentType } from '../documents/document-type.ts';
+import type { StockLine } from '../fifo/inventory.ts';
 import { recostStaleProducts } from '../fifo/recost.ts';
 import { RefusalError } from '../refusal.ts';
 import type { Refusal } from '../refusal.ts';
@@ -48,7 +49,12 @@ function applyChange(books: Books, userId: string, { id, type, createdAt, data }
 }
 
 function updateCosts(books: Books): void {
-  for (const line of recostStaleProducts(books)) {
+  applyLineCosts(books, recostStaleProducts(books));
+}
+
+/** Copies the figures of each of `lines` into its document. */
+export function applyLineCosts(books: Books, lines: readonly StockLine[]): void {
+  for (const line of lines) {
     const type: AnyDocumentType = DOCUMENT_TYPES[line.collection];
     const document = books.find(line.collection, line.documentId);
     const costed = document && type.applyLineCost?.(document, line);

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import type { Books } from '../books/books.ts';
 import { markReferenced } from '../catalog/removal.ts';
+import type { StockLine } from '../fifo/inventory.ts';
 import { putStockLine } from '../fifo/recost.ts';
 import { createUnappliedFigures } from '../fifo/revert-line.ts';
 import { getStockLineId } from '../records/ids.ts';
@@ -24,24 +25,28 @@ export function getVerifiedPerPack(
 }
 
 export function postGoods(books: Books, type: AnyDocumentType, document: AnyDocument): void {
-  for (const [index, facts] of (type.listGoods?.(document) ?? []).entries()) {
-    markReferenced(books, 'products', facts.productId);
-    putStockLine(books, {
-      id: getStockLineId(document.id, index),
-      originalId: document.original && getStockLineId(document.original.id, index),
-      collection: type.collection,
-      documentId: document.id,
-      line: index,
-      status: 'posted',
-      at: document.at,
-      createdAt: (document.original ?? document).createdAt,
-      partyId: getParty(document)?.id,
-      amount: 0,
-      ...createUnappliedFigures(),
-      ...facts,
-      batchId: facts.batchId && getOriginalBatchId(books, facts.batchId),
-    });
+  for (const line of createStockLines(type, document)) {
+    markReferenced(books, 'products', line.productId);
+    line.batchId &&= getOriginalBatchId(books, line.batchId);
+    putStockLine(books, line);
   }
+}
+
+export function createStockLines(type: AnyDocumentType, document: AnyDocument): StockLine[] {
+  return (type.listGoods?.(document) ?? []).map((facts, index) => ({
+    id: getStockLineId(document.id, index),
+    originalId: document.original && getStockLineId(document.original.id, index),
+    collection: type.collection,
+    documentId: document.id,
+    line: index,
+    status: 'posted',
+    at: document.at,
+    createdAt: (document.original ?? document).createdAt,
+    partyId: getParty(document)?.id,
+    amount: 0,
+    ...createUnappliedFigures(),
+    ...facts,
+  }));
 }
 
 /** A named batch is identified by its original line, so that it survives corrections. */
