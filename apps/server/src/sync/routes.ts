@@ -1,7 +1,8 @@
 import { LIMITS } from '@books/ledger';
 import type { PushResponse } from '@books/ledger';
+import { isPlainObject } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
-import { array, boolean, number, object, string } from 'yup';
+import { boolean, number, object, string } from 'yup';
 import { assertDeviceSignedIn } from '../auth/devices.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
@@ -13,7 +14,6 @@ import { pushChanges } from './push.ts';
 /** Below the 60 s read timeout that common proxies default to. */
 const MAX_WAIT_SECONDS = 55;
 
-const pushSchema = object({ changes: array().required() }).required().strict();
 const pullSchema = object({
   since: string().default(''),
   wait: number().min(0).default(0),
@@ -31,15 +31,7 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
     '/shops/:shopId/changes',
     { bodyLimit: LIMITS.pushBytes },
     async (request): Promise<PushResponse> => {
-      const { changes } = pushSchema.validateSync(request.body);
-      if (changes.length > LIMITS.changesPerPush) {
-        throw new HttpError(
-          413,
-          'request_too_large',
-          `changes has ${changes.length} items, over the limit of ${LIMITS.changesPerPush}`,
-        );
-      }
-      const results = await pushChanges(services, getAuthor(request), changes);
+      const results = await pushChanges(services, getAuthor(request), parsePushBody(request.body));
       return { results, serverTime: services.getTime() };
     },
   );
@@ -65,4 +57,19 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
       waitingPulls.delete(controller);
     }
   });
+}
+
+/** yup is not used here: it prints a mistyped value, and deep nesting then overflows the stack. */
+function parsePushBody(body: unknown): unknown[] {
+  const changes: unknown = isPlainObject(body) ? body.changes : undefined;
+  if (!Array.isArray(changes))
+    throw new HttpError(400, 'invalid_request', 'changes must be an array');
+  if (changes.length > LIMITS.changesPerPush) {
+    throw new HttpError(
+      413,
+      'request_too_large',
+      `changes has ${changes.length} items, over the limit of ${LIMITS.changesPerPush}`,
+    );
+  }
+  return changes;
 }
