@@ -1,6 +1,24 @@
 // Steps on the New sale screen of a BrowserApp at phone width.
 
+import { addDays, DEFAULT_UTC_OFFSET_MINUTES, getShopDate } from '@books/ledger';
 import { expect } from '@playwright/test';
+import { buildInput } from './change-builders.ts';
+
+/** Options for `openApp` that start it on the New sale screen. */
+export const TILL_OPTIONS = { path: '/sales/new' };
+
+export const getRelativeDate = (dayOffset) =>
+  addDays(getShopDate(Date.now(), DEFAULT_UTC_OFFSET_MINUTES), dayOffset);
+
+/** An active promotion that started a week ago. */
+export const buildPromotion = (product, packPrice, end) =>
+  buildInput('promotion.save', {
+    name: '春耕',
+    start: getRelativeDate(-7),
+    end,
+    active: true,
+    items: [{ productId: product.id, packPrice, loosePrice: 0 }],
+  });
 
 export const getGoodsRow = (app, name) => app.getButton(new RegExp(`^${name} .*库存`));
 

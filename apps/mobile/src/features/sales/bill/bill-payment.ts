@@ -1,8 +1,9 @@
 import type { Customer } from '@books/replica/queries/customers';
 import type { Sale } from '@books/replica/queries/sales';
 import { t } from '@lingui/core/macro';
-import { optionalMoneyInput, parseInput } from '@/forms';
-import type { ParsedInput } from '@/forms';
+import { optionalMoneyInput } from '@/forms/field-schemas';
+import { parseInput } from '@/forms/parse-input';
+import type { ParsedInput } from '@/forms/parse-input';
 import { describeRefusal } from '@/i18n/refusal-messages';
 import type { Bill } from './bill';
 

@@ -1,6 +1,7 @@
 import { normalizeDigits } from '@books/ledger';
 
-const PACK_COUNT_PATTERN = /^(?<packs>[1-9]\d{0,3})\*(?<search>.*)$/;
+/** A digit after the asterisk makes the text a spec, such as `20*500ml`. */
+const PACK_COUNT_PATTERN = /^(?<packs>[1-9]\d{0,3})\*(?!\d)(?<search>.*)$/;
 
 /** Parses the till's search field. As on a cash register, `12*fhf` means 12 packs of `fhf`. */
 export function parseGoodsEntry(text: string): { search: string; packCount: number } {
