@@ -1,6 +1,6 @@
 export interface OutputFile {
   name: string;
-  bytes: Uint8Array<ArrayBuffer>;
+  bytes: Uint8Array<ArrayBuffer> | ReadableStream<Uint8Array>;
   mimeType: string;
   /** The type's identifier on iOS. */
   UTI: string;

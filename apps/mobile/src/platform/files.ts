@@ -7,7 +7,7 @@ import type { OutputFile } from './file-types';
 export async function saveFile({ name, bytes, mimeType, UTI }: OutputFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  await file.write(bytes);
+  await (bytes instanceof Uint8Array ? file.write(bytes) : bytes.pipeTo(file.writableStream()));
   await shareAsync(file.uri, { mimeType, UTI, dialogTitle: name });
 }
 

@@ -3,7 +3,8 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import type { OutputFile } from './file-types';
 
 export async function saveFile({ name, bytes, mimeType }: OutputFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  const blob = await new Response(bytes, { headers: { 'content-type': mimeType } }).blob();
+  const href = URL.createObjectURL(blob);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   // The browser reads the URL after click() returns, and reports no completion.
   setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);

@@ -5,7 +5,7 @@ import {
   PRODUCT_KINDS,
   UUID_PATTERN,
 } from '@books/ledger';
-import type { ImportField, ImportValueType } from '@books/ledger';
+import type { ImportField, ImportValueType, SaleUnit } from '@books/ledger';
 import { normalizeWord } from './headings.ts';
 import { CellProblem } from './import-error.ts';
 import { parseDate } from './parse-date.ts';
@@ -20,6 +20,9 @@ type CellParser = (cell: Cell, headingRemark: string, product: ProductUnits) => 
 
 const PLACEHOLDER_PATTERN = /^([-—–－/]+|无|暂无|n\/?a|null|none)$/i;
 const GARBLED_PATTERN = /[\0\ufffd\ud800-\udfff]/u;
+const LOOSE_UNIT_REMARKS = Object.values(IMPORT_COLUMNS.looseUnit.headings)
+  .flat()
+  .map(normalizeWord);
 const FREE_TEXT_TYPES: ImportValueType[] = ['text', 'phone'];
 
 const PARSERS: Record<ImportValueType, CellParser> = {
@@ -34,11 +37,15 @@ const PARSERS: Record<ImportValueType, CellParser> = {
   months: ({ text }, remark) =>
     text === '0' ? undefined : checkRange(parseMonths(text, remark), 1, LIMITS.shelfLifeMonths),
   stock: ({ text }, remark, product) =>
-    checkRange(parseStock(text, remark, product, 'pack'), -LIMITS.quantity, LIMITS.quantity),
+    checkRange(
+      parseStock(text, remark, product, getDefaultUnit(remark)),
+      -LIMITS.quantity,
+      LIMITS.quantity,
+    ),
   looseStock: ({ text }, remark, product) =>
     checkRange(parseStock(text, remark, product, 'loose'), -LIMITS.quantity, LIMITS.quantity),
   threshold: ({ text }, remark, product) =>
-    checkRange(parseStock(text, remark, product, 'pack'), 0, LIMITS.quantity),
+    checkRange(parseStock(text, remark, product, getDefaultUnit(remark)), 0, LIMITS.quantity),
   boolean: ({ text }) => parseBoolean(text),
   date: ({ text }) => parseDate(text),
   productKind: ({ text }) => parseProductKind(text),
@@ -57,6 +64,11 @@ export function parseCell(
   if (GARBLED_PATTERN.test(cell.text)) return new CellProblem('garbled_text');
   if (!FREE_TEXT_TYPES.includes(type) && PLACEHOLDER_PATTERN.test(cell.text)) return undefined;
   return PARSERS[type](cell, headingRemark, product);
+}
+
+/** A bare quantity counts packs, unless its heading says `(拆零单位)`. */
+function getDefaultUnit(headingRemark: string): SaleUnit {
+  return LOOSE_UNIT_REMARKS.includes(headingRemark) ? 'loose' : 'pack';
 }
 
 /** Parses a phone number or a code, which a spreadsheet may have treated as a number. */

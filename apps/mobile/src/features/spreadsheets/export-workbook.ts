@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useSingleFlight } from '@/forms';
 import { createFileName } from '@/platform/file-name';
 import { saveFile } from '@/platform/files';
-import type { Worksheet } from './worksheet';
+import type { PagedWorksheet, Worksheet } from './worksheet';
+import type * as WorkbookWriter from './write-workbook';
 
 export * from './worksheet';
 
@@ -16,10 +17,15 @@ const XLSX_TYPE = {
  * Writes `sheets` as `<fileName>.xlsx` without the network. A phone opens its share sheet, and a
  * browser downloads the file. Rejects when the file cannot be written.
  */
-export async function exportWorkbook(fileName: string, sheets: Worksheet[]): Promise<void> {
-  const { writeWorkbook } = await import('./write-workbook');
+export async function exportWorkbook(
+  fileName: string,
+  sheets: (Worksheet | PagedWorksheet)[],
+): Promise<void> {
+  // This defers evaluating the xlsx library. import() would also defer a browser's download of it.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { writeWorkbook } = require('./write-workbook') as typeof WorkbookWriter;
   const name = createFileName(fileName, 'xlsx');
-  await saveFile({ name, bytes: await writeWorkbook(sheets), ...XLSX_TYPE });
+  await saveFile({ name, bytes: writeWorkbook(sheets), ...XLSX_TYPE });
 }
 
 /** Runs an export or a print, and tracks its progress and its translated error. */

@@ -51,3 +51,18 @@ export function createWorksheet<Row>(source: WorksheetSource<Row>): Worksheet {
   const rows = source.rows.map((row) => columns.map((column) => column.getValue(row)));
   return { ...source, columns, rows };
 }
+
+/** A sheet whose rows are read while it is written, so that only one page is in memory. */
+export interface PagedWorksheet extends Omit<Worksheet, 'rows'> {
+  rows: AsyncIterable<CellValue[]>;
+}
+
+export function createPagedWorksheet<Row>({
+  pages,
+  ...source
+}: Omit<WorksheetSource<Row>, 'rows'> & { pages: AsyncIterable<Row[]> }): PagedWorksheet {
+  async function* readRows() {
+    for await (const rows of pages) yield* createWorksheet({ ...source, rows }).rows;
+  }
+  return { ...createWorksheet<Row>({ ...source, rows: [] }), rows: readRows() };
+}
