@@ -1,9 +1,11 @@
-import { getBuyerRequirement, KINDS_REQUIRING_BUYER } from '@books/ledger';
+import { getBuyerRequirement, KINDS_REQUIRING_BUYER, LIMITS } from '@books/ledger';
 import type { BuyerRequirement, Visible } from '@books/ledger';
-import { groupBy } from 'es-toolkit';
+import { groupBy, intersection } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 
 type Sale = Visible<'sales'>;
+/** A sale, or a return that names none. */
+type BuyerSource = Pick<Sale, 'id' | 'original' | 'customerId'>;
 type Customer = Visible<'customers'>;
 export type BuyerRecord = Visible<'buyerRecords'>;
 
@@ -35,9 +37,9 @@ export function isBuyerComplete(
 /** Loads the buyers of `sales`, and returns a function that gives each one's. */
 export async function loadBuyers(
   database: ShopDatabase,
-  sales: Sale[],
-): Promise<(sale: Sale) => Buyer> {
-  const getOriginalId = (sale: Sale) => (sale.original ?? sale).id;
+  sales: BuyerSource[],
+): Promise<(sale: BuyerSource) => Buyer> {
+  const getOriginalId = (sale: BuyerSource) => (sale.original ?? sale).id;
   const records = await database.listBySql(
     'buyerRecords',
     `select * from buyerRecords where saleId in (select value from json_each(?))
@@ -102,7 +104,7 @@ export async function getCurrentSaleBuyerView(
 /** `isBuyerComplete`, negated, in SQL. It reads only the lines of regulated products. */
 const INCOMPLETE_SALE_IDS_SQL = `
   select sale.id from products product
-  cross join stockLines line on line.productId = product.id and line.at >= ?
+  cross join stockLines line on line.productId = product.id and line.at >= ? and line.at < ?
   cross join sales sale on sale.id = line.documentId
   where product.kind in (select value from json_each(?))
     and line.kind = 'sale' and line.status = 'posted'
@@ -120,15 +122,20 @@ export async function listSalesMissingBuyer(
   { limit }: { limit: number },
 ): Promise<SaleBuyerView[]> {
   const sql = `select * from sales where id in (${INCOMPLETE_SALE_IDS_SQL}) order by at desc limit ?`;
-  const parameters = [0, JSON.stringify(KINDS_REQUIRING_BUYER), limit];
+  const parameters = [0, LIMITS.timestamp, JSON.stringify(KINDS_REQUIRING_BUYER), limit];
   return createViews(database, await database.listBySql('sales', sql, parameters));
 }
 
-/** Counts such sales from the time `from` on. */
-export async function countSalesMissingBuyer(database: ShopDatabase, from = 0): Promise<number> {
+/** Counts such sales of `productKinds` between the times `from` and `to`. */
+export async function countSalesMissingBuyer(
+  database: ShopDatabase,
+  from = 0,
+  to: number = LIMITS.timestamp,
+  productKinds = KINDS_REQUIRING_BUYER,
+): Promise<number> {
   const [row] = await database.selectRows<{ saleCount: number }>(
     `select count(distinct id) as saleCount from (${INCOMPLETE_SALE_IDS_SQL})`,
-    [from, JSON.stringify(KINDS_REQUIRING_BUYER)],
+    [from, to, JSON.stringify(intersection(productKinds, KINDS_REQUIRING_BUYER))],
   );
   return row?.saleCount ?? 0;
 }

@@ -1,0 +1,1 @@
+export { BuyerRecordScreen as default } from '@/features/buyer-records/BuyerRecordScreen';

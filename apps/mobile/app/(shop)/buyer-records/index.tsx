@@ -1,0 +1,1 @@
+export { MissingBuyersScreen as default } from '@/features/buyer-records/MissingBuyersScreen';

@@ -1,0 +1,1 @@
+export { NewBuyerRecordScreen as default } from '@/features/buyer-records/NewBuyerRecordScreen';

@@ -1,0 +1,1 @@
+export { LegalLedgersScreen as default } from '@/features/legal-ledgers/LegalLedgersScreen';

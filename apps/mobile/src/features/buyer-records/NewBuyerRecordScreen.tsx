@@ -1,0 +1,75 @@
+import { getCurrentSaleBuyerView } from '@books/replica/queries/buyers';
+import type { BuyerRecord, SaleBuyerView } from '@books/replica/queries/buyers';
+import { useLingui } from '@lingui/react/macro';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { getDocumentHref } from '@/features/documents/document-links';
+import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { FormScreen, useChangeForm } from '@/forms';
+import { formatDateTime, joinDetails } from '@/i18n/formats';
+import { useRecord, useShop, useShopQueryResult } from '@/shop';
+import { Card, ListRow, RowCard } from '@/ui';
+import {
+  buildBuyerRecord,
+  buyerSchema,
+  createBuyerDetails,
+  getCorrectionRequirement,
+} from './buyer-form';
+import { BuyerFields } from './BuyerFields';
+
+export function NewBuyerRecordScreen() {
+  const { saleId, replaces } = useLocalSearchParams<{ saleId?: string; replaces?: string }>();
+  const { hasPermission } = useShop();
+  const result = useRecord('buyerRecords', replaces);
+  if (!result) return null;
+  const replaced = result.value;
+  if (replaced && !hasPermission(getCorrectionRequirement(replaced))) {
+    return <Redirect href={getDocumentHref('buyerRecords', replaced.id)} />;
+  }
+  return <SaleLoader saleId={replaced?.saleId ?? saleId} replaced={replaced} />;
+}
+
+function SaleLoader({ saleId, replaced }: { saleId?: string; replaced?: BuyerRecord }) {
+  const result = useShopQueryResult(getCurrentSaleBuyerView, saleId);
+  if (!result) return null;
+  return result.value ? (
+    <BuyerRecordForm {...result.value} replaced={replaced} />
+  ) : (
+    <NotFoundScreen />
+  );
+}
+
+function BuyerRecordForm({
+  sale,
+  buyer,
+  requirement,
+  products,
+  replaced,
+}: SaleBuyerView & { replaced?: BuyerRecord }) {
+  const { t } = useLingui();
+  const { shop } = useShop();
+  const form = useChangeForm({
+    schema: buyerSchema,
+    defaultValues: createBuyerDetails(replaced ?? buyer),
+    buildChanges: (details, id) => [
+      buildBuyerRecord({ id, saleId: sale.id, replaces: replaced?.id }, details),
+    ],
+  });
+  return (
+    <FormScreen title={t`Buyer details`} form={form}>
+      <RowCard>
+        <ListRow
+          icon="receipt-text-outline"
+          title={joinDetails(...products.map(({ name }) => name)) || t`Sale`}
+          subtitle={joinDetails(formatDateTime(sale.at, shop), sale.receiptNumber)}
+        />
+      </RowCard>
+      <Card>
+        <BuyerFields
+          control={form.control}
+          requirement={requirement}
+          hasIdNumber={buyer.hasIdNumber && !replaced}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
