@@ -10,7 +10,8 @@ const SYNC_METHODS = ['pushBatch', 'pullPage'];
 export async function saveInputs({ server }, phone, inputs) {
   const state = await getSyncState(phone.database);
   if (!hasEssentials(state) || (await phone.replica.saveChanges(inputs))) return;
-  const sql = 'select id, type from outbox where sequence > ? order by sequence';
+  const sql = `select id, type, data ->> 'id' as documentId, data ->> 'saleId' as saleId
+    from outbox where sequence > ? order by sequence`;
   for (const change of phone.storage.prepareStatement(sql).all(state.sequence)) {
     phone.confirmedChanges.push({ ...change, savedAt: server.getTime() });
   }

@@ -54,7 +54,8 @@ function assertNothingInvented(server, phones) {
 
 function assertNothingLost(server, phone) {
   const entries = keyBy(listPhoneRecords(phone, 'outbox'), (entry) => entry.id);
-  for (const { id, type } of phone.confirmedChanges) {
+  const dismissed = phone.confirmedChanges.filter(({ id }) => phone.dismissedIds.has(id));
+  for (const { id, type, saleId } of phone.confirmedChanges) {
     const entry = entries[id];
     const label = `${type} id=${id} of phone=${phone.name}`;
     if (server.getShop().changes.has(id)) {
@@ -65,7 +66,10 @@ function assertNothingLost(server, phone) {
       );
     } else {
       const isListed = entry?.status === 'failed' && entry.refusal.code !== undefined;
-      assert(isListed || (!entry && phone.dismissedIds.has(id)), `${label} is lost`);
+      const isDismissed = dismissed.some((change) =>
+        type === 'buyerRecord.post' ? change.documentId === saleId : change.id === id,
+      );
+      assert(isListed || (!entry && isDismissed), `${label} is lost`);
     }
   }
 }

@@ -86,7 +86,12 @@ export class Simulation {
     while (versions.length < MAX_SETTLING_ROUNDS) {
       versions.push(server.getShop().head.version);
       if (versions.at(-1) === versions.at(-3)) return;
-      for (const phone of phones) await phone.syncAll();
+      for (const phone of phones) {
+        // A removed member may not pull, and learns of the owner's decisions once per launch.
+        if (phone.getMember().status === 'removed') await phone.restartApp();
+        await phone.syncAll();
+        await phone.finishTasks('pushBatch');
+      }
     }
     throw new Error(`the shop still changes after ${MAX_SETTLING_ROUNDS} rounds of syncing`);
   }

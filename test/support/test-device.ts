@@ -14,6 +14,8 @@ import { openNodeSqlDriver } from './node-sql-driver.ts';
 export class TestDevice {
   /** Added to the device's clock. */
   clockOffset = 0;
+  /** Added to the device's monotonic clock. */
+  monotonicOffset = 0;
 
   /** `options` may set `filePath`, `clockOffset`, `driver`, `transport` and `createEvents`. */
   static async open(user, options = {}) {
@@ -35,6 +37,7 @@ export class TestDevice {
       database: device.database,
       author: { shopId: user.shopId, userId: user.userId },
       device,
+      getMonotonicTime: () => performance.now() + device.monotonicOffset,
       events: device.createEvents(device.database, device.api, device),
     });
     device.synchronizer = new Synchronizer(device.replica, device.api);

@@ -5,7 +5,7 @@ import { advanceVerifiedTime } from './clock/stamps.ts';
 import { listOverlaidEntries, putEntries } from './outbox.ts';
 import { rebuildOverlay, replaceRecords } from './overlay.ts';
 import { hasTillConflict } from './receipt-numbers.ts';
-import { reconcileOutbox } from './reconcile-outbox.ts';
+import { findDismissedIds, reconcileOutbox } from './reconcile-outbox.ts';
 import type { ReplicaWrite } from './replica-write.ts';
 import { getSyncState, putSyncState } from './sync-state.ts';
 import type { SyncState } from './sync-state.ts';
@@ -31,7 +31,7 @@ export async function applyPull(write: ReplicaWrite, pull: Pull): Promise<void> 
 
   const updated = await reconcileOutbox(database, pull, state.cursor, serverTime);
   await putEntries(write, updated);
-  const dismissedIds = new Set(pull.pages.flatMap((page) => page.dismissed ?? []));
+  const dismissedIds = await findDismissedIds(database, pull);
   for (const id of dismissedIds) batch.delete('outbox', id);
   if (!pull.isReset) await deleteExpiredEntries(write, serverTime);
 

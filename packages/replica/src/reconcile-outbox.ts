@@ -54,3 +54,20 @@ function prepareRefill(
   // Refused trade is sent once more, since the restore may have dropped it from the owner's list.
   return isHoldable(entry.type) ? requeueEntry(entry) : entry;
 }
+
+/** Returns the ids of the entries that the owner has dismissed, and of those sales' buyer records. */
+export async function findDismissedIds(
+  database: ShopDatabase,
+  { pages }: Pull,
+): Promise<Set<string>> {
+  const dismissed = await database.listByIds(
+    'outbox',
+    pages.flatMap((page) => page.dismissed ?? []),
+  );
+  if (dismissed.length === 0) return new Set();
+  const saleIds = dismissed.flatMap((entry) => (entry.type === 'sale.post' ? entry.data.id : []));
+  const buyerRecords = (await listOutbox(database, 'waiting', 'failed')).filter(
+    (entry) => entry.type === 'buyerRecord.post' && saleIds.includes(entry.data.saleId),
+  );
+  return new Set([...dismissed, ...buyerRecords].map(({ id }) => id));
+}

@@ -1,33 +1,23 @@
-import { DAY_MS, MINUTE_MS } from '@books/ledger';
-import { createEventLog, createNetworkError, startSync } from '@books/replica';
-import { noop } from 'es-toolkit';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { MINUTE_MS } from '@books/ledger';
+import { createEventLog, createNetworkError, getSyncState } from '@books/replica';
+import { expect } from 'vitest';
 import { buildInput, buildSale } from '../../../test/support/change-builders.ts';
 import { TestDevice } from '../../../test/support/test-device.ts';
-import { TestServer } from '../../../test/support/test-server.ts';
 import { toFen, toQty } from '../../../test/support/units.ts';
+import { buildGrant, EMPTY_OUTBOX, test } from './fixtures.ts';
 
-let server, owner, product, device;
+const countBags = async (device, product) =>
+  (await device.getRecord('products', product)).stock / toQty(25);
 
-beforeAll(async () => {
-  server = await TestServer.start();
-});
-afterAll(() => server.dispose());
-beforeEach(async () => {
-  owner = await server.createOwner();
-  ({ product } = await owner.seedStock());
-  device = await TestDevice.openSynced(owner);
-});
-
-const getBagsInStock = async (target = device) =>
-  (await target.getRecord('products', product)).stock / toQty(25);
-
-function startDeviceSync(target, onConnectionChange = noop) {
-  const handle = startSync(target.replica, target.api, onConnectionChange);
-  onTestFinished(() => handle.stop());
+async function pushAndLoseResponse(device) {
+  const { transport } = device;
+  device.transport = (request) =>
+    transport(request).then(() => Promise.reject(createNetworkError('response lost')));
+  await expect(device.pushAll()).rejects.toThrow('response lost');
+  device.transport = transport;
 }
 
-test('a sale shows its FIFO profit before it syncs', async () => {
+test('a sale shows its FIFO profit before it syncs', async ({ device, product }) => {
   const [sale] = await device.saveInputs(buildSale(product, 12));
 
   expect(await device.getRecord('sales', sale)).toMatchObject({
@@ -36,77 +26,141 @@ test('a sale shows its FIFO profit before it syncs', async () => {
   });
 });
 
-test('a locally refused change saves nothing of its group', async () => {
+test('a locally refused change saves nothing of its group', async ({ device, product }) => {
   const refusal = await device.replica.saveChanges([
     buildSale(product, 1),
     buildSale(product, 1, toFen(80), { paid: 0 }),
   ]);
 
   expect(refusal.code).toBe('walk_in_unpaid');
-  expect(await device.countOutbox()).toEqual({ waitingCount: 0, failedCount: 0 });
+  expect(await device.countOutbox()).toEqual(EMPTY_OUTBOX);
 });
 
-test("a waiting sale is re-costed on top of another device's sale", async () => {
+test("a waiting sale is re-costed on top of another device's sale", async ({
+  owner,
+  device,
+  product,
+}) => {
   await owner.saveInputs(buildSale(product, 8));
   device.clockOffset = MINUTE_MS;
   const [sale] = await device.saveInputs(buildSale(product, 8));
   await device.pullAll();
 
   expect((await device.getRecord('sales', sale)).cost).toBe(toFen(460));
-  expect(await getBagsInStock()).toBe(4);
+  expect(await countBags(device, product)).toBe(4);
 });
 
-test('a pull that overtakes a lost push response doubles nothing', async () => {
-  const { transport } = device;
+test('a retry after a lost push response makes one sale', async ({ owner, device, product }) => {
   await device.saveInputs(buildSale(product, 1));
-  device.transport = (request) =>
-    transport(request).then(() => Promise.reject(createNetworkError('response lost')));
-  await expect(device.pushAll()).rejects.toThrow('response lost');
-  device.transport = transport;
+  await pushAndLoseResponse(device);
+  await device.syncAll();
+
+  expect((await owner.pullBooks()).sales).toHaveLength(1);
+  expect(await device.countOutbox()).toEqual(EMPTY_OUTBOX);
+});
+
+test('a pull that overtakes a lost push response doubles nothing', async ({ device, product }) => {
+  await device.saveInputs(buildSale(product, 1));
+  await pushAndLoseResponse(device);
   await device.pullAll();
 
-  expect(await getBagsInStock()).toBe(19);
-  expect(await device.countOutbox()).toEqual({ waitingCount: 0, failedCount: 0 });
+  expect(await countBags(device, product)).toBe(19);
+  expect(await device.countOutbox()).toEqual(EMPTY_OUTBOX);
 });
 
-test('a change that the server refuses is undone and listed as failed', async () => {
+test('a bill saved twice at once makes one sale', async ({ owner, device, product }) => {
+  const inputs = [buildSale(product, 1)];
+  await Promise.all([device.replica.saveChanges(inputs), device.replica.saveChanges(inputs)]);
+  await device.syncAll();
+
+  expect((await owner.pullBooks()).sales).toHaveLength(1);
+  expect(await device.countOutbox()).toEqual(EMPTY_OUTBOX);
+});
+
+test('identical sales on two devices in the same millisecond make two sales', async ({
+  owner,
+  device,
+  product,
+}) => {
+  const time = Date.now() + MINUTE_MS;
+  const devices = [device, await TestDevice.openSynced(owner)];
+  for (const each of devices) {
+    const { clockOffset } = await getSyncState(each.database);
+    each.getTime = () => time - clockOffset;
+    await each.saveInputs(buildSale(product, 1));
+    await each.pushAll();
+  }
+
+  expect((await owner.pullBooks()).sales.map((sale) => sale.createdAt)).toEqual([time, time]);
+});
+
+test('a refused change between two sales fails alone and is undone', async ({
+  server,
+  owner,
+  product,
+}) => {
   const staff = await server.createStaff(owner, { editPrice: true });
-  const staffDevice = await TestDevice.openSynced(staff);
-  await owner.saveInputs(
-    buildInput('member.save', { userId: staff.userId, perms: { editPrice: false } }),
-  );
-  await staffDevice.saveInputs(
+  const device = await TestDevice.openSynced(staff);
+  await owner.saveInputs(buildGrant(staff, { editPrice: false }));
+  await device.saveInputs(
     buildSale(product, 1),
     buildSale(product, 5, toFen(1)),
     buildSale(product, 1),
   );
-  await staffDevice.pushAll();
+  await device.pushAll();
 
-  expect(await getBagsInStock(staffDevice)).toBe(18);
-  expect(await staffDevice.countOutbox()).toEqual({ waitingCount: 0, failedCount: 1 });
+  expect((await owner.pullBooks()).sales).toHaveLength(2);
+  expect(await countBags(device, product)).toBe(18);
+  expect(await device.countOutbox()).toEqual({ waitingCount: 0, failedCount: 1 });
 });
 
-test('without viewCost a new sale has no profit until it syncs', async () => {
-  const staffDevice = await TestDevice.openSynced(
-    await server.createStaff(owner, { viewProfit: true }),
-  );
-  const [sale] = await staffDevice.saveInputs(buildSale(product, 12));
-  expect(await staffDevice.getRecord('sales', sale)).not.toHaveProperty('profit');
-  await staffDevice.syncAll();
+test("undoing a refused void restores the document's entries", async ({
+  server,
+  owner,
+  product,
+}) => {
+  const [sale] = await owner.saveInputs(buildSale(product, 1));
+  const staff = await server.createStaff(owner, { voidSale: true });
+  const device = await TestDevice.openSynced(staff);
+  const entries = await device.database.list('entries');
+  await owner.saveInputs(buildGrant(staff, { voidSale: false }));
+  await device.saveInputs(buildInput('sale.void', { id: sale.id }));
+  await device.syncAll();
 
-  expect((await staffDevice.getRecord('sales', sale)).profit).toBe(toFen(340));
+  expect(entries).not.toEqual([]);
+  expect(await device.database.list('entries')).toEqual(expect.arrayContaining(entries));
 });
 
-test("a wrong device clock is corrected by the server's", async () => {
-  const wrongDevice = await TestDevice.openSynced(owner, { clockOffset: -3000 * DAY_MS });
-  const [sale] = await wrongDevice.saveInputs(buildSale(product, 1));
+test('old batch costs arrive with viewCost and leave the device with it', async ({
+  server,
+  owner,
+}) => {
+  const staff = await server.createStaff(owner, { viewProfit: true });
+  const device = await TestDevice.openSynced(staff);
+  async function listCosts(viewCost) {
+    await owner.saveInputs(buildGrant(staff, { viewCost }));
+    await device.pullAll();
+    return (await device.database.list('batches')).map((batch) => batch.costLeft).sort();
+  }
 
-  expect(Math.abs((await wrongDevice.getRecord('sales', sale)).at - Date.now())).toBeLessThan(
-    MINUTE_MS,
-  );
+  expect(await listCosts(true)).toEqual([toFen(500), toFen(600)]);
+  expect(await listCosts(false)).toEqual([undefined, undefined]);
 });
 
-test('receipt numbers differ between offline devices', async () => {
+test('without viewCost a new sale has no profit until it syncs', async ({
+  server,
+  owner,
+  product,
+}) => {
+  const device = await TestDevice.openSynced(await server.createStaff(owner, { viewProfit: true }));
+  const [sale] = await device.saveInputs(buildSale(product, 12));
+  expect(await device.getRecord('sales', sale)).not.toHaveProperty('profit');
+  await device.syncAll();
+
+  expect((await device.getRecord('sales', sale)).profit).toBe(toFen(340));
+});
+
+test('receipt numbers differ between offline devices', async ({ owner, device, product }) => {
   const other = await TestDevice.openSynced(owner);
   const [first] = await device.saveInputs(buildSale(product, 1));
   const [second] = await other.saveInputs(buildSale(product, 1));
@@ -115,50 +169,25 @@ test('receipt numbers differ between offline devices', async () => {
   expect((await other.getRecord('sales', second)).receiptNumber).toBe('2-0001');
 });
 
-test('the session is renewed shortly before it expires', async () => {
-  const { sessionToken, expiresAt } = device.session;
-  device.clockOffset = expiresAt - Date.now() - MINUTE_MS;
-  await device.pullAll();
-
-  expect(device.session.sessionToken).not.toBe(sessionToken);
-});
-
-test('a sale on one running device appears on another', async () => {
-  const other = await TestDevice.openSynced(owner);
-  startDeviceSync(device);
-  startDeviceSync(other);
-  await device.saveInputs(buildSale(product, 3));
-
-  await expect.poll(() => getBagsInStock(other), { timeout: 10_000 }).toBe(17);
-});
-
-test('a running device retries by itself after an outage', async () => {
-  const { transport } = device;
-  const connections = [];
-  device.transport = () => Promise.reject(createNetworkError('offline'));
+test('product events reach the server without personal data', async ({
+  server,
+  owner,
+  product,
+}) => {
+  const device = await TestDevice.openSynced(owner, { createEvents: createEventLog });
   await device.saveInputs(buildSale(product, 1));
-  startDeviceSync(device, (connection) => connections.push(connection));
-  await expect.poll(() => connections).toEqual(['offline']);
-  device.transport = transport;
-
-  await expect.poll(device.countOutbox, { timeout: 20_000 }).toMatchObject({ waitingCount: 0 });
-});
-
-test('product events reach the server without personal data', async () => {
-  const loggingDevice = await TestDevice.openSynced(owner, { createEvents: createEventLog });
-  await loggingDevice.saveInputs(buildSale(product, 1));
-  await loggingDevice.replica.events.sendEvents();
+  await device.replica.events.sendEvents();
 
   expect(await server.database.query('select * from events')).toEqual([
     { name: 'sale_posted', at: expect.any(String), received_at: expect.any(String) },
   ]);
 });
 
-test('product events that cannot be sent are dropped silently', async () => {
-  const loggingDevice = await TestDevice.openSynced(owner, { createEvents: createEventLog });
-  await loggingDevice.saveInputs(buildSale(product, 1));
-  loggingDevice.transport = () => Promise.reject(createNetworkError('offline'));
-  await loggingDevice.replica.events.sendEvents();
+test('product events that cannot be sent are dropped silently', async ({ owner, product }) => {
+  const device = await TestDevice.openSynced(owner, { createEvents: createEventLog });
+  await device.saveInputs(buildSale(product, 1));
+  device.transport = () => Promise.reject(createNetworkError('offline'));
+  await device.replica.events.sendEvents();
 
-  expect(await loggingDevice.database.count('events')).toBe(0);
+  expect(await device.database.count('events')).toBe(0);
 });

@@ -1,0 +1,97 @@
+import { chunk, range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { Simulation } from './simulation.ts';
+
+const SEED_COUNT = 200;
+const SEEDS_PER_TEST = 10;
+
+async function runSeeds(seeds, plantFault) {
+  for (const seed of seeds) {
+    const simulation = new Simulation(seed);
+    plantFault?.(simulation);
+    await simulation.runToEnd().catch((cause) => {
+      throw new Error(`seed=${seed} failed: ${cause.message}`, { cause });
+    });
+  }
+}
+
+/** Replaces a method with `wrapper(original, ...arguments)`. */
+function wrapMethod(target, name, wrapper) {
+  const original = target[name].bind(target);
+  target[name] = (...parameters) => wrapper(original, ...parameters);
+}
+
+const runWithFault = (plantFault) => runSeeds(range(SEEDS_PER_TEST), plantFault);
+
+for (const seeds of chunk(range(SEED_COUNT), SEEDS_PER_TEST)) {
+  test(`seeds ${seeds[0]} to ${seeds.at(-1)} meet the end conditions`, async () => {
+    await expect(runSeeds(seeds)).resolves.toBeUndefined();
+  });
+}
+
+test('a seed always gives the same books', async () => {
+  const [first, second] = [new Simulation(1), new Simulation(1)];
+  await first.runToEnd();
+  await second.runToEnd();
+
+  expect(second.server.getShop().rows).toEqual(first.server.getShop().rows);
+});
+
+test('a pull that leaves out tombstones is caught', async () => {
+  const plantFault = ({ server }) =>
+    wrapMethod(server, 'handleRequest', async (handleRequest, request) => {
+      const response = await handleRequest(request);
+      const { records } = response;
+      if (records?.batches) records.batches = records.batches.filter((batch) => !batch.deleted);
+      return response;
+    });
+
+  await expect(runWithFault(plantFault)).rejects.toThrow("differ from the server's");
+});
+
+test('a server that does not re-cost after a late change is caught', async () => {
+  const withoutHistory = (request) => ({
+    ...request,
+    stock: request.stock.map(({ productId }) => ({ productId, since: Infinity })),
+  });
+  const plantFault = ({ server }) =>
+    wrapMethod(server.shopStore, 'runTransaction', (runTransaction, shopId, action) =>
+      runTransaction(shopId, (transaction) => {
+        wrapMethod(transaction, 'readRecords', (read, request) => read(withoutHistory(request)));
+        return action(transaction);
+      }),
+    );
+
+  await expect(runWithFault(plantFault)).rejects.toThrow('the server differs from the model');
+});
+
+test('a repayment that is posted twice is caught', async () => {
+  const plantFault = ({ server, random }) =>
+    wrapMethod(server, 'handleRequest', async (handleRequest, request) => {
+      const changes = request.body?.changes
+        ?.filter((change) => change.type === 'repayment.post')
+        .map((change) => ({
+          ...change,
+          id: random.nextUuid(),
+          data: { ...change.data, id: random.nextUuid() },
+        }));
+      if (changes) await handleRequest({ ...request, body: { changes } });
+      return handleRequest(request);
+    });
+
+  await expect(runWithFault(plantFault)).rejects.toThrow('was never confirmed');
+});
+
+test('a phone that keeps no applied changes to refill a restore is caught', async () => {
+  function plantFault({ phones }) {
+    for (const { storage } of phones) {
+      wrapMethod(storage, 'executeScript', (executeScript, sql) =>
+        executeScript(
+          sql === 'commit' ? `delete from outbox where status = 'applied'; commit` : sql,
+        ),
+      );
+    }
+  }
+
+  await expect(runWithFault(plantFault)).rejects.toThrow('is lost');
+});
