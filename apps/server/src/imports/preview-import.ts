@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS } from '@books/ledger';
+import { IMPORT_LIMITS, UUID_PATTERN } from '@books/ledger';
 import type { ImportColumn, ImportKind, ImportPreview } from '@books/ledger';
 import { partition } from 'es-toolkit';
 import { createDuplicateChecker } from './duplicates.ts';
@@ -21,8 +21,8 @@ export interface ImportRequest {
 }
 
 const TOTAL_PATTERN = /^((本页)?(合计|总计|小计|共计|总合计)|(grand|sub)?totals?|sum)$/;
-const FOOTNOTE_PATTERN =
-  /^((制表|填表|审核|导出|打印)(人|时间|日期)?|备?注|说明|notes?|source)\s*[:：]/i;
+const SIGNATURE_PATTERN = /^(制表|填表|审核|导出|打印)(人|时间|日期)?\s*[:：]/;
+const FOOTNOTE_PATTERN = /^(备?注|说明|notes?|source)\s*[:：]/i;
 
 /** Reads a shop's spreadsheet. Rejects with a FileError when no part of it can be used. */
 export async function previewImport(request: ImportRequest): Promise<ImportPreview> {
@@ -54,11 +54,12 @@ export async function previewImport(request: ImportRequest): Promise<ImportPrevi
 }
 
 function isAnnotationRow({ cells, syntaxProblem }: TableRow): boolean {
-  const text = cells.find(hasText)?.text ?? '';
+  const [text = '', ...otherTexts] = cells.filter(hasText).map((cell) => cell.text);
+  // A row with a record id was exported, and is a record whatever its name.
+  if (syntaxProblem || otherTexts.some((other) => UUID_PATTERN.test(other))) return false;
+  if (FOOTNOTE_PATTERN.test(text)) return otherTexts.length === 0;
   const [label = ''] = text.split(/[:：]/, 1);
-  return (
-    !syntaxProblem && (TOTAL_PATTERN.test(splitHeading(label).title) || FOOTNOTE_PATTERN.test(text))
-  );
+  return TOTAL_PATTERN.test(splitHeading(label).title) || SIGNATURE_PATTERN.test(text);
 }
 
 function isRepeatedHeading(row: TableRow, headingRow: TableRow): boolean {

@@ -1,7 +1,7 @@
 import { getCurrentSaleBuyerView } from '@books/replica/queries/buyers';
 import type { BuyerRecord, SaleBuyerView } from '@books/replica/queries/buyers';
 import { useLingui } from '@lingui/react/macro';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { getDocumentHref } from '@/features/documents/document-links';
 import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
 import { FormScreen, useChangeForm } from '@/forms';
@@ -53,6 +53,7 @@ function BuyerRecordForm({
     buildChanges: (details, id) => [
       buildBuyerRecord({ id, saleId: sale.id, replaces: replaced?.id }, details),
     ],
+    onSaved: replaced && ((id) => router.dismissTo(getDocumentHref('buyerRecords', id))),
   });
   return (
     <FormScreen title={t`Buyer details`} form={form}>
