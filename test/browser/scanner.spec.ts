@@ -90,3 +90,24 @@ test('a keyboard-type scanner’s code goes to the barcode, whichever field has 
   await expect(app.getField('整件售价')).toHaveValue('80');
   await expect(app.getField('规格')).toHaveValue('15-15-15');
 });
+
+test('in a stock-take, scanning the next product keeps the count just typed', async ({
+  owner,
+  openApp,
+}) => {
+  await owner.saveInputs(
+    buildProduct({ barcode: '69012341' }),
+    buildProduct({ name: '尿素', barcode: '69012358' }),
+  );
+  const app = await openApp(owner, { path: '/stock-take', viewport: DESKTOP_VIEWPORT });
+  await expect(app.getButton(/尿素/)).toBeVisible();
+
+  await typeKeySequence(app.page, '69012341');
+  await app.fillFields({ 实有数量: 7 });
+  await typeKeySequence(app.page, '69012358');
+
+  await expect(app.getControl('heading', '尿素')).toBeVisible();
+  await expect(app.getField('实有数量')).toBeEmpty();
+  await app.tapButton('关闭');
+  await expect(app.getButton(/复合肥.*实盘 7袋/)).toBeVisible();
+});

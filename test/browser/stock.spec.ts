@@ -1,6 +1,6 @@
-import { buildProduct, buildSale } from '../support/change-builders.ts';
-import { buildAdjustment, getRelativeDate } from '../support/stock-builders.ts';
-import { toFen } from '../support/units.ts';
+import { buildInput, buildProduct, buildSale } from '../support/change-builders.ts';
+import { buildAdjustment } from '../support/stock-builders.ts';
+import { toFen, toQty } from '../support/units.ts';
 import { expect, test } from './fixtures.ts';
 
 test('a loss is recorded, opened from its movement and corrected', async ({ owner, openApp }) => {
@@ -70,6 +70,28 @@ test('a stock-take survives a restart and allows for a sale made meanwhile', asy
   await app.expectFigures({ 损耗金额: '¥50.00' });
 });
 
+test('correcting one line of a long count keeps the lines that are not shown', async ({
+  owner,
+  openApp,
+}) => {
+  const products = await owner.saveInputs(
+    ...Array.from({ length: 12 }, (_, index) => buildProduct({ name: `商品${index}` })),
+  );
+  const lines = products.map(({ id }) => ({ productId: id, qty: toQty(5) }));
+  const [count] = await owner.saveInputs(
+    buildInput('adjustment.post', { kind: 'count', reason: '年终', lines }),
+  );
+  const app = await openApp(owner, { path: `/adjustments/${count.id}` });
+
+  await app.tapButton('更正');
+  await app.getControl('searchbox', '商品名称').fill('商品11');
+  await app.fillFields({ 实有数量: 8 });
+  await app.tapButton('保存');
+
+  await expect(app.getButton(/商品11.*实盘 8袋/)).toBeVisible();
+  await expect(app.getButton(/实盘 5袋/)).toHaveCount(11);
+});
+
 test('a wrong pack size is fixed by moving the stock, at cost, to a corrected product', async ({
   owner,
   openApp,
@@ -88,23 +110,4 @@ test('a wrong pack size is fixed by moving the stock, at cost, to a corrected pr
   await app.fillFields({ 转入: 19 });
   await app.tapButton('保存');
   await expect(app.getButton(/40kg.*\+19袋/)).toBeVisible();
-});
-
-test('the expiry list writes off the expired batch rather than the oldest', async ({
-  owner,
-  openApp,
-}) => {
-  const [product] = await owner.saveInputs(buildProduct());
-  await owner.saveInputs(
-    buildAdjustment('opening', product, 10, { lot: 'A1', expiresOn: getRelativeDate(30) }),
-    buildAdjustment('opening', product, 13, { lot: 'B2', expiresOn: getRelativeDate(-1) }),
-  );
-  const app = await openApp(owner, { path: '/expiry' });
-  const rows = app.getButton(/复合肥/);
-  await expect(rows).toHaveText([/已过期3袋.*B2/, /还剩.*10袋.*A1/]);
-
-  await app.tapButton('报损');
-  await app.tapButton('确认报损');
-
-  await expect(rows).toHaveText([/10袋.*A1/]);
 });

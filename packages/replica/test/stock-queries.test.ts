@@ -51,6 +51,12 @@ describe('finding a product by its code', () => {
     expect(await listProductsByLabel(database, parseLabel(''))).toEqual([]);
   });
 
+  test('a search for a whole trace code finds its product', async () => {
+    const [{ id }] = await device.saveInputs(buildProduct({ traceKey: '12308841005' }));
+    const search = '12308841005260627001000011857410';
+    expect(await listProducts(database, { search, limit: 10 })).toMatchObject([{ id }]);
+  });
+
   test('a search for an EAN-13 finds its UPC-A', async () => {
     const [{ id }] = await device.saveInputs(buildProduct({ barcode: '012345678905' }));
     expect(await listProducts(database, { search: '0012345678905', limit: 10 })).toMatchObject([

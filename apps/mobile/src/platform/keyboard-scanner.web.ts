@@ -4,7 +4,7 @@ import type { SubscribeToKeyboardScanner } from './keyboard-scanner-types';
 
 const MIN_CODE_LENGTH = 6;
 /** A longer pause between two keys starts a new sequence. */
-const SEQUENCE_TIMEOUT_MS = 500;
+const SEQUENCE_TIMEOUT_MS = 250;
 /** A person cannot keep up this average, and a scanner does. */
 const MAX_KEY_INTERVAL_MS = 50;
 

@@ -24,6 +24,14 @@ export function Field({
         {label}
       </Text>
       {children}
+      <FieldMessage hint={hint} error={error} />
+    </Column>
+  );
+}
+
+export function FieldMessage({ hint, error }: Pick<FieldProps, 'hint' | 'error'>) {
+  return (
+    <>
       {error ? (
         <Text role="alert" variant="detail" tone="danger">
           {error}
@@ -34,6 +42,6 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </>
   );
 }

@@ -37,7 +37,7 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : leading}
       <Column gap="none" fill>
-        <Row gap="none" wrap style={styles.titleRow}>
+        <Row gap="none" wrap style={{ columnGap: SPACE.sm }}>
           <Text variant={icon ? 'body' : 'strong'} tone={tone}>
             {title}
           </Text>
@@ -108,7 +108,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACE.md,
     backgroundColor: colors.surface,
   },
-  titleRow: { columnGap: SPACE.sm },
   trailing: { maxWidth: '55%' },
   detailLabel: { flexShrink: 0, maxWidth: '55%' },
   stat: { flexGrow: 1, flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { compareBatchOrder, listEquivalentBarcodes } from '@books/ledger';
+import { compareBatchOrder, listEquivalentBarcodes, parseLabel } from '@books/ledger';
 import type { ProductLabel, Visible } from '@books/ledger';
 import { Q } from '@nozbe/watermelondb';
 import { uniqBy } from 'es-toolkit';
@@ -35,8 +35,13 @@ export function listProducts(database: ShopDatabase, filter: ProductFilter): Pro
     conditions.push('id not in (select value from json_each(?))');
     parameters.push(JSON.stringify(filter.excludedIds));
   }
+  const { traceKey } = parseLabel(filter.search ?? '');
+  if (traceKey) {
+    conditions.push('traceKey = ?');
+    parameters.push(traceKey);
+  }
   // A barcode's shortest spelling is part of its other one, so it matches both.
-  const [search] = listEquivalentBarcodes(filter.search ?? '');
+  const search = traceKey ? '' : listEquivalentBarcodes(filter.search ?? '')[0];
   return searchRecords(database, 'products', { ...filter, search }, { conditions, parameters });
 }
 

@@ -8,7 +8,7 @@ import { formatStock, joinDetails } from '@/i18n/formats';
 import { useShopQuery, useToday } from '@/shop';
 import {
   Button,
-  Column,
+  createStylesHook,
   EmptyState,
   ListRow,
   Notice,
@@ -17,8 +17,8 @@ import {
   Screen,
   Section,
   SPACE,
+  Text,
   usePageLimit,
-  useTheme,
 } from '@/ui';
 import { ExpiryBadge } from './ExpiryBadge';
 import { useWriteOff } from './use-write-off';
@@ -42,7 +42,7 @@ export function ExpiryScreen() {
           <ExpiringBatchRow batch={batch}>
             {canWriteOff && (
               <Button
-                variant={batch.isExpired ? 'danger' : 'plain'}
+                variant={batch.isExpired ? 'danger' : 'secondary'}
                 label={t`Stock loss`}
                 onPress={() => writeOffBatch(batch.product, batch)}
               />
@@ -64,20 +64,30 @@ export function ExpiryScreen() {
 
 function ExpiringBatchRow({ batch, children }: { batch: ExpiringBatch; children: ReactNode }) {
   const { t } = useLingui();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { product, lot, expiresOn } = batch;
-  const details = joinDetails(formatStock(batch.qtyLeft, product), lot && t`Lot ${lot}`);
   return (
-    <Row gap="none" style={{ backgroundColor: colors.surface, paddingRight: SPACE.md }}>
-      <Column fill>
-        <ListRow
-          title={product.name}
-          subtitle={[details, t`Good until ${expiresOn}`].join('\n')}
-          badges={<ExpiryBadge expiresOn={expiresOn} />}
-          onPress={() => router.push(`/products/${product.id}`)}
-        />
-      </Column>
-      {children}
-    </Row>
+    <>
+      <ListRow
+        title={product.name}
+        subtitle={joinDetails(product.spec, lot && t`Lot ${lot}`)}
+        onPress={() => router.push(`/products/${product.id}`)}
+      >
+        <Text variant="strong">{formatStock(batch.qtyLeft, product)}</Text>
+        <ExpiryBadge expiresOn={expiresOn} />
+      </ListRow>
+      <Row style={styles.actions}>
+        <Text fill>{t`Good until ${expiresOn}`}</Text>
+        {children}
+      </Row>
+    </>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  actions: {
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.md,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -4,8 +4,9 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { formatDateTime, formatStock, joinDetails } from '@/i18n/formats';
 import { useShop } from '@/shop';
-import { Badge, ListRow, Text } from '@/ui';
+import { ListRow, Text } from '@/ui';
 import { getDocumentHref } from '../documents/document-links';
+import { VoidBadge } from '../documents/VoidBadge';
 import { formatStockChange, getMovementName } from './stock-formats';
 
 export function MovementRow({ movement, product }: { movement: StockMovement; product: Product }) {
@@ -18,7 +19,7 @@ export function MovementRow({ movement, product }: { movement: StockMovement; pr
     <ListRow
       title={joinDetails(getMovementName(movement.kind), movement.partyName)}
       subtitle={formatDateTime(movement.at, shop)}
-      badges={isVoid && <Badge tone="muted" label={t`Voided`} />}
+      badges={<VoidBadge document={movement} />}
       onPress={() => router.push(getDocumentHref(movement.collection, movement.documentId))}
     >
       <Text variant="strong" tone={isVoid ? 'muted' : postedTone} isStruckOut={isVoid}>

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { get, useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 import type { Binding } from '@/forms';
-import { Column, Row, Text, TextField } from '@/ui';
+import { Column, FieldMessage, Row, TextField } from '@/ui';
 import type { StockInputs } from './stock-input';
 
 interface StockFieldProps {
@@ -59,16 +59,7 @@ export function StockField<Inputs extends FieldValues, Output>({
           />
         )}
       </Row>
-      {error ? (
-        <Text role="alert" variant="detail" tone="danger">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? (
-        <Text variant="detail" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldMessage hint={hint} error={error} />
     </Column>
   );
 }

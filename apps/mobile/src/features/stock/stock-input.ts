@@ -4,7 +4,7 @@ import { formatQuantity, splitIntoPacks } from '@books/ledger';
 import { t } from '@lingui/core/macro';
 import { object } from 'yup';
 import type { InferType } from 'yup';
-import { optionalQuantityInput } from '@/forms';
+import { optionalQuantityInput, parseInput } from '@/forms';
 
 export interface StockInputs {
   packs: string;
@@ -50,7 +50,6 @@ export function getStockInputs(qty?: number, perPack = 1): StockInputs {
 
 /** Reads inputs that are still being typed. Returns undefined while they are empty or invalid. */
 export function parseStockInputs(inputs: StockInputs, perPack: number): number | undefined {
-  return stockInput.isValidSync(inputs)
-    ? calculateStockQty(stockInput.cast(inputs), perPack)
-    : undefined;
+  const { value } = parseInput(stockInput, inputs);
+  return value && calculateStockQty(value, perPack);
 }

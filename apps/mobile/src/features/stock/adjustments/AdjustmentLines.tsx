@@ -1,23 +1,18 @@
-import { listOpenBatches } from '@books/replica/queries/products';
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import type { Control } from 'react-hook-form';
-import { FormChipChoice, FormDateField, FormTextField } from '@/forms';
+import { FormDateField, FormTextField } from '@/forms';
 import { formatStock, joinDetails } from '@/i18n/formats';
-import { useShop, useShopQuery, useVisibility } from '@/shop';
+import { useVisibility } from '@/shop';
 import { Card, DetailRow, Notice, SearchField, Text } from '@/ui';
-import { getBatchName } from '../BatchRow';
 import { parseStockInputs } from '../stock-input';
 import { StockField } from '../StockField';
 import { StockDifference } from '../StockDifference';
-import type { Adjustment, AdjustmentInputs, AdjustmentValues } from './adjustment-form';
+import type { Adjustment, AdjustmentControl, AdjustmentInputs } from './adjustment-form';
 
 /** A stock-take has up to 200 lines, whose fields would be slow to render all at once. */
 const MAX_SHOWN_LINES = 10;
-
-type AdjustmentControl = Control<AdjustmentInputs, unknown, AdjustmentValues>;
 
 interface AdjustmentLinesProps {
   control: AdjustmentControl;
@@ -111,32 +106,8 @@ function LineCard({ stockBefore, ...line }: LineProps & { stockBefore: number | 
           <StockDifference difference={qty - stockBefore} product={product} />
         </DetailRow>
       )}
-      {kind === 'loss' && <BatchChoice {...line} />}
       {kind === 'opening' && <OpeningFields {...line} />}
     </Card>
-  );
-}
-
-function BatchChoice({ control, index, product }: LineProps) {
-  const { t } = useLingui();
-  const { shop } = useShop();
-  const batches =
-    useShopQuery(listOpenBatches, product.id)?.filter((batch) => !batch.placeholder) ?? [];
-  if (batches.length < 2) return null;
-  const options = [
-    { value: '', label: t`Oldest first` },
-    ...batches.map((batch) => ({
-      value: batch.id,
-      label: joinDetails(getBatchName(batch, shop), formatStock(batch.qtyLeft, product)),
-    })),
-  ];
-  return (
-    <FormChipChoice
-      control={control}
-      name={`lines.${index}.batchId`}
-      label={t`From which batch`}
-      options={options}
-    />
   );
 }
 

@@ -6,7 +6,8 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { formatDayHeading, joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery, useToday } from '@/shop';
-import { Badge, EmptyState, ListRow, RecordList, Screen, Section, Text, usePageLimit } from '@/ui';
+import { EmptyState, ListRow, RecordList, Screen, Section, Text, usePageLimit } from '@/ui';
+import { VoidBadge } from '../../documents/VoidBadge';
 import { formatStockChange, getMovementName } from '../stock-formats';
 import type { Adjustment } from './adjustment-form';
 
@@ -23,7 +24,7 @@ export function AdjustmentsScreen() {
         getKey={(adjustment) => adjustment.id}
         getGroup={(adjustment) => getShopDate(adjustment.at, shop.utcOffsetMinutes)}
         renderGroupHeader={(date) => <Section title={formatDayHeading(date, today)} />}
-        renderItem={(adjustment) => <AdjustmentRow {...adjustment} />}
+        renderItem={(adjustment) => <AdjustmentRow adjustment={adjustment} />}
         empty={
           <EmptyState
             icon="clipboard-check-outline"
@@ -37,15 +38,8 @@ export function AdjustmentsScreen() {
   );
 }
 
-function AdjustmentRow({
-  id,
-  kind,
-  reason,
-  status,
-  lines,
-  products,
-}: Adjustment & { products: Product[] }) {
-  const { t } = useLingui();
+function AdjustmentRow({ adjustment }: { adjustment: Adjustment & { products: Product[] } }) {
+  const { id, kind, reason, status, lines, products } = adjustment;
   const isVoid = status === 'void';
   const productCount = lines.length;
   const names = joinDetails(...products.map((product) => product.name));
@@ -54,7 +48,7 @@ function AdjustmentRow({
     <ListRow
       title={productCount > products.length ? `${names}…` : names}
       subtitle={joinDetails(getMovementName(kind), reason)}
-      badges={isVoid && <Badge tone="muted" label={t`Voided`} />}
+      badges={<VoidBadge document={adjustment} />}
       onPress={() => router.push(`/adjustments/${id}`)}
     >
       <Text variant="strong" tone={isVoid ? 'muted' : 'text'} isStruckOut={isVoid}>

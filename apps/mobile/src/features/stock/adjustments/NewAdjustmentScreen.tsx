@@ -2,10 +2,11 @@ import { ADJUSTMENT_KINDS } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { getAdjustment } from '@books/replica/queries/stock';
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { FormDateField, FormScreen, FormTextField, useChangeForm } from '@/forms';
 import { useRecord, useShop, useShopQueryResult } from '@/shop';
 import { Card, Column, goBack, SegmentedChoice } from '@/ui';
+import { showSavedDocument } from '../../documents/show-saved-document';
 import { useDocumentDate } from '../../documents/use-document-date';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
 import { PresetChips, USER_EDIT } from '../../products/form/PresetChips';
@@ -13,6 +14,7 @@ import { getMovementName } from '../stock-formats';
 import { adjustmentSchema, buildAdjustmentLines, getLineInputs } from './adjustment-form';
 import type { Adjustment, AdjustmentInputs } from './adjustment-form';
 import { AdjustmentLines } from './AdjustmentLines';
+import { BatchChoice } from './BatchChoice';
 
 export function NewAdjustmentScreen() {
   const { productId, replaces } = useLocalSearchParams<{ productId?: string; replaces?: string }>();
@@ -68,10 +70,11 @@ function AdjustmentForm({ replaced, products, lines }: AdjustmentFormProps) {
         },
       },
     ],
-    onSaved: (id) => (replaced ? router.dismissTo(`/adjustments/${id}`) : goBack()),
+    onSaved: (id) => (replaced ? showSavedDocument('adjustments', id, true) : goBack()),
   });
   const { control } = form;
   const [kind, reason, date] = form.watch(['kind', 'reason', 'date']);
+  const onlyProduct = lines.length === 1 ? Object.values(products)[0] : undefined;
   const reasonPresets = {
     loss: [t`Damaged`, t`Damp or caked`, t`Past its expiry`, t`Lost`, t`Own use`],
     count: [t`Routine count`, t`Missed entry`, t`Weighing difference`],
@@ -107,6 +110,9 @@ function AdjustmentForm({ replaced, products, lines }: AdjustmentFormProps) {
               onPick={(preset) => form.setValue('reason', preset, USER_EDIT)}
             />
           </Column>
+          {kind === 'loss' && onlyProduct && (
+            <BatchChoice control={control} product={onlyProduct} />
+          )}
         </Card>
       )}
       {hasPermission('owner') && (

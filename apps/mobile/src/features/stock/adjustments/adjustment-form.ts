@@ -1,5 +1,6 @@
 import { ADJUSTMENT_KINDS, formatMoneyInput, LIMITS } from '@books/ledger';
 import type { ChangeData, Visible } from '@books/ledger';
+import type { Control } from 'react-hook-form';
 import { array, number, object, string } from 'yup';
 import type { InferType } from 'yup';
 import {
@@ -49,6 +50,8 @@ export type AdjustmentValues = InferType<typeof adjustmentSchema>;
 export interface AdjustmentInputs extends Omit<AdjustmentValues, 'lines'> {
   lines: ReturnType<typeof getLineInputs>[];
 }
+
+export type AdjustmentControl = Control<AdjustmentInputs, unknown, AdjustmentValues>;
 
 export function getLineInputs(
   line: Pick<AdjustmentLine, 'productId' | 'perPack'> & Partial<AdjustmentLine>,

@@ -4,6 +4,7 @@ import { object } from 'yup';
 import { useValidatedForm } from '@/forms';
 import { formatStock, joinDetails } from '@/i18n/formats';
 import { Button, Card, DetailRow, Row, Sheet } from '@/ui';
+import { useKeyboardScanner } from '../../scanner/use-keyboard-scanner';
 import { calculateStockQty, getStockInputs, parseStockInputs, stockInput } from '../stock-input';
 import { StockDifference } from '../StockDifference';
 import { StockField } from '../StockField';
@@ -19,6 +20,7 @@ interface CountSheetProps {
   onCount: (qty: number | undefined) => void;
   /** Receives undefined to close the sheet. */
   onOpenProduct: (product: Product | undefined) => void;
+  onScan: (code: string) => unknown;
 }
 
 /** Stays mounted from one product to the next, so that the keyboard stays open. */
@@ -28,6 +30,7 @@ export function CountSheet({
   nextProduct,
   onCount,
   onOpenProduct,
+  onScan,
 }: CountSheetProps) {
   const { t } = useLingui();
   const form = useValidatedForm(schema, { quantity: getStockInputs(countedQty, product.perPack) });
@@ -45,6 +48,16 @@ export function CountSheet({
       recordCount(calculateStockQty(quantity, product.perPack), productToOpen);
     })();
   }
+
+  /** Scanning the next product confirms what was typed for this one. */
+  function handleScan(code: string) {
+    const qty = parseStockInputs(form.getValues('quantity'), product.perPack);
+    if (qty !== undefined) onCount(qty);
+    onOpenProduct(undefined);
+    onScan(code);
+  }
+
+  useKeyboardScanner(handleScan, { isInSheet: true });
 
   const footer = (
     <Row>

@@ -133,6 +133,7 @@ export function StockTakeScreen() {
           nextProduct={findNextUncounted(countedProduct)}
           onCount={(qty) => setCount(countedProduct, qty)}
           onOpenProduct={openProduct}
+          onScan={handleScan}
         />
       )}
     </Screen>

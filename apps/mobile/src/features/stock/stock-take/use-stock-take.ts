@@ -37,7 +37,7 @@ export function useStockTake() {
     if (!isConfirmed) return;
     // Sales can arrive while the dialog is open.
     const latestCounts = await reconcileCounts(database, draft ?? []);
-    const changes = buildStockTakeChanges(latestCounts, t`Whole-shop stock-take`, randomUUID);
+    const changes = buildStockTakeChanges(latestCounts, t`Stock-take`, randomUUID);
     if (!(await saveChanges(changes, { [DRAFT_KEY]: undefined }))) return;
     showToast(t`Saved`);
     router.replace(changes.length === 1 ? `/adjustments/${changes[0]?.data.id}` : '/adjustments');

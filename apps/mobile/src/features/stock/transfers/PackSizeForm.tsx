@@ -2,7 +2,7 @@ import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { FormScreen, FormTextField, positiveCountInput, useChangeForm } from '@/forms';
+import { FormScreen, FormTextField, parseInput, positiveCountInput, useChangeForm } from '@/forms';
 import { formatStock } from '@/i18n/formats';
 import { Card, DetailRow, Notice, Row, Text } from '@/ui';
 import { productSchema } from '../../products/form/product-form';
@@ -38,13 +38,11 @@ export function PackSizeForm({ source, onPickTarget }: PackSizeFormProps) {
         transferId: randomUUID(),
         targetQty: calculateStockQty(quantity, edits.perPack) || undefined,
       }),
-    onSaved: (productId) => router.replace(`/products/${productId}`),
+    onSaved: (productId) => router.dismissTo(`/products/${productId}`),
   });
   const { control } = form;
   const [perPackText, looseUnit] = form.watch(['perPack', 'looseUnit']);
-  const perPack = positiveCountInput.isValidSync(perPackText)
-    ? positiveCountInput.cast(perPackText)
-    : source.perPack;
+  const perPack = parseInput(positiveCountInput, perPackText).value ?? source.perPack;
   const units = { packUnit: source.packUnit, looseUnit, perPack };
   const defaultStock = formatStock(
     convertToPackSize(Math.max(0, source.stock), source, perPack),

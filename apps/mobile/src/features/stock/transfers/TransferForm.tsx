@@ -1,12 +1,12 @@
 import type { Visible } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { object } from 'yup';
 import { FormScreen, FormTextField, noteInput, useChangeForm } from '@/forms';
 import { joinDetails } from '@/i18n/formats';
-import { Card, goBack, Text } from '@/ui';
+import { Card, Text } from '@/ui';
+import { showSavedDocument } from '../../documents/show-saved-document';
 import { formatPackSize } from '../stock-formats';
 import { calculateStockQty, getStockInputs, positiveStockInput } from '../stock-input';
 import { StockField } from '../StockField';
@@ -51,7 +51,7 @@ export function TransferForm({ source, target: initialTarget, replaced }: Transf
         },
       },
     ],
-    onSaved: (id) => (replaced ? router.dismissTo(`/transfers/${id}`) : goBack()),
+    onSaved: (id) => showSavedDocument('transfers', id, replaced !== undefined),
   });
   const { control } = form;
   return (
