@@ -90,7 +90,7 @@ test('a return is corrected and then voided', async ({ owner, openApp }) => {
   const sale = await seedCreditSale(owner);
   const lines = [{ line: 0, qty: toQty(250) }];
   const [mistake] = await owner.saveInputs(
-    buildInput('saleReturn.post', { saleId: sale.id, lines, refund: 0 }),
+    buildInput('saleReturn.post', { saleId: sale.id, lines, refund: 0, method: 'cash' }),
   );
   const app = await openApp(owner, { path: `/sale-returns/${mistake.id}` });
 

@@ -10,6 +10,8 @@ export const useShortcut: UseShortcut = (key, onPress) => {
     enabled: useIsFocused(),
     enableOnFormTags: true,
     preventDefault: true,
+    // A TextInput stops its key events from bubbling.
+    eventListenerOptions: { capture: true },
     // An open sheet takes the keys, and so does a pinyin input method while it is composing.
     ignoreEventWhen: (event) =>
       event.isComposing || document.querySelector('[aria-modal]') !== null,
