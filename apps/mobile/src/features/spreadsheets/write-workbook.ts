@@ -1,5 +1,4 @@
-// Hermes has no CompressionStream, without which the workbook would be stored uncompressed.
-import 'compression-streams-polyfill';
+import '@/platform/compression-polyfill';
 import { DAY_MS, LOOSE_UNIT_SIZE } from '@books/ledger';
 import { clamp } from 'es-toolkit';
 import { writeXlsxStreamSheets } from 'hucre/xlsx';
