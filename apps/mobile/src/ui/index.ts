@@ -20,6 +20,7 @@ export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';
 export * from './theme';
+export * from './Tile';
 export * from './toasts';
 export * from './tokens';
 export * from './Touchable';

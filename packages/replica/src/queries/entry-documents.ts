@@ -9,7 +9,7 @@ export type TaggedDocument<Name extends DocumentCollection = DocumentCollection>
 
 export type ProductsById = Record<string, Visible<'products'>>;
 
-interface DocumentReference {
+export interface DocumentReference {
   collection: DocumentCollection;
   documentId: string;
 }
@@ -34,6 +34,8 @@ export async function loadDocuments(
   };
 }
 
-function listProductIds(document: TaggedDocument): string[] {
+export function listProductIds(document: TaggedDocument): string[] {
+  if (document.collection === 'transfers')
+    return [document.sourceProductId, document.targetProductId];
   return 'lines' in document ? document.lines.map((line) => line.productId) : [];
 }

@@ -1,6 +1,6 @@
-import { DAY_MS, getTimeRange, listDates } from '@books/ledger';
+import { getTimeRange } from '@books/ledger';
 import type { DateRange, TimeRange } from '@books/ledger';
-import { keyBy } from 'es-toolkit';
+import { keyBy, mapValues, sumBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 
 /** Sales net of customer returns. */
@@ -11,21 +11,38 @@ export interface SalesTotals {
   saleCount: number;
   /** Lines whose cost is hidden from the device, or not yet computed by the server. */
   uncostedCount: number;
+  /** Lines sold short, whose cost is an estimate until stock arrives. */
+  estimatedCount: number;
 }
 
-export const EMPTY_TOTALS: SalesTotals = { total: 0, profit: 0, saleCount: 0, uncostedCount: 0 };
+export interface PeriodTotals extends SalesTotals {
+  period: DateRange;
+}
+
+export const EMPTY_TOTALS: SalesTotals = {
+  total: 0,
+  profit: 0,
+  saleCount: 0,
+  uncostedCount: 0,
+  estimatedCount: 0,
+};
 
 /** The stock lines, aliased `l`, that every sales figure is summed from. */
 export const SALES_LINES_SQL = `l.status = 'posted' and l.kind in ('sale', 'saleReturn')`;
 
-const SIGNED_AMOUNT_SQL = `iif(l.kind = 'sale', l.amount, -l.amount)`;
+export const SALES_AMOUNT_SQL = `iif(l.kind = 'sale', l.amount, -l.amount)`;
 
 /** Selects the SalesTotals of a group of those lines. */
 export const SALES_TOTALS_SQL = `
-  coalesce(sum(${SIGNED_AMOUNT_SQL}), 0) as total,
-  coalesce(sum(${SIGNED_AMOUNT_SQL} - l.cost), 0) as profit,
+  coalesce(sum(${SALES_AMOUNT_SQL}), 0) as total,
+  coalesce(sum(${SALES_AMOUNT_SQL} - l.cost), 0) as profit,
   count(*) filter (where l.kind = 'sale' and l.line = 0) as saleCount,
-  count(*) filter (where l.cost is null) as uncostedCount`;
+  count(*) filter (where l.cost is null) as uncostedCount,
+  count(*) filter (where l.shortQty > 0) as estimatedCount`;
+
+export function sumSalesTotals(parts: readonly SalesTotals[]): SalesTotals {
+  return mapValues(EMPTY_TOTALS, (_, name) => sumBy(parts, (part) => part[name]));
+}
 
 export async function getSalesTotals(
   database: ShopDatabase,
@@ -38,33 +55,21 @@ export async function getSalesTotals(
   return totals;
 }
 
-export async function getProductSalesTotals(
+/** Lists the totals of each of `periods`, those without sales included. */
+export async function listPeriodTotals(
   database: ShopDatabase,
-  productId: string,
-): Promise<SalesTotals> {
-  const [totals = EMPTY_TOTALS] = await database.selectRows<SalesTotals>(
-    `select ${SALES_TOTALS_SQL} from stockLines l where productId = ? and ${SALES_LINES_SQL}`,
-    [productId],
-  );
-  return totals;
-}
-
-/** Lists the totals of every day in `dates`, days without sales included. */
-export async function listDailyTotals(
-  database: ShopDatabase,
-  dates: DateRange,
+  periods: DateRange[],
   utcOffsetMinutes: number,
-): Promise<(SalesTotals & { date: string })[]> {
-  const { from, to } = getTimeRange(dates, utcOffsetMinutes);
-  const rows = await database.selectRows<SalesTotals & { dayIndex: number }>(
-    `select cast((at - ?) / ${DAY_MS} as integer) as dayIndex, ${SALES_TOTALS_SQL}
-     from stockLines l where at >= ? and at < ? and ${SALES_LINES_SQL} group by dayIndex`,
-    [from, from, to],
+): Promise<PeriodTotals[]> {
+  // One index range per period needs no sort, unlike grouping by a date computed from `at`.
+  const rows = await database.selectRows<SalesTotals & { periodIndex: number }>(
+    `select periods.key as periodIndex, ${SALES_TOTALS_SQL}
+     from json_each(?) periods cross join stockLines l
+     where l.at >= periods.value ->> 'from' and l.at < periods.value ->> 'to'
+       and ${SALES_LINES_SQL}
+     group by periods.rowid`,
+    [JSON.stringify(periods.map((period) => getTimeRange(period, utcOffsetMinutes)))],
   );
-  const rowsByDay = keyBy(rows, (row) => row.dayIndex);
-  return listDates(dates).map((date, dayIndex) => ({
-    ...EMPTY_TOTALS,
-    ...rowsByDay[dayIndex],
-    date,
-  }));
+  const rowsByIndex = keyBy(rows, (row) => row.periodIndex);
+  return periods.map((period, index) => ({ ...EMPTY_TOTALS, ...rowsByIndex[index], period }));
 }

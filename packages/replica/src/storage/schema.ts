@@ -67,18 +67,27 @@ const LOCAL_COLUMNS: Record<keyof LocalRecords, ColumnKinds> = {
   events: { name: 'text', at: 'integer' },
 };
 
+/** Indexes carry the columns that reports sum, so that a report reads no page of the table. */
+const STOCK_LINE_FIGURES = 'status, kind, line, amount, cost, delta, shortQty';
+
 /** Every document table is also indexed by `at`. */
 const INDEXES: Partial<Record<Table, string[]>> = {
   outbox: ['sequence', 'status, sequence', 'appliedAt'],
-  products: ['searchKey', 'barcode', 'traceKey'],
+  products: ['searchKey', 'barcode', 'traceKey', 'isLowStock, archived'],
   customers: ['searchKey', 'balance', 'mergedIntoId', 'village, name'],
   sales: ['customerId, at', 'receiptNumber, at'],
   purchases: ['supplierId, at'],
   buyerRecords: ['saleId'],
   batches: ['productId, qtyLeft', 'expiresOn, qtyLeft'],
-  stockLines: ['productId, at', 'at'],
+  stockLines: [
+    `productId, at, ${STOCK_LINE_FIGURES}`,
+    `at, ${STOCK_LINE_FIGURES}, productId, partyId`,
+  ],
   stockMoves: ['batchId'],
-  entries: ['partyId, account, at', 'account, at'],
+  entries: [
+    'partyId, account, at',
+    'account, at, status, amount, collection, method, channel, createdBy',
+  ],
   activities: ['createdAt'],
 };
 

@@ -1,30 +1,62 @@
-import { getCustomerTotals } from '@books/replica/queries/customers';
+import { getTimeRange } from '@books/ledger';
+import { getHomeOverview } from '@books/replica/queries/home-overview';
+import { getSalesTotals } from '@books/replica/queries/sales-totals';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useShop, useShopQuery } from '@/shop';
-import { Button, ListRow, Money, RowCard, Screen } from '@/ui';
+import { useState } from 'react';
+import { useDraft, useShop, useShopQuery, useToday } from '@/shop';
+import { Button, Screen } from '@/ui';
+import { getCalendarPeriod } from '../periods/periods';
+import { IncompleteNotice } from '../reports/IncompleteNotice';
+import { ProfitToggle } from '../settings/ProfitToggle';
+import { FirstDayGuide } from './FirstDayGuide';
 import { QuickActions } from './QuickActions';
-import { SalesChart } from './SalesChart';
+import { RecentSalesChart } from './RecentSalesChart';
+import { ExpirySection, LowStockSection } from './stock-sections';
+import { DebtRow, HeldChangesRow } from './summary-rows';
 import { TakingsCard } from './TakingsCard';
+import type { PeriodSelection } from './TakingsCard';
 
 export function HomeScreen() {
   const { t } = useLingui();
   const { shop } = useShop();
-  const customerTotals = useShopQuery(getCustomerTotals);
+  const today = useToday();
+  const [selection, setSelection] = useState<PeriodSelection>('day');
+  const period =
+    typeof selection === 'object' ? selection : getCalendarPeriod(selection, today, today);
+  const totals = useShopQuery(getSalesTotals, getTimeRange(period, shop.utcOffsetMinutes));
+  const overview = useShopQuery(getHomeOverview, today);
+  const { draft: isGuideHidden, updateDraft: setIsGuideHidden } = useDraft(
+    'isGuideHidden',
+    () => false,
+  );
+  // Everything that affects a height is awaited, so that no button moves under the user's thumb.
+  const isLoaded = overview && totals && isGuideHidden !== undefined;
   return (
     <Screen
       isTab
       title={shop.name}
+      headerActions={<ProfitToggle />}
       footer={<Button icon="plus" label={t`New sale`} onPress={() => router.push('/sales/new')} />}
     >
-      <TakingsCard />
-      <QuickActions />
-      <RowCard>
-        <ListRow title={t`Owed by customers`} onPress={() => router.navigate('/customers')}>
-          <Money fen={customerTotals?.debt ?? 0} variant="heading" tone="debt" />
-        </ListRow>
-      </RowCard>
-      <SalesChart />
+      <IncompleteNotice />
+      <TakingsCard selection={selection} period={period} totals={totals} onSelect={setSelection} />
+      {isLoaded && (
+        <>
+          <HeldChangesRow count={overview.heldChangeCount} />
+          {!isGuideHidden && (
+            <FirstDayGuide
+              progress={overview.setupProgress}
+              onHide={() => setIsGuideHidden(() => true)}
+            />
+          )}
+          <QuickActions />
+          <DebtRow {...overview.customerTotals} />
+          <ExpirySection {...overview} />
+          <LowStockSection {...overview} />
+          <RecentSalesChart />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,54 +1,54 @@
-import { formatMargin, getMonthStart, getTimeRange } from '@books/ledger';
-import { getSalesTotals } from '@books/replica/queries/sales-totals';
+import type { DateRange } from '@books/ledger';
+import type { SalesTotals } from '@books/replica/queries/sales-totals';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { useShop, useShopQuery, useToday, useVisibility } from '@/shop';
-import { Card, Money, Row, SegmentedChoice, Stat, Text } from '@/ui';
+import { Card, SegmentedChoice, Text } from '@/ui';
+import { formatDateRange } from '../periods/format-period';
+import { PeriodSheet } from '../periods/PeriodSheet';
+import { SalesSummary } from '../reports/SalesSummary';
 
-export function TakingsCard() {
+/** `day` and `month` follow the calendar on a screen that is left open overnight. */
+export type PeriodSelection = 'day' | 'month' | DateRange;
+
+interface TakingsCardProps {
+  selection: PeriodSelection;
+  period: DateRange;
+  /** Undefined while loading. */
+  totals: SalesTotals | undefined;
+  onSelect: (selection: PeriodSelection) => void;
+}
+
+export function TakingsCard({ selection, period, totals, onSelect }: TakingsCardProps) {
   const { t } = useLingui();
-  const { shop } = useShop();
-  const { isProfitVisible } = useVisibility();
-  const today = useToday();
-  const [period, setPeriod] = useState('today');
-  const dates = { start: period === 'today' ? today : getMonthStart(today), end: today };
-  const totals = useShopQuery(getSalesTotals, getTimeRange(dates, shop.utcOffsetMinutes));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isCustom = typeof selection === 'object';
   const options = [
-    { value: 'today', label: t`Today` },
+    { value: 'day', label: t`Today` },
     { value: 'month', label: t`This month` },
-  ];
-  if (!totals) return null;
+    { value: 'custom', label: t`Custom dates` },
+  ] as const;
   return (
     <Card color="hero">
       <SegmentedChoice
         background="hero"
         label={t`Period`}
         options={options}
-        value={period}
-        onChange={setPeriod}
+        value={isCustom ? 'custom' : selection}
+        onChange={(value) => (value === 'custom' ? setIsSheetOpen(true) : onSelect(value))}
       />
-      <Stat label={t`Sales`} tone="onHeroMuted">
-        <Money fen={totals.total} variant="display" tone="onHero" />
-      </Stat>
-      <Row wrap>
-        {isProfitVisible && (
-          <>
-            <Stat label={t`Profit`} tone="onHeroMuted">
-              <Money fen={totals.profit} variant="heading" tone="onHero" />
-            </Stat>
-            <Stat label={t`Margin`} tone="onHeroMuted">
-              <Text variant="heading" tone="onHero">
-                {formatMargin(totals.profit, totals.total)}
-              </Text>
-            </Stat>
-          </>
-        )}
-        <Stat label={t`Bills`} tone="onHeroMuted">
-          <Text variant="heading" tone="onHero">
-            {totals.saleCount}
-          </Text>
-        </Stat>
-      </Row>
+      {isCustom && (
+        <Text tone="onHero" align="center">
+          {formatDateRange(period)}
+        </Text>
+      )}
+      <SalesSummary period={period} totals={totals} />
+      {isSheetOpen && (
+        <PeriodSheet
+          value={period}
+          onChange={(dates) => onSelect(dates)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Card>
   );
 }

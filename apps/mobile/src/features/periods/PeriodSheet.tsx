@@ -3,11 +3,9 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useToday } from '@/shop';
 import { Button, Chip, DateField, Row, Sheet, SPACE } from '@/ui';
+import { isSelectableDate } from './periods';
 import type { CalendarUnit } from './periods';
 import { listPeriodPresets } from './presets';
-
-/** Rejects a half-typed year, which a browser's date field reports as 0002 or 0020. */
-const EARLIEST_DATE = '2000-01-01';
 
 interface PeriodSheetProps {
   value: DateRange;
@@ -22,7 +20,7 @@ export function PeriodSheet({ value, onChange, onClose }: PeriodSheetProps) {
   const [end, setEnd] = useState(value.end);
 
   function getDateError(date: string): string | undefined {
-    return date < EARLIEST_DATE || date > today ? t`Pick a date from 2000 to today` : undefined;
+    return isSelectableDate(date, today) ? undefined : t`Pick a date from 2000 to today`;
   }
 
   function selectPeriod(period: DateRange, unit?: CalendarUnit): void {

@@ -25,3 +25,14 @@ export function formatPeriod(
   if (unit === 'year') return formatDate(period.start, { year: 'numeric' });
   return formatDateRange(period);
 }
+
+const AXIS_DATE_PARTS = {
+  day: { month: 'numeric', day: 'numeric' },
+  month: { month: 'short' },
+  year: { year: 'numeric' },
+} as const;
+
+/** Formats a period for a chart's axis: `3/1`, `3月`, `2026年`. */
+export function formatAxisPeriod(period: DateRange, unit: CalendarUnit): string {
+  return formatDate(period.start, AXIS_DATE_PARTS[unit]);
+}

@@ -1,0 +1,4 @@
+import { requirePermission } from '@/features/navigation/require-permission';
+import { ActivityScreen } from '@/features/activity/ActivityScreen';
+
+export default requirePermission('owner', ActivityScreen);

@@ -1,0 +1,1 @@
+export { SalesGroupsScreen as default } from '@/features/reports/SalesGroupsScreen';

@@ -1,0 +1,1 @@
+export { SalesByDateScreen as default } from '@/features/reports/SalesByDateScreen';

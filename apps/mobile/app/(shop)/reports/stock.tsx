@@ -1,0 +1,1 @@
+export { StockReportScreen as default } from '@/features/reports/StockReportScreen';

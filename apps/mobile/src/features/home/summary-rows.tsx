@@ -1,0 +1,37 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { ListRow, Monogram, RowCard } from '@/ui';
+import { FigureRow } from '../reports/FigureRow';
+
+/** Only the owner's devices receive held changes, so `count` is 0 on any other. */
+export function HeldChangesRow({ count }: { count: number }) {
+  const { t } = useLingui();
+  if (count === 0) return null;
+  return (
+    <RowCard>
+      <ListRow
+        leading={<Monogram icon="inbox-outline" tone="debt" />}
+        tone="debt"
+        title={t`Waiting for your review: ${count}`}
+        subtitle={t`Not in the books until you accept them`}
+        onPress={() => router.push('/held-changes')}
+      />
+    </RowCard>
+  );
+}
+
+export function DebtRow({ debt, debtorCount }: { debt: number; debtorCount: number }) {
+  const { t } = useLingui();
+  return (
+    <RowCard>
+      <FigureRow
+        title={t`Owed by customers`}
+        subtitle={debt > 0 ? t`Customers who owe: ${debtorCount}` : t`Nobody owes you`}
+        fen={debt}
+        variant="heading"
+        tone={debt > 0 ? 'debt' : 'text'}
+        onPress={() => router.navigate('/customers?filter=owing')}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatMargin, formatMoney } from '@books/ledger';
+import type { DateRange } from '@books/ledger';
+import { getNetProfitReport } from '@books/replica/queries/net-profit';
+import type { NetProfitReport } from '@books/replica/queries/net-profit';
+import { useLingui } from '@lingui/react/macro';
+import { useShop, useShopQuery, useVisibility } from '@/shop';
+import { Card, Notice, Row, RowCard } from '@/ui';
+import { usePeriod } from '../periods/use-period';
+import { CostHiddenState } from './CostHiddenState';
+import { openFigureDocuments } from './figure-links';
+import { FigureRow } from './FigureRow';
+import { HeroFigure, HeroStat } from './HeroFigure';
+import { createNetProfitSheet, listProfitSections } from './net-profit-lines';
+import { ReportFrame } from './ReportFrame';
+import { listProfitCaveats } from './sales-text';
+import { SubtotalRow } from './SubtotalRow';
+
+export function NetProfitScreen() {
+  const { t } = useLingui();
+  const { database } = useShop().replica;
+  const { isCostVisible } = useVisibility();
+  const { period, timeRange, setPeriod } = usePeriod('month');
+  const report = useShopQuery(getNetProfitReport, timeRange);
+  const createSheets = async () => [
+    createNetProfitSheet(await getNetProfitReport(database, timeRange)),
+  ];
+  return (
+    <ReportFrame
+      title={t`Net profit`}
+      period={period}
+      onPeriodChange={setPeriod}
+      createSheets={isCostVisible ? createSheets : undefined}
+    >
+      {!isCostVisible && <CostHiddenState />}
+      {isCostVisible && report && <NetProfitStatement report={report} period={period} />}
+    </ReportFrame>
+  );
+}
+
+function NetProfitStatement({ report, period }: { report: NetProfitReport; period: DateRange }) {
+  const { t } = useLingui();
+  const netSales = report.amounts.sales + report.amounts.saleReturns;
+  return (
+    <>
+      <Card color="hero">
+        <HeroFigure label={t`Net profit`} fen={report.netProfit} />
+        <Row wrap>
+          <HeroStat label={t`Sales`} text={formatMoney(netSales)} />
+          <HeroStat label={t`Net margin`} text={formatMargin(report.netProfit, netSales)} />
+        </Row>
+      </Card>
+      <Notice tone="debt" message={listProfitCaveats(report).join(' ')} />
+      {listProfitSections(report).map(({ lines, subtotal }) => (
+        <RowCard key={subtotal.label}>
+          {lines.map(({ line, label, fen }) => (
+            <FigureRow
+              key={line}
+              title={label}
+              fen={fen}
+              isSigned
+              tone={fen === 0 ? 'muted' : 'text'}
+              onPress={() => openFigureDocuments(label, { report: 'netProfit', line }, period)}
+            />
+          ))}
+          <SubtotalRow {...subtotal} />
+        </RowCard>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { StockFlow } from '@books/replica/queries/stock-flows';
+import type { StockReportRow, StockValueReport } from '@books/replica/queries/stock-report';
+import { i18n } from '@lingui/core';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+import { createColumn, createWorksheet } from '../spreadsheets/worksheet';
+import type { Worksheet } from '../spreadsheets/worksheet';
+import type { MoneyLine } from './money-sheet';
+
+const FLOW_LABELS: Record<StockFlow, MessageDescriptor> = {
+  opening: msg`Opening stock entered`,
+  purchase: msg`Bought in`,
+  saleReturn: msg`Returned by customers`,
+  gain: msg`Stock gains`,
+  transferIn: msg`Transferred in`,
+  sale: msg`Cost of goods sold`,
+  purchaseReturn: msg`Returned to suppliers`,
+  loss: msg`Stock losses`,
+  transferOut: msg`Transferred out`,
+};
+
+/** Returns the value at the start and each flow that changed it, with the value at the end. */
+export function getStockValueSection({ openingValue, flows, closingValue }: StockValueReport) {
+  const lines: (MoneyLine & { flow?: StockFlow })[] = [
+    { label: t`Value at the start`, fen: openingValue },
+    ...flows.map(({ flow, value }) => ({ flow, label: i18n._(FLOW_LABELS[flow]), fen: value })),
+  ];
+  return { lines, subtotal: { label: t`Value at the end`, fen: closingValue } };
+}
+
+/** Returns the unit that a product's quantities are stored in. */
+export function getStockUnit(
+  product: Pick<StockReportRow, 'perPack' | 'packUnit' | 'looseUnit'>,
+): string {
+  return product.perPack === 1 ? product.packUnit : product.looseUnit;
+}
+
+export function createStockSheet(rows: StockReportRow[], isCostVisible: boolean): Worksheet {
+  return createWorksheet<StockReportRow>({
+    name: t`Stock in and out`,
+    rows,
+    columns: [
+      createColumn(t`Product`, 'text', (row) => row.name),
+      createColumn(t`Spec`, 'text', (row) => row.spec),
+      createColumn(t`Unit`, 'text', getStockUnit),
+      createColumn(t`At start`, 'quantity', (row) => row.openingQty),
+      createColumn(t`Stock in`, 'quantity', (row) => row.inQty),
+      createColumn(t`Stock out`, 'quantity', (row) => row.outQty),
+      createColumn(t`At end`, 'quantity', (row) => row.closingQty),
+      isCostVisible &&
+        createColumn(t`Value at the end`, 'money', (row) => row.closingValue ?? undefined),
+    ],
+  });
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Monogram } from './Badge';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+import { SPACE } from './tokens';
+import { Touchable } from './Touchable';
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  /** Shares the row with as many tiles as fit, instead of taking a third of it. */
+  isCompact?: boolean;
+  onPress: () => void;
+}
+
+export function Tile({ icon, label, isCompact, onPress }: TileProps) {
+  return (
+    <Touchable style={[styles.tile, isCompact ? styles.compact : styles.third]} onPress={onPress}>
+      <Monogram icon={icon} size={48} />
+      <Text align="center">{label}</Text>
+    </Touchable>
+  );
+}
+
+export function TileGrid({ children }: { children: ReactNode }) {
+  return (
+    <Card padding="sm">
+      <Row gap="none" align="flex-start" wrap>
+        {children}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
+  third: { width: '33.3%' },
+  compact: { flexGrow: 1, paddingHorizontal: 6 },
+});

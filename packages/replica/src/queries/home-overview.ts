@@ -1,0 +1,42 @@
+import { Q } from '@nozbe/watermelondb';
+import { mapValues } from 'es-toolkit';
+import type { ShopDatabase } from '../storage/shop-database.ts';
+import { getCustomerTotals } from './customers.ts';
+import { listExpiringBatches } from './expiry.ts';
+
+/** Whether the shop has its first record of each kind. */
+export type SetupProgress = Record<'products' | 'customers' | 'suppliers' | 'sales', boolean>;
+
+export type HomeOverview = Awaited<ReturnType<typeof getHomeOverview>>;
+
+const PREVIEW_ROW_COUNT = 3;
+
+/** Reads all that decides Home's layout in one result, so that no part of it arrives late. */
+export async function getHomeOverview(database: ShopDatabase, today: string) {
+  const lowStockClauses = [Q.where('isLowStock', true), Q.where('archived', false)];
+  return {
+    setupProgress: await getSetupProgress(database),
+    customerTotals: await getCustomerTotals(database),
+    heldChangeCount: await database.count('heldChanges', Q.where('status', 'pending')),
+    expiringBatches: await listExpiringBatches(database, today, PREVIEW_ROW_COUNT),
+    lowStockCount: await database.count('products', ...lowStockClauses),
+    lowStockProducts: await database.list(
+      'products',
+      ...lowStockClauses,
+      Q.sortBy('stock'),
+      Q.take(PREVIEW_ROW_COUNT),
+    ),
+  };
+}
+
+async function getSetupProgress(database: ShopDatabase): Promise<SetupProgress> {
+  const [flags = { products: 0, customers: 0, suppliers: 0, sales: 0 }] = await database.selectRows<
+    Record<keyof SetupProgress, number>
+  >(
+    `select exists (select 1 from products) as products,
+            exists (select 1 from customers) as customers,
+            exists (select 1 from suppliers) as suppliers,
+            exists (select 1 from sales) as sales`,
+  );
+  return mapValues(flags, Boolean);
+}
