@@ -52,7 +52,8 @@ export class Puller {
     const state = await getSyncState(this.replica.database);
     await this.updateTillNumber(state, signal);
     const previous = this.buffered ?? (await this.createEmptyPull(state));
-    const page = await this.fetchPage(state, waitSeconds, signal);
+    // A download's last page can be empty, and the server would hold it like any empty response.
+    const page = await this.fetchPage(state, state.download ? 0 : waitSeconds, signal);
     const pull = appendPage(previous, page);
 
     const isAtHead = !page.more || page.download?.phase === 'history';
