@@ -49,6 +49,8 @@ test.each([
   ['POST', '/shops/join'],
   ['POST', '/shops/:shopId/invites'],
   ['POST', '/shops/:shopId/tills'],
+  ['POST', '/shops/:shopId/tills/reserve'],
+  ['POST', '/shops/:shopId/imports/products'],
   ['GET', '/shops/:shopId/changes'],
   ['POST', '/shops/:shopId/changes'],
   ['POST', '/events'],

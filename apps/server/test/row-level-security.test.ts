@@ -2,6 +2,7 @@ import { connectDatabase } from '@books/server/database/connection';
 import { createScopedTransactionRunner } from '@books/server/postgres/scoped-transaction';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { PostgresCluster } from '../../../test/support/postgres-cluster.ts';
+import { runAudit } from '../../../test/support/server-process.ts';
 import { TestServer } from '../../../test/support/test-server.ts';
 import { seedEveryCollection } from './sample-shop.ts';
 
@@ -76,5 +77,12 @@ describe.each([
 
     expect(await runQuery('select id from members', setting)).toEqual([{ id: owner.userId }]);
     expect(await runQuery('select id from sales', setting)).toEqual([]);
+  });
+});
+
+test('a user who does not own the database is told to take ownership', async () => {
+  expect(await runAudit({ url: cluster.getUrl('books', 'postgres') })).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/^The user in DATABASE_URL must own the database.*\n$/),
   });
 });

@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits.ts';
 import { LOOSE_UNIT_SIZE } from '../numbers/quantity.ts';
 import { calculateShare } from '../numbers/share.ts';
 import type { CostRate } from '../records/catalog-collections.ts';
@@ -6,8 +7,9 @@ import { canSetLastCost } from './line-kinds.ts';
 import { recordMove } from './moves.ts';
 import type { Booking } from './moves.ts';
 
+/** A valid rate times a valid quantity can overflow, so an estimate stops at the money limit. */
 export function calculateCostAtRate(rate: CostRate | undefined, qty: number): number {
-  return rate ? calculateShare(rate.cost, qty, rate.qty) : 0;
+  return rate ? Math.min(calculateShare(rate.cost, qty, rate.qty), LIMITS.money) : 0;
 }
 
 /** Creates the line's batch. Negative `qty` and `cost` create a shortfall placeholder. */
