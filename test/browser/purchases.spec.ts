@@ -85,6 +85,7 @@ test('scanned packs at the last cost survive a restart, until they are saved', a
     await expect(app.getFigure('复合肥').getByLabel('数量')).toHaveValue(expectedPacks);
   }
   await app.tapButton('移除尿素');
+  await app.expectFigures({ 合计: '¥120.00' });
   // The picker's query is queued behind the draft's write.
   await app.tapButton(/供应商甲/);
   await app.tapButton(/供应商甲/);
@@ -95,6 +96,20 @@ test('scanned packs at the last cost survive a restart, until they are saved', a
 
   await app.openPath('/purchases/new');
   await app.expectFigures({ 合计: '¥0.00' });
+});
+
+test('starting over empties the purchase form', async ({ owner, openApp }) => {
+  await owner.seedStock();
+  const app = await openApp(owner, { path: '/purchases/new' });
+  await app.tapButton('选择商品');
+  await app.tapButton(/复合肥/);
+  await app.fillFields({ 数量: 2, 运费: 5 });
+
+  await app.tapButton('重填');
+  await app.tapButton('重填');
+
+  await app.expectFigures({ 合计: '¥0.00' });
+  await expect(app.getField('数量')).toHaveCount(0);
 });
 
 test('a purchase that was sold from cannot be voided, and its correction recosts the sale', async ({
@@ -116,6 +131,8 @@ test('a purchase that was sold from cannot be voided, and its correction recosts
 
   await expect(app.getButton(/复合肥/)).toContainText('10袋 × ¥45.00');
   await expect.poll(async () => (await owner.pullBooks()).sales[0].cost).toBe(toFen(90));
+  const correction = (await owner.pullBooks()).purchases.find(({ replaces }) => replaces);
+  await expect(app.page).toHaveURL(new RegExp(correction.id));
   await app.tapButton('返回');
   await expect(app.getButton(/已更正/)).toContainText('¥500.00');
 });

@@ -27,14 +27,14 @@ export async function findLastPackCost(
   database: ShopDatabase,
   productId: string,
 ): Promise<number | undefined> {
-  const [line] = await database.listBySql(
-    'stockLines',
-    `select * from stockLines
-     where productId = ? and kind = 'purchase' and status = 'posted' and amount > 0
-     order by at desc limit 1`,
+  const [newest] = await database.selectRows<{ packCost: number }>(
+    `select json_extract(purchases.lines, '$[' || cast(line as integer) || '].packCost') as packCost
+     from stockLines join purchases on purchases.id = documentId
+     where productId = ? and kind = 'purchase' and purchases.status = 'posted' and packCost > 0
+     order by stockLines.at desc limit 1`,
     [productId],
   );
-  if (line) return (await database.find('purchases', line.documentId))?.lines[line.line]?.packCost;
+  if (newest) return newest.packCost;
   const product = await database.find('products', productId);
   return product?.lastCost && calculateCostAtRate(product.lastCost, getPackSize(product.perPack));
 }

@@ -12,7 +12,8 @@ import { Button, Card, Notice, Sheet } from '@/ui';
 import { MoneyRow } from './MoneyRow';
 import { createSettlementSchema, getSettledAmount } from './settlement';
 import type { SettlementExtent, SettlementInputs } from './settlement';
-import { createTender, listTenderOptions } from './tenders';
+import { TenderField } from './TenderField';
+import { createTender } from './tenders';
 
 const EXTENTS: SettlementExtent[] = ['full', 'part', 'none'];
 
@@ -83,14 +84,7 @@ export function SettlementSheet({
           label={labels.partAmount}
         />
       )}
-      {extent && extent !== 'none' && (
-        <FormChipChoice
-          control={control}
-          name="tender"
-          label={t`Payment method`}
-          options={listTenderOptions()}
-        />
-      )}
+      {extent && extent !== 'none' && <TenderField control={control} name="tender" />}
     </Sheet>
   );
 }

@@ -10,5 +10,5 @@ export function VoidBadge({
 }) {
   const { t } = useLingui();
   if (document.status === 'posted') return null;
-  return <Badge tone="muted" label={document.replacedBy ? t`Replaced` : t`Voided`} />;
+  return <Badge tone="muted" label={document.replacedBy ? t`Corrected` : t`Voided`} />;
 }

@@ -3,17 +3,11 @@ import type { Expense } from '@books/replica/queries/expenses';
 import { useLingui } from '@lingui/react/macro';
 import { union } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
-import {
-  createRequiredTextInput,
-  FormChipChoice,
-  FormScreen,
-  FormTextField,
-  useChangeForm,
-} from '@/forms';
+import { createRequiredTextInput, FormScreen, FormTextField, useChangeForm } from '@/forms';
 import { useRecord, useShopQuery } from '@/shop';
 import { Card, ChipChoice, Column } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
-import { listTenderOptions } from '../documents/tenders';
+import { TenderField } from '../documents/TenderField';
 import { useAmountDocument } from '../documents/use-amount-document';
 
 export function NewExpenseScreen() {
@@ -64,12 +58,7 @@ function ExpenseForm({ replaced }: { replaced?: Expense }) {
             }
           />
         </Column>
-        <FormChipChoice
-          control={control}
-          name="tender"
-          label={t`Payment method`}
-          options={listTenderOptions()}
-        />
+        <TenderField control={control} name="tender" />
       </Card>
       <DocumentFields control={control} canBackdate />
     </FormScreen>

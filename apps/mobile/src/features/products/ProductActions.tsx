@@ -53,6 +53,7 @@ export function ProductActions({ product }: { product: Product }) {
   const { t } = useLingui();
   const { saveChanges, error } = useSaveChanges();
   const { id, name, hasDocuments } = product;
+  const canReturn = useShop().canMakeChange('purchaseReturn.post');
   const stock = formatStock(product.stock, product);
   const archiving = {
     title: t`Archive ${name}?`,
@@ -79,6 +80,13 @@ export function ProductActions({ product }: { product: Product }) {
     <>
       <Notice message={error} />
       <RowCard>
+        {canReturn && (
+          <ListRow
+            icon="undo-variant"
+            title={t`Return to supplier`}
+            onPress={() => router.push(`/purchase-returns/source?productId=${id}`)}
+          />
+        )}
         {hasDocuments && (
           <ListRow
             icon="swap-horizontal"

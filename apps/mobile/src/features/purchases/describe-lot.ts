@@ -1,15 +1,16 @@
 import { t } from '@lingui/core/macro';
-import { joinDetails } from '@/i18n/formats';
+import { compact } from 'es-toolkit';
 import type { PurchaseLine } from './purchase-form';
 
+/** Gives each detail a line of its own, because a date would otherwise wrap at a hyphen. */
 export function describeLot({
   lot,
   producedOn,
   expiresOn,
 }: Pick<PurchaseLine, 'lot' | 'producedOn' | 'expiresOn'>): string {
-  return joinDetails(
+  return compact([
     lot && t`Lot ${lot}`,
     producedOn && t`Made ${producedOn}`,
-    expiresOn && t`Use by ${expiresOn}`,
-  );
+    expiresOn && t`Good until ${expiresOn}`,
+  ]).join('\n');
 }

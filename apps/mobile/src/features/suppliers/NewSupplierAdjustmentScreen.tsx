@@ -5,7 +5,7 @@ import { FormChipChoice, FormScreen, FormTextField, useChangeForm } from '@/form
 import { useRecord, useShop } from '@/shop';
 import { Card } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
-import { listTenderOptions } from '../documents/tenders';
+import { TenderField } from '../documents/TenderField';
 import { useAmountDocument } from '../documents/use-amount-document';
 import { describeAdjustmentKind } from './adjustment-kinds';
 import type { AdjustmentKind } from './adjustment-kinds';
@@ -69,14 +69,7 @@ function AdjustmentForm({ kind, supplierId, replaced }: AdjustmentFormProps) {
             options={listDirectionOptions()}
           />
         )}
-        {kind === 'refund' && (
-          <FormChipChoice
-            control={control}
-            name="tender"
-            label={t`Payment method`}
-            options={listTenderOptions()}
-          />
-        )}
+        {kind === 'refund' && <TenderField control={control} name="tender" />}
       </Card>
       <DocumentFields control={control} canBackdate={isOwner} />
     </FormScreen>

@@ -2,11 +2,11 @@ import { formatMoney, formatMoneyInput, parseMoney } from '@books/ledger';
 import type { Visible } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { FormChipChoice, FormScreen, FormTextField, useChangeForm } from '@/forms';
+import { FormScreen, FormTextField, useChangeForm } from '@/forms';
 import { useRecord, useShop, useVisibility } from '@/shop';
 import { Button, Card, Notice } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
-import { listTenderOptions } from '../documents/tenders';
+import { TenderField } from '../documents/TenderField';
 import { useAmountDocument } from '../documents/use-amount-document';
 import { SupplierField, supplierInput } from './SupplierField';
 
@@ -68,12 +68,7 @@ function PaymentForm({ supplierId, replaced }: { supplierId: string; replaced?: 
           tone="muted"
           message={excess > 0 && t`${amount} counts as paid in advance, towards later purchases.`}
         />
-        <FormChipChoice
-          control={control}
-          name="tender"
-          label={t`Payment method`}
-          options={listTenderOptions()}
-        />
+        <TenderField control={control} name="tender" />
       </Card>
       <DocumentFields control={control} canBackdate={isOwner} />
     </FormScreen>

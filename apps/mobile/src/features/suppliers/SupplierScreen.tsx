@@ -1,15 +1,13 @@
 import type { Supplier } from '@books/replica/queries/suppliers';
 import { useLingui } from '@lingui/react/macro';
+import { compact } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Linking } from 'react-native';
-import { joinDetails } from '@/i18n/formats';
 import { useRecord, useSaveChanges, useShop, useVisibility } from '@/shop';
 import {
   Button,
   Card,
   Column,
-  IconButton,
   Money,
   Notice,
   Row,
@@ -18,6 +16,7 @@ import {
   Stat,
   Text,
 } from '@/ui';
+import { CallButton } from '../customers/CallButton';
 import { PartyLedger } from '../documents/PartyLedger';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { SupplierActionsSheet } from './SupplierActionsSheet';
@@ -95,10 +94,9 @@ function SupplierHistory({ supplier }: { supplier: Supplier }) {
   );
 }
 
-function BalanceCard({ supplier: { balance, phone, note } }: { supplier: Supplier }) {
-  const { t } = useLingui();
+function BalanceCard({ supplier: { name, balance, phone, note } }: { supplier: Supplier }) {
   const isBalanceVisible = useVisibility().isCostVisible && balance !== undefined;
-  const details = joinDetails(phone, note);
+  const details = compact([phone, note]).join('\n');
   if (!isBalanceVisible && !details) return null;
   return (
     <Card gap="xs">
@@ -112,14 +110,7 @@ function BalanceCard({ supplier: { balance, phone, note } }: { supplier: Supplie
           <Text tone="muted" fill selectable>
             {details}
           </Text>
-          {phone ? (
-            <IconButton
-              icon="phone-outline"
-              tone="accent"
-              label={t`Call`}
-              onPress={() => Linking.openURL(`tel:${phone}`)}
-            />
-          ) : null}
+          <CallButton name={name} phone={phone} />
         </Row>
       ) : null}
     </Card>

@@ -10,7 +10,7 @@ export const directionInput = string<BalanceDirection>().required();
 export function listDirectionOptions(): Option<BalanceDirection>[] {
   return [
     { value: 'owed', label: t`We owe` },
-    { value: 'prepaid', label: t`Paid in advance` },
+    { value: 'prepaid', label: t`Advance to supplier` },
   ];
 }
 
