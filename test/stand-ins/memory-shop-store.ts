@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { CATALOG_COLLECTIONS, listGroups, selectRecords, storeRecords } from '@books/ledger';
+import { CATALOG_COLLECTIONS, selectRecords, storeRecords } from '@books/ledger';
 import { noop } from 'es-toolkit';
 
 const PAGE_FILTERS = {
@@ -89,15 +89,18 @@ export class MemoryShopStore {
     this.commits.removeAllListeners();
   }
 
-  applyCommit(shopId, { head, records, changes }) {
+  applyCommit(shopId, { head, time, records, changes }) {
     const shop = this.shops.get(shopId);
     shop.head = head;
     shop.tokens.set(head.version, head.token);
-    for (const change of changes) shop.changes.set(change.id, change);
-    for (const [collection, group] of listGroups(records)) {
-      for (const { version, updatedAt, ...record } of group) {
-        storeRecords(shop.tables, { [collection]: [record] });
-        shop.rows.set(`${collection}/${record.id}`, { collection, version, updatedAt, record });
+    for (const [index, change] of changes.rows.entries()) {
+      shop.changes.set(change.id, { ...change, version: changes.baseVersion + index + 1 });
+    }
+    for (const { collection, baseVersion, rows } of records) {
+      storeRecords(shop.tables, { [collection]: rows });
+      for (const [index, record] of rows.entries()) {
+        const row = { collection, version: baseVersion + index + 1, updatedAt: time, record };
+        shop.rows.set(`${collection}/${record.id}`, row);
       }
     }
     this.commits.emit(shopId);

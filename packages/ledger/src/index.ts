@@ -14,7 +14,10 @@ export { isHoldable, updateHeldChange } from './changes/held-changes.ts';
 export * from './changes/parse-change.ts';
 export * from './changes/post-changes.ts';
 export {
+  createIntegerSchema,
+  createListSchema,
   createTextSchema,
+  makeOptional,
   idSchema,
   timestampSchema,
   UUID_PATTERN,

@@ -1,8 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
-import { string } from 'yup';
+import * as v from 'valibot';
 import { HttpError } from '../http/errors.ts';
 
-const emailSchema = string().email().required();
+const emailSchema = v.pipe(v.string(), v.rfcEmail());
 
 export type ContactKind = 'phone' | 'email';
 
@@ -18,7 +18,7 @@ export function normalizeContact(input: string): string {
     .replace(/\p{Cf}/gu, '')
     .trim()
     .toLowerCase();
-  if (emailSchema.isValidSync(contact)) return contact;
+  if (v.is(emailSchema, contact)) return contact;
   const phone = parsePhoneNumberFromString(contact, { defaultCountry: 'CN', extract: false });
   if (phone?.isValid()) return phone.number;
   throw new HttpError(

@@ -1,19 +1,20 @@
-import { createTextSchema, LIMITS, parseWithSchema } from '@books/ledger';
+import { createTextSchema, LIMITS, makeOptional, parseWithSchema } from '@books/ledger';
 import type { FastifyInstance } from 'fastify';
-import { object } from 'yup';
+import * as v from 'valibot';
 import type { Services } from '../services.ts';
 import { consumeCode, sendCode } from './codes.ts';
 import { normalizeContact } from './contact.ts';
 import { createSession, refreshSession } from './sessions.ts';
 import { findOrCreateUser } from './users.ts';
 
-const textSchema = createTextSchema(LIMITS.codeLength).required();
-const requestCodeSchema = object({ contact: textSchema }).required();
-export const contactCodeSchema = requestCodeSchema.shape({ code: textSchema });
-const verifyCodeSchema = contactCodeSchema.shape({
-  deviceName: createTextSchema(LIMITS.nameLength),
+const textSchema = createTextSchema(LIMITS.codeLength);
+const requestCodeSchema = v.object({ contact: textSchema });
+export const contactCodeSchema = v.object({ ...requestCodeSchema.entries, code: textSchema });
+const verifyCodeSchema = v.object({
+  ...contactCodeSchema.entries,
+  deviceName: makeOptional(createTextSchema(LIMITS.nameLength)),
 });
-const refreshSchema = object({ refreshToken: textSchema }).required();
+const refreshSchema = v.object({ refreshToken: textSchema });
 
 export function registerSignInRoutes(app: FastifyInstance, services: Services): void {
   app.post('/auth/request-code', async (request) => {

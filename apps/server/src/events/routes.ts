@@ -1,15 +1,16 @@
-import { EVENT_NAMES, LIMITS, parseWithSchema, timestampSchema } from '@books/ledger';
+import {
+  createListSchema,
+  EVENT_NAMES,
+  LIMITS,
+  parseWithSchema,
+  timestampSchema,
+} from '@books/ledger';
 import type { FastifyInstance } from 'fastify';
-import { array, object, string } from 'yup';
+import * as v from 'valibot';
 import type { Services } from '../services.ts';
 
-const eventSchema = object({
-  name: string().oneOf(EVENT_NAMES).required(),
-  at: timestampSchema.required(),
-}).required();
-const bodySchema = object({
-  events: array(eventSchema).min(1).max(LIMITS.eventsPerRequest).required(),
-}).required();
+const eventSchema = v.object({ name: v.picklist(EVENT_NAMES), at: timestampSchema });
+const bodySchema = v.object({ events: createListSchema(eventSchema, 1, LIMITS.eventsPerRequest) });
 
 export function registerEventRoutes(app: FastifyInstance, { database, getTime }: Services): void {
   app.post('/events', async (request) => {

@@ -1,7 +1,6 @@
-import { describeValidationError } from '@books/ledger';
+import { ValidationError } from '@books/ledger';
 import type { ErrorResponse } from '@books/ledger';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ValidationError } from 'yup';
 
 export class HttpError extends Error implements ErrorResponse {
   readonly statusCode: number;
@@ -41,8 +40,7 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
 
 function convertToHttpError(error: FastifyError): HttpError | undefined {
   if (error instanceof HttpError) return error;
-  if (ValidationError.isError(error))
-    return new HttpError(400, 'invalid_request', describeValidationError(error));
+  if (error instanceof ValidationError) return new HttpError(400, 'invalid_request', error.message);
   const { statusCode = 500, message } = error;
   if (statusCode >= 500) return undefined;
   return new HttpError(statusCode, CODES_BY_STATUS[statusCode] ?? 'invalid_request', message);

@@ -1,8 +1,14 @@
-import { IMPORT_FIELDS, IMPORT_KINDS, IMPORT_LIMITS, IMPORT_REQUIREMENTS } from '@books/ledger';
+import {
+  IMPORT_FIELDS,
+  IMPORT_KINDS,
+  IMPORT_LIMITS,
+  IMPORT_REQUIREMENTS,
+  parseWithSchema,
+} from '@books/ledger';
 import type { ImportKind } from '@books/ledger';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
-import { array, number, object, string } from 'yup';
+import * as v from 'valibot';
 import { HttpError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 import { authorizeMember, getAuthor } from '../shops/membership.ts';
@@ -12,15 +18,18 @@ const MAX_RUNNING_IMPORTS = 2;
 /** Each waiting import holds its file in memory. */
 const MAX_WAITING_IMPORTS = 16;
 
-const querySchema = object({ sheet: number().integer().min(0), columns: string() });
+const querySchema = v.object({
+  sheet: v.optional(v.pipe(v.string(), v.digits('must be a sheet index'), v.transform(Number))),
+  columns: v.optional(v.string()),
+});
 
 /** `columns` lists each column's field, with nothing between the commas for an unused one. */
 function parseQuery(kind: ImportKind, query: unknown) {
-  const { sheet, columns } = querySchema.validateSync(query);
-  const fieldsSchema = array(
-    string().oneOf(IMPORT_FIELDS[kind]).nullable().defined().label('columns'),
-  );
-  const fields = fieldsSchema.validateSync(columns?.split(',').map((field) => field || null));
+  const { sheet, columns } = parseWithSchema(querySchema, query);
+  const fieldSchema = v.picklist(IMPORT_FIELDS[kind], `in columns must be a field of ${kind}`);
+  const fields = columns
+    ?.split(',')
+    .map((field) => (field ? parseWithSchema(fieldSchema, field) : null));
   return { sheetIndex: sheet, fields };
 }
 

@@ -1,62 +1,77 @@
-import { listGroups } from '@books/ledger';
 import type { Collection } from '@books/ledger';
 import { memoize } from 'es-toolkit';
 import type { PoolClient } from 'pg';
-import type { Commit } from '../sync/shop-store.ts';
+import type { Commit, VersionedRows } from '../sync/shop-store.ts';
 import { getTableName, listColumns } from './columns.ts';
 import { COMMIT_CHANNEL } from './commit-listener.ts';
-import { runStatement } from './statement.ts';
+import { Parameters, runStatement } from './statement.ts';
 
-const BOOKKEEPING_STEPS = `
-  head as (
-    update shop_heads set version = $2, token = $3, last_adjusted_at = $4 where shop_id = $1
-  ),
-  commit_id as (insert into shop_commits (shop_id, version, token) values ($1, $2, $3)),
-  change_log as (
-    insert into changes (shop_id, version, created_at, arrived_at, user_id, id, type, data)
-    select $1, c.* from json_to_recordset($5) c(
-      version bigint, "createdAt" bigint, "arrivedAt" bigint, "userId" uuid, id text, type text, data json
-    )
-  )`;
+/** Takes the placeholders of the rows' JSON and of their shop id, time and base version. */
+type InsertBuilder = (rows: string, shopId: string, time: string, baseVersion: string) => string;
 
-const METADATA_COLUMNS = [
-  { column: 'version', property: 'version', type: 'bigint' },
-  { column: 'updated_at', property: '"updatedAt"', type: 'bigint' },
-];
+const buildChangeInsert = createInsertBuilder('changes', 'arrived_at', [
+  { column: 'id', property: 'id', type: 'text' },
+  { column: 'user_id', property: '"userId"', type: 'uuid' },
+  { column: 'created_at', property: '"createdAt"', type: 'bigint' },
+  { column: 'type', property: 'type', type: 'text' },
+  { column: 'data', property: 'data', type: 'json' },
+]);
 
-/** Writes the whole commit with one statement, which has one upsert for each table. */
+const getUpsertBuilder = memoize((collection: Collection): InsertBuilder => {
+  const columns = listColumns(collection);
+  const buildInsert = createInsertBuilder(getTableName(collection), 'updated_at', columns);
+  const assignments = ['version', 'updated_at', ...columns.map(({ column }) => column)]
+    .map((name) => `${name} = excluded.${name}`)
+    .join(', ');
+  return (...placeholders) =>
+    `${buildInsert(...placeholders)} on conflict (shop_id, id) do update set ${assignments}`;
+});
+
+/** Writes the whole commit with one statement, which has one step for each table. */
 export async function writeCommit(
   client: PoolClient,
   shopId: string,
   commit: Commit,
 ): Promise<void> {
-  const { version, token, lastAdjustedAt } = commit.head;
-  const values = [shopId, version, token, lastAdjustedAt, JSON.stringify(commit.changes)];
-  const steps = [BOOKKEEPING_STEPS];
-  for (const [collection, records] of listGroups(commit.records)) {
-    steps.push(
-      buildUpsertStep(collection).replace(
-        ':records',
-        () => `$${values.push(JSON.stringify(records))}`,
-      ),
+  const parameters = new Parameters();
+  const shop = parameters.bind(shopId, 'uuid');
+  const time = parameters.bind(commit.time, 'bigint');
+  const version = parameters.bind(commit.head.version, 'bigint');
+  const token = parameters.bind(commit.head.token, 'text');
+  const lastAdjustedAt = parameters.bind(commit.head.lastAdjustedAt, 'bigint');
+  const bindInsert = (buildInsert: InsertBuilder, { rows, baseVersion }: VersionedRows<object>) =>
+    buildInsert(
+      parameters.bind(JSON.stringify(rows), 'json'),
+      shop,
+      time,
+      parameters.bind(baseVersion, 'bigint'),
     );
-  }
+
+  const steps = [
+    `update shop_heads set version = ${version}, token = ${token}, last_adjusted_at = ${lastAdjustedAt}
+      where shop_id = ${shop}`,
+    `insert into shop_commits (shop_id, version, token) values (${shop}, ${version}, ${token})`,
+    bindInsert(buildChangeInsert, commit.changes),
+    ...commit.records.map((group) => bindInsert(getUpsertBuilder(group.collection), group)),
+  ];
+  const withClause = steps.map((step, index) => `step_${index} as (${step})`).join(', ');
   await runStatement(
     client,
-    `with ${steps.join(',')} select pg_notify('${COMMIT_CHANNEL}', $1::uuid::text)`,
-    values,
+    `with ${withClause} select pg_notify('${COMMIT_CHANNEL}', ${shop}::text)`,
+    parameters.values,
   );
 }
 
-const buildUpsertStep = memoize((collection: Collection) => {
-  const table = getTableName(collection);
-  const columns = [...METADATA_COLUMNS, ...listColumns(collection)];
-  const names = columns.map(({ column }) => column);
-  const properties = columns.map(({ property, type }) => `${property} ${type}`);
-  return `
-    write_${table} as (
-      insert into ${table} (shop_id, ${names.join(', ')})
-      select $1, r.* from json_to_recordset(:records) r(${properties.join(', ')})
-      on conflict (shop_id, id) do update set ${names.map((name) => `${name} = excluded.${name}`).join(', ')}
-    )`;
-});
+function createInsertBuilder(
+  table: string,
+  timeColumn: string,
+  columns: ReturnType<typeof listColumns>,
+): InsertBuilder {
+  const names = columns.map(({ column }) => column).join(', ');
+  const properties = columns.map(({ property }) => property).join(', ');
+  const definitions = columns.map(({ property, type }) => `${property} ${type}`).join(', ');
+  return (rows, shopId, time, baseVersion) => `
+    insert into ${table} (shop_id, ${timeColumn}, version, ${names})
+    select ${shopId}, ${time}, ${baseVersion} + ordinality, ${properties}
+    from rows from (json_to_recordset(${rows}) as (${definitions})) with ordinality`;
+}

@@ -1,13 +1,15 @@
 import {
+  createIntegerSchema,
   createPermissions,
   createTextSchema,
   LIMITS,
+  makeOptional,
   parseWithSchema,
   permissionsSchema,
   shopNameSchema,
 } from '@books/ledger';
 import type { FastifyInstance } from 'fastify';
-import { number, object } from 'yup';
+import * as v from 'valibot';
 import { getClientAddress } from '../auth/rate-limits.ts';
 import type { Services } from '../services.ts';
 import { createNextShop } from './create-shop.ts';
@@ -15,21 +17,16 @@ import { createInvite, joinShop } from './invites.ts';
 import { authorizeMember, getAuthor } from './membership.ts';
 import { allocateTillNumber, reserveTillNumber } from './tills.ts';
 
-const shopSchema = object({
-  name: shopNameSchema.required(),
-  utcOffsetMinutes: number()
-    .integer()
-    .min(-12 * 60)
-    .max(14 * 60),
-}).required();
-const inviteSchema = object({ perms: permissionsSchema.optional() }).optional();
-const joinSchema = object({
-  code: createTextSchema(LIMITS.codeLength).required(),
-  name: createTextSchema(LIMITS.nameLength),
-}).required();
-const tillSchema = object({
-  tillNumber: number().integer().min(1).max(1_000_000).required(),
-}).required();
+const shopSchema = v.object({
+  name: shopNameSchema,
+  utcOffsetMinutes: makeOptional(createIntegerSchema(-12 * 60, 14 * 60)),
+});
+const inviteSchema = makeOptional(v.object({ perms: makeOptional(permissionsSchema) }));
+const joinSchema = v.object({
+  code: createTextSchema(LIMITS.codeLength),
+  name: makeOptional(createTextSchema(LIMITS.nameLength)),
+});
+const tillSchema = v.object({ tillNumber: createIntegerSchema(1, 1_000_000) });
 
 export function registerShopRoutes(app: FastifyInstance, services: Services): void {
   const { shopStore, database, getTime } = services;

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { listGroups } from '@books/ledger';
 import type { RecordSet } from '@books/ledger';
-import type { Commit, LoggedChange, ShopHead } from './shop-store.ts';
+import type { Commit, LoggedChange, ShopHead, VersionedRows } from './shop-store.ts';
 
 /** Gives every written row the next value of the shop's counter, so that pulls can page by it. */
 export function createCommit(
@@ -11,20 +11,19 @@ export function createCommit(
   now: number,
 ): Commit {
   let { version } = head;
-  const records: Commit['records'] = {};
-  for (const [collection, group] of listGroups(writes)) {
-    records[collection] = group.map((record) => ({
-      ...record,
-      version: ++version,
-      updatedAt: now,
-    }));
+  function assignVersions<Row>(rows: Row[]): VersionedRows<Row> {
+    const baseVersion = version;
+    version += rows.length;
+    return { baseVersion, rows };
   }
-  const changes = loggedChanges.map((change) => ({
-    ...change,
-    version: ++version,
-    arrivedAt: now,
+
+  const records = listGroups(writes).map(([collection, rows]) => ({
+    collection,
+    ...assignVersions(rows),
   }));
+  const changes = assignVersions(loggedChanges);
   return {
+    time: now,
     head: { ...head, version, token: randomBytes(9).toString('base64url') },
     records,
     changes,

@@ -1,8 +1,7 @@
-import { LIMITS } from '@books/ledger';
+import { createIntegerSchema, LIMITS, parseWithSchema } from '@books/ledger';
 import type { PushResponse } from '@books/ledger';
-import { isPlainObject } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
-import { boolean, number, object, string } from 'yup';
+import * as v from 'valibot';
 import { assertDeviceSignedIn } from '../auth/devices.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
@@ -14,11 +13,12 @@ import { pushChanges } from './push.ts';
 /** Below the 60 s read timeout that common proxies default to. */
 const MAX_WAIT_SECONDS = 55;
 
-const pullSchema = object({
-  since: string().default(''),
-  wait: number().min(0).default(0),
-  limit: number().integer().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
-  skipApplied: boolean().default(false),
+const pushSchema = v.object({ changes: v.custom<unknown[]>(Array.isArray, 'must be an array') });
+const pullSchema = v.object({
+  since: v.optional(v.string(), ''),
+  wait: v.optional(v.pipe(v.string(), v.transform(Number), v.number(), v.minValue(0)), '0'),
+  limit: v.optional(v.pipe(v.string(), v.transform(Number), createIntegerSchema(1, MAX_PAGE_SIZE))),
+  skipApplied: v.optional(v.picklist(['true', 'false'])),
 });
 
 export function registerSyncRoutes(app: FastifyInstance, services: Services): void {
@@ -37,10 +37,18 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
   );
 
   app.get('/shops/:shopId/changes', async (request, reply) => {
-    const { since, wait, limit, skipApplied } = pullSchema.validateSync({
-      ...(request.query as object),
-    });
-    const pull = { ...getAuthor(request), since, pageSize: limit, skipApplied };
+    const {
+      since,
+      wait,
+      limit = MAX_PAGE_SIZE,
+      skipApplied,
+    } = parseWithSchema(pullSchema, request.query);
+    const pull = {
+      ...getAuthor(request),
+      since,
+      pageSize: limit,
+      skipApplied: skipApplied === 'true',
+    };
     reply.header('cache-control', 'no-store');
     if (wait === 0) return pullChanges(services, pull);
 
@@ -59,11 +67,8 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
   });
 }
 
-/** yup is not used here: it prints a mistyped value, and deep nesting then overflows the stack. */
 function parsePushBody(body: unknown): unknown[] {
-  const changes: unknown = isPlainObject(body) ? body.changes : undefined;
-  if (!Array.isArray(changes))
-    throw new HttpError(400, 'invalid_request', 'changes must be an array');
+  const { changes } = parseWithSchema(pushSchema, body);
   if (changes.length > LIMITS.changesPerPush) {
     throw new HttpError(
       413,

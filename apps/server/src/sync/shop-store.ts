@@ -11,9 +11,10 @@ export interface ShopHead extends CommitId {
   lastAdjustedAt: number;
 }
 
-export interface VersionedRecord extends AnyRecord {
-  version: number;
-  updatedAt: number;
+/** Rows whose versions count up from `baseVersion + 1`. */
+export interface VersionedRows<Row> {
+  baseVersion: number;
+  rows: Row[];
 }
 
 export interface LoggedChange {
@@ -26,8 +27,9 @@ export interface LoggedChange {
 
 export interface Commit {
   head: ShopHead;
-  records: Partial<Record<Collection, VersionedRecord[]>>;
-  changes: (LoggedChange & { version: number; arrivedAt: number })[];
+  time: number;
+  records: (VersionedRows<AnyRecord> & { collection: Collection })[];
+  changes: VersionedRows<LoggedChange>;
 }
 
 /** Versions in (after, upTo]. */

@@ -1,27 +1,26 @@
-import { boolean, object } from 'yup';
-import type { InferType, ObjectSchema } from 'yup';
+import * as v from 'valibot';
 import type { Books } from '../books/books.ts';
 import type { ChangeHandler } from '../changes/handler.ts';
-import { idSchema, labelSchema } from '../changes/value-schemas.ts';
+import { idSchema, labelSchema, makeOptional } from '../changes/value-schemas.ts';
 import { PERMISSIONS } from '../permissions.ts';
-import type { Permissions } from '../permissions.ts';
 import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
 import { mergeFields } from './merge-fields.ts';
 
 type Member = Stored<'members'>;
 
-export const permissionsSchema: ObjectSchema<Partial<Permissions>> = object(
-  Object.fromEntries(PERMISSIONS.map((name) => [name, boolean()])) as Record<
-    keyof Permissions,
-    ReturnType<typeof boolean>
-  >,
+export const permissionsSchema = v.object(
+  v.entriesFromList(PERMISSIONS, makeOptional(v.boolean())),
 );
 
-const removeSchema = object({ userId: idSchema.required() });
-const saveSchema = removeSchema.shape({ name: labelSchema, perms: permissionsSchema.optional() });
+const removeSchema = v.object({ userId: idSchema });
+const saveSchema = v.object({
+  ...removeSchema.entries,
+  name: makeOptional(labelSchema),
+  perms: makeOptional(permissionsSchema),
+});
 
-export const saveMemberHandler: ChangeHandler<InferType<typeof saveSchema>> = {
+export const saveMemberHandler: ChangeHandler<v.InferOutput<typeof saveSchema>> = {
   schema: saveSchema,
   requirement: 'owner',
   planLoad: (plan, { data }) => plan.requestRecord('members', data.userId),
@@ -39,7 +38,7 @@ export const saveMemberHandler: ChangeHandler<InferType<typeof saveSchema>> = {
   },
 };
 
-export const removeMemberHandler: ChangeHandler<InferType<typeof removeSchema>> = {
+export const removeMemberHandler: ChangeHandler<v.InferOutput<typeof removeSchema>> = {
   schema: removeSchema,
   requirement: 'owner',
   planLoad: (plan, { data }) => plan.requestRecord('members', data.userId),

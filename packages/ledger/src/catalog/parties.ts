@@ -1,11 +1,11 @@
-import { boolean, object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import type { ChangeHandler } from '../changes/handler.ts';
 import {
   createNameSchema,
   dateSchema,
   idSchema,
   labelSchema,
+  makeOptional,
   moneySchema,
   noteSchema,
   phoneSchema,
@@ -15,21 +15,22 @@ import { RefusalError } from '../refusal.ts';
 import { mergeFields } from './merge-fields.ts';
 import { applyRestore, NEW_ARCHIVABLE } from './removal.ts';
 
-const supplierSchema = object({
-  id: idSchema.required(),
-  name: createNameSchema(),
-  phone: phoneSchema.nullable(),
-  note: noteSchema,
-  archived: boolean(),
+const supplierSchema = v.object({
+  id: idSchema,
+  name: makeOptional(createNameSchema()),
+  phone: v.nullish(phoneSchema),
+  note: makeOptional(noteSchema),
+  archived: makeOptional(v.boolean()),
 });
 
-const customerSchema = supplierSchema.shape({
-  village: labelSchema.nullable(),
-  creditLimit: moneySchema.nullable(),
-  dueDate: dateSchema.nullable(),
+const customerSchema = v.object({
+  ...supplierSchema.entries,
+  village: v.nullish(labelSchema),
+  creditLimit: v.nullish(moneySchema),
+  dueDate: v.nullish(dateSchema),
 });
 
-export const saveCustomerHandler: ChangeHandler<InferType<typeof customerSchema>> = {
+export const saveCustomerHandler: ChangeHandler<v.InferOutput<typeof customerSchema>> = {
   schema: customerSchema,
   requirement: 'manageCustomers',
   planLoad: (plan, { data }) => plan.requestRecord('customers', data.id),
@@ -40,7 +41,7 @@ export const saveCustomerHandler: ChangeHandler<InferType<typeof customerSchema>
   },
 };
 
-export const saveSupplierHandler: ChangeHandler<InferType<typeof supplierSchema>> = {
+export const saveSupplierHandler: ChangeHandler<v.InferOutput<typeof supplierSchema>> = {
   schema: supplierSchema,
   requirement: 'purchase',
   planLoad: (plan, { data }) => plan.requestRecord('suppliers', data.id),

@@ -1,14 +1,15 @@
-import { boolean, number, object, string } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import type { ChangeHandler } from '../changes/handler.ts';
 import {
+  createIntegerSchema,
   createNameSchema,
   createTextSchema,
   idSchema,
   labelSchema,
+  makeOptional,
   moneySchema,
   perPackSchema,
-  quantitySchema,
+  stockLevelSchema,
 } from '../changes/value-schemas.ts';
 import { LIMITS } from '../limits.ts';
 import { PRODUCT_KINDS } from '../records/catalog-collections.ts';
@@ -20,30 +21,30 @@ import { addRevision } from './revisions.ts';
 
 const PRICE_FIELDS = ['packPrice', 'loosePrice', 'looseAllowed'] as const;
 
-const schema = object({
-  id: idSchema.required(),
-  name: createNameSchema(),
-  category: labelSchema,
-  spec: labelSchema,
-  packUnit: createNameSchema(LIMITS.unitLength),
-  looseUnit: createTextSchema(LIMITS.unitLength),
-  perPack: perPackSchema,
-  looseAllowed: boolean(),
-  packPrice: moneySchema,
-  loosePrice: moneySchema,
-  barcode: createTextSchema(LIMITS.codeLength).nullable(),
-  lowStock: quantitySchema.min(0),
-  archived: boolean(),
-  kind: string().oneOf(PRODUCT_KINDS),
-  manufacturer: labelSchema.nullable(),
-  manufacturerContact: labelSchema.nullable(),
-  registrationNumber: labelSchema.nullable(),
-  origin: labelSchema.nullable(),
-  shelfLifeMonths: number().integer().min(1).max(LIMITS.shelfLifeMonths).nullable(),
-  traceKey: createTextSchema(LIMITS.codeLength).nullable(),
+const schema = v.object({
+  id: idSchema,
+  name: makeOptional(createNameSchema()),
+  category: makeOptional(labelSchema),
+  spec: makeOptional(labelSchema),
+  packUnit: makeOptional(createNameSchema(LIMITS.unitLength)),
+  looseUnit: makeOptional(createTextSchema(LIMITS.unitLength)),
+  perPack: makeOptional(perPackSchema),
+  looseAllowed: makeOptional(v.boolean()),
+  packPrice: makeOptional(moneySchema),
+  loosePrice: makeOptional(moneySchema),
+  barcode: v.nullish(createTextSchema(LIMITS.codeLength)),
+  lowStock: makeOptional(stockLevelSchema),
+  archived: makeOptional(v.boolean()),
+  kind: makeOptional(v.picklist(PRODUCT_KINDS)),
+  manufacturer: v.nullish(labelSchema),
+  manufacturerContact: v.nullish(labelSchema),
+  registrationNumber: v.nullish(labelSchema),
+  origin: v.nullish(labelSchema),
+  shelfLifeMonths: v.nullish(createIntegerSchema(1, LIMITS.shelfLifeMonths)),
+  traceKey: v.nullish(createTextSchema(LIMITS.codeLength)),
 });
 
-type ProductData = InferType<typeof schema>;
+type ProductData = v.InferOutput<typeof schema>;
 
 export const saveProductHandler: ChangeHandler<ProductData> = {
   schema,

@@ -1,7 +1,13 @@
-import { array, boolean, object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import type { ChangeHandler } from '../changes/handler.ts';
-import { createNameSchema, dateSchema, idSchema, moneySchema } from '../changes/value-schemas.ts';
+import {
+  createListSchema,
+  createNameSchema,
+  dateSchema,
+  idSchema,
+  makeOptional,
+  moneySchema,
+} from '../changes/value-schemas.ts';
 import { LIMITS } from '../limits.ts';
 import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
@@ -10,22 +16,22 @@ import { addRevision } from './revisions.ts';
 
 const PRICE_FIELDS = ['start', 'end', 'active', 'items'] as const;
 
-const schema = object({
-  id: idSchema.required(),
-  name: createNameSchema(),
-  start: dateSchema,
-  end: dateSchema,
-  active: boolean(),
-  items: array(
-    object({
-      productId: idSchema.required(),
-      packPrice: moneySchema.required(),
-      loosePrice: moneySchema.required(),
-    }).required(),
-  ).max(LIMITS.itemsPerPromotion),
+const schema = v.object({
+  id: idSchema,
+  name: makeOptional(createNameSchema()),
+  start: makeOptional(dateSchema),
+  end: makeOptional(dateSchema),
+  active: makeOptional(v.boolean()),
+  items: makeOptional(
+    createListSchema(
+      v.object({ productId: idSchema, packPrice: moneySchema, loosePrice: moneySchema }),
+      0,
+      LIMITS.itemsPerPromotion,
+    ),
+  ),
 });
 
-type PromotionData = InferType<typeof schema>;
+type PromotionData = v.InferOutput<typeof schema>;
 
 export const savePromotionHandler: ChangeHandler<PromotionData> = {
   schema,

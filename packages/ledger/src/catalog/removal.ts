@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import * as v from 'valibot';
 import type { Books } from '../books/books.ts';
 import type { ChangeHandler } from '../changes/handler.ts';
 import { idSchema } from '../changes/value-schemas.ts';
@@ -15,7 +15,7 @@ export function createRemoveHandler(
   requirement: Requirement,
 ): ChangeHandler<{ id: string }> {
   return {
-    schema: object({ id: idSchema.required() }),
+    schema: v.object({ id: idSchema }),
     requirement,
     planLoad: (plan, { data }) => plan.requestRecord(collection, data.id),
     apply({ books, createdAt }, { id }) {

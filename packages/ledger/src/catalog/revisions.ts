@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { isUndefined, omitBy, pick } from 'es-toolkit';
 
 interface Revised {
   revisions: { at: number; values: object }[];
@@ -11,7 +11,7 @@ export function addRevision<Row extends Revised, Edits extends object>(
   trackedFields: readonly (keyof Edits)[],
   at: number,
 ): Row {
-  const values = pick(edits, trackedFields);
+  const values = omitBy(pick(edits, trackedFields), isUndefined);
   if (Object.keys(values).length === 0) return record;
   const revisions = [...record.revisions, { at, values }].sort((a, b) => a.at - b.at);
   return { ...record, revisions };

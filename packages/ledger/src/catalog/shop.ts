@@ -1,10 +1,10 @@
-import { object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import { DEFAULT_UTC_OFFSET_MINUTES } from '../calendar.ts';
 import type { ChangeHandler } from '../changes/handler.ts';
 import {
   createNameSchema,
   labelSchema,
+  makeOptional,
   moneySchema,
   phoneSchema,
 } from '../changes/value-schemas.ts';
@@ -16,14 +16,14 @@ import { mergeFields } from './merge-fields.ts';
 
 export const shopNameSchema = createNameSchema(LIMITS.shopNameLength);
 
-const schema = object({
-  name: shopNameSchema,
-  roundOffLimit: moneySchema,
-  phone: phoneSchema.nullable(),
-  address: labelSchema.nullable(),
+const schema = v.object({
+  name: makeOptional(shopNameSchema),
+  roundOffLimit: makeOptional(moneySchema),
+  phone: v.nullish(phoneSchema),
+  address: v.nullish(labelSchema),
 });
 
-export const saveShopHandler: ChangeHandler<InferType<typeof schema>> = {
+export const saveShopHandler: ChangeHandler<v.InferOutput<typeof schema>> = {
   schema,
   requirement: 'owner',
   // The shop is always loaded.

@@ -1,10 +1,10 @@
-import type { Schema } from 'yup';
 import type { Books } from '../books/books.ts';
 import type { LoadPlan } from '../books/load-plan.ts';
 import { hasPermission } from '../permissions.ts';
 import type { Requirement } from '../permissions.ts';
 import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
+import type { Schema } from './value-schemas.ts';
 
 export interface PostContext {
   books: Books;

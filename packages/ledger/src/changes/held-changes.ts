@@ -1,7 +1,7 @@
 // A refused sale, return or repayment still happened at the counter. It stays out of the books and
 // is held for the owner, who accepts or dismisses it.
 
-import { object } from 'yup';
+import * as v from 'valibot';
 import type { Books } from '../books/books.ts';
 import { repaymentType } from '../document-types/repayment.ts';
 import { saleReturnType } from '../document-types/sale-return.ts';
@@ -23,7 +23,7 @@ export function isHoldable(type: string): type is keyof typeof HOLDABLE_HANDLERS
   return Object.hasOwn(HOLDABLE_HANDLERS, type);
 }
 
-const schema = object({ id: idSchema.required() });
+const schema = v.object({ id: idSchema });
 
 export const acceptHeldChangeHandler: ChangeHandler<{ id: string }> = {
   schema,

@@ -1,15 +1,15 @@
-import { object, string } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import {
   batchIdSchema,
   createLinesSchema,
   documentShape,
   idSchema,
   lotShape,
+  makeOptional,
   moneySchema,
   noteSchema,
   perPackSchema,
-  quantitySchema,
+  stockLevelSchema,
 } from '../changes/value-schemas.ts';
 import { assertTotalWithinLimit } from '../documents/amount-checks.ts';
 import type { DocumentType } from '../documents/document-type.ts';
@@ -19,23 +19,23 @@ import { calculateShare } from '../numbers/share.ts';
 import { ADJUSTMENT_KINDS } from '../records/document-collections.ts';
 import { RefusalError } from '../refusal.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
-  kind: string().oneOf(ADJUSTMENT_KINDS).required(),
-  reason: noteSchema.defined(),
+  kind: v.picklist(ADJUSTMENT_KINDS),
+  reason: noteSchema,
   lines: createLinesSchema(
-    object({
+    v.object({
       ...lotShape,
-      productId: idSchema.required(),
-      qty: quantitySchema.min(0).required(),
-      perPack: perPackSchema,
-      packCost: moneySchema,
-      batchId: batchIdSchema,
-    }).required(),
+      productId: idSchema,
+      qty: stockLevelSchema,
+      perPack: makeOptional(perPackSchema),
+      packCost: makeOptional(moneySchema),
+      batchId: makeOptional(batchIdSchema),
+    }),
   ),
 });
 
-export const adjustmentType: DocumentType<'adjustments', InferType<typeof schema>> = {
+export const adjustmentType: DocumentType<'adjustments', v.InferOutput<typeof schema>> = {
   collection: 'adjustments',
   schema,
   requirement: 'manageProducts',

@@ -1,29 +1,29 @@
-import { object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import {
   createNameSchema,
   documentShape,
   idSchema,
   labelSchema,
+  makeOptional,
   phoneSchema,
 } from '../changes/value-schemas.ts';
 import type { DocumentType } from '../documents/document-type.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
-  saleId: idSchema.required(),
-  name: createNameSchema().required(),
-  phone: phoneSchema,
-  idNumber: labelSchema,
-  crop: labelSchema,
-  purpose: labelSchema,
+  saleId: idSchema,
+  name: createNameSchema(),
+  phone: makeOptional(phoneSchema),
+  idNumber: makeOptional(labelSchema),
+  crop: makeOptional(labelSchema),
+  purpose: makeOptional(labelSchema),
 });
 
 /**
  * Who bought the regulated goods of a sale. It is separate from the sale so that it can be added
  * later. When a sale has several, each field of a later one overrides that of an earlier one.
  */
-export const buyerRecordType: DocumentType<'buyerRecords', InferType<typeof schema>> = {
+export const buyerRecordType: DocumentType<'buyerRecords', v.InferOutput<typeof schema>> = {
   collection: 'buyerRecords',
   schema,
   requirement: 'member',

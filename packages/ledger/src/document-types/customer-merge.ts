@@ -1,5 +1,4 @@
-import { object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import type { LoadPlan } from '../books/load-plan.ts';
 import { markReferenced } from '../catalog/removal.ts';
 import { documentShape, idSchema } from '../changes/value-schemas.ts';
@@ -7,13 +6,9 @@ import { addCustomerDebt, getMergeRoot } from '../documents/balances.ts';
 import type { DocumentType } from '../documents/document-type.ts';
 import { RefusalError } from '../refusal.ts';
 
-const schema = object({
-  ...documentShape,
-  sourceId: idSchema.required(),
-  targetId: idSchema.required(),
-});
+const schema = v.object({ ...documentShape, sourceId: idSchema, targetId: idSchema });
 
-type MergeData = InferType<typeof schema>;
+type MergeData = v.InferOutput<typeof schema>;
 
 /** Joins two records of one farmer. Their documents keep their customerId, so a void undoes it. */
 export const customerMergeType: DocumentType<'customerMerges', MergeData> = {

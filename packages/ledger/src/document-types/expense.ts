@@ -1,22 +1,21 @@
-import { object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import {
   createNameSchema,
   documentShape,
-  moneySchema,
+  positiveMoneySchema,
   tenderShape,
 } from '../changes/value-schemas.ts';
 import type { DocumentType } from '../documents/document-type.ts';
 import { createCredit, createDebit, normalizeTender } from '../documents/entries.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
   ...tenderShape,
-  category: createNameSchema().required(),
-  amount: moneySchema.min(1).required(),
+  category: createNameSchema(),
+  amount: positiveMoneySchema,
 });
 
-export const expenseType: DocumentType<'expenses', InferType<typeof schema>> = {
+export const expenseType: DocumentType<'expenses', v.InferOutput<typeof schema>> = {
   collection: 'expenses',
   schema,
   requirement: 'owner',

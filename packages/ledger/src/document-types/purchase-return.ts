@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit';
-import { object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import {
   createLinesSchema,
   documentShape,
   idSchema,
+  makeOptional,
   moneySchema,
   tenderShape,
 } from '../changes/value-schemas.ts';
@@ -24,19 +24,16 @@ import {
   setReturnLink,
 } from './returns.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
   ...tenderShape,
-  purchaseId: idSchema,
-  /** Read only when there is no `purchaseId`. */
-  supplierId: idSchema,
-  lines: createLinesSchema(
-    object({ ...returnLineShape, amount: moneySchema.required() }).required(),
-  ),
-  refund: moneySchema.required(),
+  purchaseId: makeOptional(idSchema),
+  supplierId: makeOptional(idSchema),
+  lines: createLinesSchema(v.object({ ...returnLineShape, amount: moneySchema })),
+  refund: moneySchema,
 });
 
-export const purchaseReturnType: DocumentType<'purchaseReturns', InferType<typeof schema>> = {
+export const purchaseReturnType: DocumentType<'purchaseReturns', v.InferOutput<typeof schema>> = {
   collection: 'purchaseReturns',
   schema,
   requirement: 'purchase',

@@ -1,12 +1,13 @@
 import { sumBy } from 'es-toolkit';
-import { number, object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import type { Books } from '../books/books.ts';
 import {
+  createIntegerSchema,
   createLinesSchema,
   documentShape,
   idSchema,
   lotShape,
+  makeOptional,
   moneySchema,
   optionalTenderShape,
   perPackSchema,
@@ -21,24 +22,24 @@ import { calculateLandedCosts } from '../pricing.ts';
 import { getStockLineId } from '../records/ids.ts';
 import { RefusalError } from '../refusal.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
   ...optionalTenderShape,
-  supplierId: idSchema.required(),
+  supplierId: idSchema,
   lines: createLinesSchema(
-    object({
+    v.object({
       ...lotShape,
-      productId: idSchema.required(),
-      packs: number().integer().min(1).max(LIMITS.packs).required(),
-      packCost: moneySchema.required(),
-      perPack: perPackSchema,
-    }).required(),
+      productId: idSchema,
+      packs: createIntegerSchema(1, LIMITS.packs),
+      packCost: moneySchema,
+      perPack: makeOptional(perPackSchema),
+    }),
   ),
-  freight: moneySchema,
-  paid: moneySchema.required(),
+  freight: makeOptional(moneySchema),
+  paid: moneySchema,
 });
 
-type PurchaseData = InferType<typeof schema>;
+type PurchaseData = v.InferOutput<typeof schema>;
 
 export const purchaseType: DocumentType<'purchases', PurchaseData> = {
   collection: 'purchases',

@@ -1,21 +1,27 @@
-import { boolean, object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import { canWaiveAmount } from '../changes/handler.ts';
-import { documentShape, idSchema, moneySchema, tenderShape } from '../changes/value-schemas.ts';
+import {
+  documentShape,
+  idSchema,
+  makeOptional,
+  moneySchema,
+  positiveMoneySchema,
+  tenderShape,
+} from '../changes/value-schemas.ts';
 import type { DocumentType } from '../documents/document-type.ts';
 import { createCredit, createDebit, normalizeTender } from '../documents/entries.ts';
 import { RefusalError } from '../refusal.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
   ...tenderShape,
-  customerId: idSchema.required(),
-  amount: moneySchema.min(1).required(),
-  forgiven: moneySchema,
-  prepayment: boolean(),
+  customerId: idSchema,
+  amount: positiveMoneySchema,
+  forgiven: makeOptional(moneySchema),
+  prepayment: makeOptional(v.boolean()),
 });
 
-export const repaymentType: DocumentType<'repayments', InferType<typeof schema>> = {
+export const repaymentType: DocumentType<'repayments', v.InferOutput<typeof schema>> = {
   collection: 'repayments',
   schema,
   requirement: 'member',

@@ -1,10 +1,15 @@
 // What customer returns and supplier returns have in common.
 
 import { sumBy } from 'es-toolkit';
-import { number } from 'yup';
 import type { Books } from '../books/books.ts';
 import type { LoadPlan } from '../books/load-plan.ts';
-import { idSchema, perPackSchema, quantitySchema } from '../changes/value-schemas.ts';
+import {
+  createIntegerSchema,
+  idSchema,
+  makeOptional,
+  perPackSchema,
+  quantitySchema,
+} from '../changes/value-schemas.ts';
 import { getVerifiedPerPack } from '../documents/goods.ts';
 import { LIMITS } from '../limits.ts';
 import type { Stored } from '../records/collections.ts';
@@ -18,10 +23,10 @@ type Source = Stored<SourceCollection>;
 
 /** A line names a `line` of the source document or, when there is none, a `productId`. */
 export const returnLineShape = {
-  line: number().integer().min(0).lessThan(LIMITS.linesPerDocument),
-  productId: idSchema,
-  perPack: perPackSchema,
-  qty: quantitySchema.required(),
+  line: makeOptional(createIntegerSchema(0, LIMITS.linesPerDocument - 1)),
+  productId: makeOptional(idSchema),
+  perPack: makeOptional(perPackSchema),
+  qty: quantitySchema,
 };
 
 interface ReturnLineData {

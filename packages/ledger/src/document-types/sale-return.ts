@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit';
-import { object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import type { Books } from '../books/books.ts';
 import {
   createLinesSchema,
   documentShape,
   idSchema,
+  makeOptional,
   moneySchema,
   tenderShape,
 } from '../changes/value-schemas.ts';
@@ -31,17 +31,16 @@ import {
 import { priceReturnLines } from './sale-return-amounts.ts';
 import type { LoadPlan } from '../books/load-plan.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
   ...tenderShape,
-  saleId: idSchema,
-  /** This and each line's `amount` are read only when there is no `saleId`. */
-  customerId: idSchema,
-  lines: createLinesSchema(object({ ...returnLineShape, amount: moneySchema }).required()),
-  refund: moneySchema.required(),
+  saleId: makeOptional(idSchema),
+  customerId: makeOptional(idSchema),
+  lines: createLinesSchema(v.object({ ...returnLineShape, amount: makeOptional(moneySchema) })),
+  refund: moneySchema,
 });
 
-type SaleReturnData = InferType<typeof schema>;
+type SaleReturnData = v.InferOutput<typeof schema>;
 type Sale = Stored<'sales'>;
 
 export const saleReturnType: DocumentType<'saleReturns', SaleReturnData> = {

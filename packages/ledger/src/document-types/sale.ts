@@ -1,6 +1,5 @@
 import { sum } from 'es-toolkit';
-import { object, string } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import { canWaiveAmount } from '../changes/handler.ts';
 import type { PostContext } from '../changes/handler.ts';
 import {
@@ -9,6 +8,7 @@ import {
   documentShape,
   idSchema,
   labelSchema,
+  makeOptional,
   moneySchema,
   perPackSchema,
   quantitySchema,
@@ -25,28 +25,28 @@ import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
 import { assertSaleLineAllowed } from './sale-line-checks.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
   ...tenderShape,
-  customerId: idSchema,
-  collectedBy: labelSchema,
+  customerId: makeOptional(idSchema),
+  collectedBy: makeOptional(labelSchema),
   lines: createLinesSchema(
-    object({
-      productId: idSchema.required(),
-      qty: quantitySchema.required(),
-      unit: string().oneOf(SALE_UNITS).required(),
-      price: moneySchema.required(),
-      perPack: perPackSchema,
-      promotionId: idSchema,
-      batchId: batchIdSchema,
-    }).required(),
+    v.object({
+      productId: idSchema,
+      qty: quantitySchema,
+      unit: v.picklist(SALE_UNITS),
+      price: moneySchema,
+      perPack: makeOptional(perPackSchema),
+      promotionId: makeOptional(idSchema),
+      batchId: makeOptional(batchIdSchema),
+    }),
   ),
-  discount: moneySchema,
-  paid: moneySchema.required(),
-  secondPayment: object({ ...tenderShape, amount: moneySchema.required() }).optional(),
+  discount: makeOptional(moneySchema),
+  paid: moneySchema,
+  secondPayment: makeOptional(v.object({ ...tenderShape, amount: moneySchema })),
 });
 
-type SaleData = InferType<typeof schema>;
+type SaleData = v.InferOutput<typeof schema>;
 
 export const saleType: DocumentType<'sales', SaleData> = {
   collection: 'sales',

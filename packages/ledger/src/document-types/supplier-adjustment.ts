@@ -1,5 +1,4 @@
-import { object, string } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import { assertPermission } from '../changes/handler.ts';
 import {
   documentShape,
@@ -12,18 +11,18 @@ import type { DocumentType } from '../documents/document-type.ts';
 import { createCredit, createDebit, normalizeTender } from '../documents/entries.ts';
 import { SUPPLIER_ADJUSTMENT_KINDS } from '../records/document-collections.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
   ...optionalTenderShape,
-  supplierId: idSchema.required(),
-  kind: string().oneOf(SUPPLIER_ADJUSTMENT_KINDS).required(),
-  amount: signedMoneySchema.required(),
+  supplierId: idSchema,
+  kind: v.picklist(SUPPLIER_ADJUSTMENT_KINDS),
+  amount: signedMoneySchema,
 });
 
 /** Changes a supplier's balance without goods. Only `refund` moves money; the rest need the owner. */
 export const supplierAdjustmentType: DocumentType<
   'supplierAdjustments',
-  InferType<typeof schema>
+  v.InferOutput<typeof schema>
 > = {
   collection: 'supplierAdjustments',
   schema,

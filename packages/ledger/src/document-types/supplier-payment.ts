@@ -1,17 +1,21 @@
-import { object } from 'yup';
-import type { InferType } from 'yup';
-import { documentShape, idSchema, moneySchema, tenderShape } from '../changes/value-schemas.ts';
+import * as v from 'valibot';
+import {
+  documentShape,
+  idSchema,
+  positiveMoneySchema,
+  tenderShape,
+} from '../changes/value-schemas.ts';
 import type { DocumentType } from '../documents/document-type.ts';
 import { createCredit, createDebit, normalizeTender } from '../documents/entries.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
   ...tenderShape,
-  supplierId: idSchema.required(),
-  amount: moneySchema.min(1).required(),
+  supplierId: idSchema,
+  amount: positiveMoneySchema,
 });
 
-export const supplierPaymentType: DocumentType<'supplierPayments', InferType<typeof schema>> = {
+export const supplierPaymentType: DocumentType<'supplierPayments', v.InferOutput<typeof schema>> = {
   collection: 'supplierPayments',
   schema,
   requirement: 'purchase',

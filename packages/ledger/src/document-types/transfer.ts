@@ -1,20 +1,19 @@
-import { object } from 'yup';
-import type { InferType } from 'yup';
+import * as v from 'valibot';
 import { documentShape, idSchema, quantitySchema } from '../changes/value-schemas.ts';
 import type { DocumentType } from '../documents/document-type.ts';
 import { getStockLineId } from '../records/ids.ts';
 import { RefusalError } from '../refusal.ts';
 
-const schema = object({
+const schema = v.object({
   ...documentShape,
-  sourceProductId: idSchema.required(),
-  sourceQty: quantitySchema.required(),
-  targetProductId: idSchema.required(),
-  targetQty: quantitySchema.required(),
+  sourceProductId: idSchema,
+  sourceQty: quantitySchema,
+  targetProductId: idSchema,
+  targetQty: quantitySchema,
 });
 
 /** Moves stock, at its FIFO cost, to another product. This is how a wrong `perPack` is fixed. */
-export const transferType: DocumentType<'transfers', InferType<typeof schema>> = {
+export const transferType: DocumentType<'transfers', v.InferOutput<typeof schema>> = {
   collection: 'transfers',
   schema,
   requirement: 'manageProducts',

@@ -1,4 +1,3 @@
-import type { Schema } from 'yup';
 import type { Books } from '../books/books.ts';
 import type { LoadPlan } from '../books/load-plan.ts';
 import type { PostContext } from '../changes/handler.ts';
@@ -6,6 +5,7 @@ import type { StockLine } from '../fifo/inventory.ts';
 import type { Requirement } from '../permissions.ts';
 import type { Stored } from '../records/collections.ts';
 import type { DocumentCollection, DocumentHeader } from '../records/document-collections.ts';
+import type { Schema } from '../changes/value-schemas.ts';
 
 export type DocumentData = Pick<DocumentHeader, 'id' | 'replaces' | 'receiptNumber' | 'note'> & {
   at?: number;

@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import * as v from 'valibot';
 import type { Books } from '../books/books.ts';
 import type { LoadPlan } from '../books/load-plan.ts';
 import type { ChangeHandler, PostContext } from '../changes/handler.ts';
@@ -18,7 +18,7 @@ export function createVoidHandler<Name extends DocumentCollection, Data extends 
   assertBatches?: (books: Books, documentId: string) => void,
 ): ChangeHandler<{ id: string }> {
   return {
-    schema: object({ id: idSchema.required() }),
+    schema: v.object({ id: idSchema }),
     requirement: type.voidRequirement ?? type.requirement,
     readsBatches: assertBatches !== undefined,
     planLoad: (plan, { data }) => planVoid(plan, type, data.id),
