@@ -46,7 +46,7 @@ test('a restricted sale takes a checked ID number, which stays off the receipt',
   await expect(app.getText(/身份证号不对/)).toBeVisible();
   await app.fillFields({ 身份证号: ID_NUMBER.toLowerCase() });
   await app.tapButton('完成');
-  await app.tapButton(/^保存/);
+  await app.tapButton('收款');
 
   await expect(app.page).toHaveURL(/receipts/);
   await expect

@@ -39,7 +39,7 @@ describe('a file gives the same rows', () => {
       'with mixed line endings': CSV.replace('\n', '\r\n'),
       'with titles that contain another delimiter': `欠款表,2026\n东村,西村\n\n${joinCells(';')}`,
       'with empty rows': joinCells(',', '\n,,,\n\n'),
-      'with a total and a footnote': `${CSV}\n合 计：,,,1200.5\n制表人：店主`,
+      'with a total and a footnote': `${CSV}\n-----\n合 计：,,,1200.5\n制表人：店主`,
       'with repeated headings': `${CSV}\n${CELLS[0]}`,
       'with decorated headings': CSV.replace(/.*/, '*客户名称, 手机号码 ,村：,欠款（元）'),
       'with the columns reversed': CELLS.map((row) => row.toReversed()).join('\n'),

@@ -66,6 +66,8 @@ test.each([
   ['售价', '12,50', 'ambiguous_number'],
   ['售价', '1.200,50', 'ambiguous_number'],
   ['售价', 1.234, 'too_many_decimals'],
+  ['售价', '1.2E+03', 'lost_digits'],
+  ['进价', 'n/a', 'invalid_number'],
   ['售价', '$80', 'invalid_number'],
   ['售价', -5, 'out_of_range'],
   ['售价', '', 'missing_value'],

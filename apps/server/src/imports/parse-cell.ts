@@ -18,8 +18,11 @@ import type { Cell } from './table.ts';
 type CellResult = string | number | boolean | undefined | CellProblem;
 type CellParser = (cell: Cell, headingRemark: string, product: ProductUnits) => CellResult;
 
-const PLACEHOLDER_PATTERN = /^([-—–－/]+|无|暂无|n\/?a|null|none)$/i;
-const GARBLED_PATTERN = /[\0\ufffd\ud800-\udfff]/u;
+const PLACEHOLDER_PATTERN = /^([-—–－/]+|无|暂无|none)$/i;
+/** Control characters other than white space, unpaired surrogates and the replacement character. */
+const GARBLED_PATTERN = /(?!\s)[\p{Cc}\p{Cs}\ufffd]/u;
+/** `6.90123E+12`, but not a lot number such as `2E5`. */
+const SCIENTIFIC_PATTERN = /^-?\d(\.\d+e[+-]?|(,\d+)?e\+)\d+$/i;
 const LOOSE_UNIT_REMARKS = Object.values(IMPORT_COLUMNS.looseUnit.headings)
   .flat()
   .map(normalizeWord);
@@ -62,6 +65,7 @@ export function parseCell(
     return new CellProblem('cell_error');
   if (cell.text.length > maxLength) return new CellProblem('too_long');
   if (GARBLED_PATTERN.test(cell.text)) return new CellProblem('garbled_text');
+  if (type !== 'text' && SCIENTIFIC_PATTERN.test(cell.text)) return new CellProblem('lost_digits');
   if (!FREE_TEXT_TYPES.includes(type) && PLACEHOLDER_PATTERN.test(cell.text)) return undefined;
   return PARSERS[type](cell, headingRemark, product);
 }
@@ -73,7 +77,6 @@ function getDefaultUnit(headingRemark: string): SaleUnit {
 
 /** Parses a phone number or a code, which a spreadsheet may have treated as a number. */
 function parseDigitString({ text, formattedNumber }: Cell): string | CellProblem {
-  if (/^\d(\.\d+e\+?|(,\d+)?e\+)\d+$/i.test(text)) return new CellProblem('lost_digits');
   if (formattedNumber === undefined) {
     return (
       text
@@ -83,9 +86,8 @@ function parseDigitString({ text, formattedNumber }: Cell): string | CellProblem
     );
   }
   // A spreadsheet that opens `6.90123E+12` stores 6901230000000, and keeps showing it that way.
-  const isPaddedWithZeros =
-    formattedNumber.includes('E+') && /[1-9]\d{0,3}0{6,}$/.test(text.slice(2));
-  if (isPaddedWithZeros || text.length > SPREADSHEET_PRECISION || text.includes('e'))
+  const isPaddedWithZeros = formattedNumber.includes('E+') && /^\d{2,5}[1-9]0{5,}$/.test(text);
+  if (isPaddedWithZeros || text.length > SPREADSHEET_PRECISION)
     return new CellProblem('lost_digits');
   // A format such as 000000 holds the leading zeros.
   return /^0\d+$/.test(formattedNumber) ? formattedNumber : text;

@@ -2,7 +2,7 @@ import { IMPORT_LIMITS, UUID_PATTERN } from '@books/ledger';
 import type { ImportColumn, ImportKind, ImportPreview } from '@books/ledger';
 import { partition } from 'es-toolkit';
 import { createDuplicateChecker } from './duplicates.ts';
-import { findHeadingRow, findSheetIndex, splitHeading } from './headings.ts';
+import { findHeadingRow, findSheetIndex, normalizeWord, splitHeading } from './headings.ts';
 import { FileError } from './import-error.ts';
 import { listColumnProblems, mapColumns } from './map-columns.ts';
 import type { ColumnFields } from './map-columns.ts';
@@ -57,7 +57,8 @@ function isAnnotationRow({ cells, syntaxProblem }: TableRow): boolean {
   const [text = '', ...otherTexts] = cells.filter(hasText).map((cell) => cell.text);
   // A row with a record id was exported, and is a record whatever its name.
   if (syntaxProblem || otherTexts.some((other) => UUID_PATTERN.test(other))) return false;
-  if (FOOTNOTE_PATTERN.test(text)) return otherTexts.length === 0;
+  const isSeparator = normalizeWord(text) === '';
+  if (isSeparator || FOOTNOTE_PATTERN.test(text)) return otherTexts.length === 0;
   const [label = ''] = text.split(/[:：]/, 1);
   return TOTAL_PATTERN.test(splitHeading(label).title) || SIGNATURE_PATTERN.test(text);
 }

@@ -24,6 +24,7 @@ import {
   SPACE,
   Stat,
   Text,
+  useTheme,
 } from '@/ui';
 
 export function RecallScreen() {
@@ -121,7 +122,7 @@ function RecallRowItem({ buyer, product, qty, latestSale }: RecallRow) {
   const { name = t`Buyer not recorded`, phone, customer } = buyer;
   const date = getShopDate(latestSale.at, useShop().shop.utcOffsetMinutes);
   return (
-    <Row gap="none">
+    <Row gap="none" style={{ backgroundColor: useTheme().colors.surface }}>
       <Column fill>
         <ListRow
           title={joinDetails(name, customer?.village)}
