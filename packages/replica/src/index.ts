@@ -5,7 +5,7 @@ export { countOutbox, listOutbox } from './outbox.ts';
 export * from './replica.ts';
 export type { Device } from './save-changes.ts';
 export type { OutboxEntry, Table } from './storage/schema.ts';
-export { ShopDatabase } from './storage/shop-database.ts';
+export { CONNECTION_SETTINGS, ShopDatabase } from './storage/shop-database.ts';
 export type * from './storage/sql-driver.ts';
 export { SchemaVersionError } from './storage/sqlite-adapter.ts';
 export { getSyncState, hasEssentials } from './sync-state.ts';

@@ -1,1 +1,11 @@
-export { openDatabaseAsync as openDatabase } from 'expo-sqlite';
+import type { SqlDriver } from '@books/replica';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+export async function openDatabase(name: string): Promise<SqlDriver> {
+  const connection = await openDatabaseAsync(name);
+  return {
+    executeScript: (sql) => connection.execAsync(sql),
+    executeQuery: (sql, parameters) => connection.getAllAsync(sql, parameters),
+    close: () => connection.closeAsync(),
+  };
+}

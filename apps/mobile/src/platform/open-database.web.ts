@@ -2,15 +2,16 @@
 // To make room, the least recently opened database moves whole into IndexedDB, and back when it is
 // opened again. While an archive exists it is the valid copy, so a crash at any step loses nothing.
 
+import type { SqlDriver } from '@books/replica';
 import {
   backupDatabaseAsync,
   deleteDatabaseAsync,
   deserializeDatabaseAsync,
   openDatabaseAsync,
 } from 'expo-sqlite';
-import type { SQLiteDatabase } from 'expo-sqlite';
 import { openDB } from 'idb';
 import type { IDBPDatabase } from 'idb';
+import { createReconnectingDriver } from './reconnecting-driver.web';
 import { acquireStorageAccess } from './storage-access.web';
 
 const POOL_CAPACITY = 3;
@@ -19,7 +20,7 @@ const STORE_NAME = 'values';
 const POOLED_NAMES_KEY = 'pooledNames';
 
 /** No other database may be open. */
-export async function openDatabase(name: string): Promise<SQLiteDatabase> {
+export async function openDatabase(name: string): Promise<SqlDriver> {
   await acquireStorageAccess();
   const archives = await openDB('database-archives', 1, {
     upgrade: (created) => created.createObjectStore(STORE_NAME),
@@ -30,7 +31,7 @@ export async function openDatabase(name: string): Promise<SQLiteDatabase> {
   } finally {
     archives.close();
   }
-  return openDatabaseAsync(name);
+  return createReconnectingDriver(name);
 }
 
 async function reservePoolSlot(archives: IDBPDatabase, name: string): Promise<void> {

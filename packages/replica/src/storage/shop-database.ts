@@ -11,7 +11,7 @@ import type { BatchOperation } from '@nozbe/watermelondb/adapters/type.js';
 
 // A commit must survive power loss, and erased figures must not linger in free pages.
 // Keeping the only connection's lock saves several file operations on every statement.
-const CONNECTION_SETTINGS = `
+export const CONNECTION_SETTINGS = `
   pragma locking_mode = exclusive;
   pragma journal_mode = truncate;
   pragma synchronous = full;
