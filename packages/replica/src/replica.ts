@@ -1,4 +1,3 @@
-import { isHoldable } from '@books/ledger';
 import type {
   Author,
   ChangeInput,
@@ -13,7 +12,7 @@ import { applyPushResults } from './apply-push.ts';
 import type { ClockReading } from './clock/readings.ts';
 import { correctClock } from './clock/stamps.ts';
 import type { Events } from './events.ts';
-import { isAcknowledged, listOutbox, requeueEntry } from './outbox.ts';
+import { listOutbox, requeueEntry } from './outbox.ts';
 import { replaceRecords } from './overlay.ts';
 import type { ReplicaWrite } from './replica-write.ts';
 import { saveChanges } from './save-changes.ts';
@@ -128,8 +127,7 @@ export class Replica {
     return this.runWrite(async (write) => {
       const { database, batch } = write;
       for (const entry of await listOutbox(database, 'accepted', 'applied', 'failed')) {
-        if (isAcknowledged(entry) || isHoldable(entry.type))
-          batch.put('outbox', requeueEntry(entry));
+        batch.put('outbox', requeueEntry(entry));
       }
       await replaceRecords(write, [], []);
       putSyncState(batch, { ...(await getSyncState(database)), cursor: '', download: undefined });
