@@ -5,12 +5,15 @@ export class SimulatedStorageError extends Error {}
 
 /** A `SqlDriver` on real SQLite that outlives its phone's restarts, and fails on demand. */
 export class SimulatedStorage {
-  connection = new DatabaseSync(':memory:');
   prepareStatement = memoize((sql) => this.connection.prepare(sql));
   /** The number of statements that succeed before the next failure. */
   remainingStatementCount = Infinity;
   /** A crash fails every later statement too, the rollback included. */
   isFailureCrash = false;
+
+  constructor(filePath = ':memory:') {
+    this.connection = new DatabaseSync(filePath);
+  }
 
   scheduleFailure(statementCount, isCrash) {
     this.remainingStatementCount = statementCount;

@@ -133,7 +133,10 @@ function createTableSchema(table: Table): TableSchema {
 
 export const TABLES = [...COLLECTION_NAMES, ...Object.keys(LOCAL_COLUMNS)] as Table[];
 
-/** After a release, any change to a collection needs a new `version` and a step in MIGRATIONS. */
+/**
+ * After a release, any change to a collection or an index needs a new `version`, a step in
+ * MIGRATIONS, and a fixture from `npm run fixture:device`.
+ */
 export const SCHEMA = appSchema({ version: 1, tables: TABLES.map(createTableSchema) });
 
 export const MIGRATIONS = schemaMigrations({ migrations: [] });
