@@ -1,5 +1,6 @@
 import { addDays, DEFAULT_UTC_OFFSET_MINUTES, getShopDate } from '@books/ledger';
 import { buildProduct, buildPurchase, buildSale } from '../support/change-builders.ts';
+import { typeKeySequence } from '../support/keyboard-scanner.ts';
 import { toFen } from '../support/units.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -81,7 +82,7 @@ test('scanned packs at the last cost survive a restart, until they are saved', a
 
   await expect(app.getButton(/供应商甲/)).toBeVisible();
   for (const expectedPacks of ['1', '2']) {
-    await app.page.keyboard.type('2000000000015\n');
+    await typeKeySequence(app.page, '2000000000015');
     await expect(app.getFigure('复合肥').getByLabel('数量')).toHaveValue(expectedPacks);
   }
   await app.tapButton('移除尿素');
