@@ -14,7 +14,8 @@ export interface StackProps extends ViewProps {
 
 export function Column({ gap = 'md', padding, align, justify, fill, style, ...props }: StackProps) {
   const layout = {
-    gap: SPACE[gap],
+    // In a browser, an inline gap of 0 would override a `columnGap` from a style sheet.
+    gap: gap === 'none' ? undefined : SPACE[gap],
     padding: padding && SPACE[padding],
     alignItems: align,
     justifyContent: justify,
