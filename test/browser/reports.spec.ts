@@ -6,8 +6,8 @@ import {
   getShopDate,
 } from '@books/ledger';
 import { buildInput, buildRepayment, buildSale } from '../support/change-builders.ts';
-import { downloadWorkbook } from '../support/downloaded-workbook.ts';
 import { toFen, toQty } from '../support/units.ts';
+import { downloadFile, readSheets } from '../support/workbooks.ts';
 import { expect, test } from './fixtures.ts';
 
 const WECHAT = { method: 'mobile', channel: 'wechat' };
@@ -19,7 +19,7 @@ const ALIPAY = { method: 'mobile', channel: 'alipay' };
  * Sales are ¥880, profit ¥320 and net profit ¥290.
  */
 async function seedTradingDay(server, owner) {
-  const { product, customer, supplier } = await owner.seedStock();
+  const { product, customer, supplier } = await owner.seedStock({ category: '肥料 45% & #1' });
   const saleFields = { customerId: customer.id, paid: toFen(500), ...WECHAT };
   const [sale] = await owner.saveInputs(buildSale(product, 12, toFen(80), saleFields));
   const returnLines = [{ line: 0, qty: toQty(25) }];
@@ -42,6 +42,11 @@ async function seedTradingDay(server, owner) {
   ).joinShop(await owner.createInvite({ voidSale: true }), '店员甲');
   await staff.saveInputs(buildRepayment(customer.id, toFen(100), ALIPAY));
   return { product, staff };
+}
+
+async function exportSheets(app, titleLineCount = 1) {
+  await expect(app.getText(/合计暂不完整/)).toBeHidden();
+  return readSheets(await downloadFile(app, '导出'), { titleLineCount });
 }
 
 async function expectRows(app, ...patterns) {
@@ -77,6 +82,14 @@ test('each report opens the documents behind its figures', async ({ server, owne
     await app.tapButton('返回');
   });
 
+  await test.step('sales by a category whose name needs escaping in a URL', async () => {
+    await app.tapButton('按分类');
+    await app.tapButton(/肥料 45% & #1/);
+    await app.expectFigures({ 合计: '¥880.00' });
+    await app.tapButton('返回');
+    await app.tapButton('返回');
+  });
+
   await test.step('sales by customer', async () => {
     await app.tapButton('按客户');
     await app.tapButton(/客户甲.*¥880.00 毛利 ¥320.00/);
@@ -108,11 +121,19 @@ test("the owner's export has each report, with money as numbers", async ({
   const app = await openApp(owner, { path: '/reports' });
   await app.expectFigures({ 销售额: '¥880.00' });
 
-  const sheets = await downloadWorkbook(app, '导出');
+  const sheets = await exportSheets(app);
 
-  expect(sheets.按商品).toContainEqual(['复合肥', undefined, 275, 'kg', 880, 320, '36.4%']);
-  expect(sheets.净利润).toContainEqual(['净利润', 290]);
-  expect(sheets.现在的家底).toContainEqual(['库存金额', 540]);
+  expect(sheets.按商品).toContainEqual({
+    名称: '复合肥',
+    数量: 275,
+    单位: 'kg',
+    销售额: 880,
+    毛利: 320,
+    毛利率: '36.4%',
+  });
+  expect(sheets.净利润).toContainEqual({ 项目: '净利润', 金额: 290 });
+  // The balances sheet has a second title line, with the date of its figures.
+  expect((await exportSheets(app, 2)).现在的家底).toContainEqual({ 项目: '库存金额', 金额: 540 });
 });
 
 test('the day close shows the money by method, kind and member', async ({
@@ -126,7 +147,12 @@ test('the day close shows the money by method, kind and member', async ({
   await app.expectFigures({ 净收款: '¥90.00', 收入: '¥600.00', 支出: '¥510.00' });
   await expectRows(app, '微信 +¥500.00', '支付宝 +¥100.00', '现金 -¥110.00', '银行 -¥400.00');
   await expectRows(app, '退货退款 -¥80.00', '付供应商货款 -¥400.00', '其中赊账或用预存 ¥460.00');
-  expect((await downloadWorkbook(app, '导出')).按收付方式).toContainEqual(['现金', 0, 110, -110]);
+  expect((await exportSheets(app)).按收付方式).toContainEqual({
+    项目: '现金',
+    收入: 0,
+    支出: 110,
+    净收款: -110,
+  });
 
   await test.step('one member', async () => {
     await app.tapOption('店员甲');
@@ -154,12 +180,12 @@ test('a member without viewProfit gets no cost or profit in any report', async (
   await app.expectFigures({ 销售额: '¥880.00' });
   await expectRows(app, /客户欠款 ¥360.00/);
   await expect(app.getText(hiddenWords)).toHaveCount(0);
-  expect(JSON.stringify(await downloadWorkbook(app, '导出'))).not.toMatch(hiddenWords);
+  expect(JSON.stringify(await exportSheets(app))).not.toMatch(hiddenWords);
 
   await test.step('the stock report has quantities only', async () => {
     await app.tapButton('进销存');
     await expectRows(app, '复合肥 期初 0袋 入库 21袋 出库 12袋 结存 9袋');
-    expect(JSON.stringify(await downloadWorkbook(app, '导出'))).not.toMatch(hiddenWords);
+    expect(JSON.stringify(await exportSheets(app))).not.toMatch(hiddenWords);
     await app.tapButton('返回');
   });
 

@@ -66,15 +66,23 @@ export async function getStockValueReport(
   range: TimeRange,
 ): Promise<StockValueReport> {
   const flows = await sumStockFlows(database, range);
-  const [closing] = await database.selectRows<{ value: number }>(
-    `select (select coalesce(sum(stockValue), 0) from products) + coalesce(sum(cost), 0) as value
-     from stockLines where at >= ? and status = 'posted'`,
-    [range.to],
-  );
-  const closingValue = closing?.value ?? 0;
+  const closingValue = await getStockValue(database, range.to);
   return {
     openingValue: closingValue - sumBy(flows, ({ value }) => value),
     flows: sortBy(flows, [({ flow }) => STOCK_FLOWS.indexOf(flow)]),
     closingValue,
   };
+}
+
+/** Returns the value of all stock just before the instant `time`, or else its current value. */
+export async function getStockValue(
+  database: ShopDatabase,
+  time = Number.MAX_SAFE_INTEGER,
+): Promise<number> {
+  const [row] = await database.selectRows<{ value: number }>(
+    `select (select coalesce(sum(stockValue), 0) from products) + coalesce(sum(cost), 0) as value
+     from stockLines where at >= ? and status = 'posted'`,
+    [time],
+  );
+  return row?.value ?? 0;
 }

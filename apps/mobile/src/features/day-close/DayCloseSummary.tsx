@@ -106,8 +106,12 @@ function describeInAndOut(group: MoneyGroup<string>): string {
   return [t`In ${received}`, t`Out ${paid}`].join('\n');
 }
 
+/** Names a negative sum in words, because a line can break between a minus sign and its amount. */
 function describeTenders({ rows }: MoneyGroup<string>): string {
-  return groupMoney(rows, 'tender')
-    .map(({ key, net }) => `${getTenderLabel(key)} ${formatMoney(net)}`)
-    .join('\n');
+  const lines = groupMoney(rows, 'tender').map(({ key, net }) => {
+    const tender = getTenderLabel(key);
+    const amount = formatMoney(Math.abs(net));
+    return net < 0 ? t`${tender} paid out ${amount}` : `${tender} ${amount}`;
+  });
+  return lines.join('\n');
 }

@@ -25,7 +25,7 @@ export function TakingsCard({ selection, period, totals, onSelect }: TakingsCard
   const options = [
     { value: 'day', label: t`Today` },
     { value: 'month', label: t`This month` },
-    { value: 'custom', label: t`Custom dates` },
+    { value: 'custom', label: t`Range` },
   ] as const;
   return (
     <Card color="hero">

@@ -3,9 +3,8 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { useShop } from '@/shop';
-import { Card, Monogram, Row, Screen, Section, SPACE, Text, Touchable } from '@/ui';
+import { Screen, Section, Tile, TileGrid } from '@/ui';
 import type { IconName } from '@/ui';
 
 type MenuItem = [href: string, label: MessageDescriptor, icon: IconName, requirement: Requirement];
@@ -56,24 +55,15 @@ export function MoreScreen() {
     <Screen isTab title={t`More`}>
       {MENU.map(({ title, items }) => (
         <Section key={title.id} title={t(title)}>
-          <Card padding="sm">
-            <Row gap="none" align="flex-start" wrap>
-              {items
-                .filter(([, , , requirement]) => hasPermission(requirement))
-                .map(([href, label, icon]) => (
-                  <Touchable key={href} style={styles.tile} onPress={() => router.push(href)}>
-                    <Monogram icon={icon} size={48} />
-                    <Text align="center">{t(label)}</Text>
-                  </Touchable>
-                ))}
-            </Row>
-          </Card>
+          <TileGrid>
+            {items
+              .filter(([, , , requirement]) => hasPermission(requirement))
+              .map(([href, label, icon]) => (
+                <Tile key={href} icon={icon} label={t(label)} onPress={() => router.push(href)} />
+              ))}
+          </TileGrid>
         </Section>
       ))}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { width: '33.3%', alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
-});

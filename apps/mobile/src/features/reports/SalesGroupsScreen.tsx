@@ -20,7 +20,7 @@ import { FigureRow } from './FigureRow';
 import { NoTradeState } from './NoTradeState';
 import { ReportFrame } from './ReportFrame';
 import { createGroupsSheet } from './sales-sheets';
-import { DIMENSION_LABELS, formatProfit, getGroupName } from './sales-text';
+import { DIMENSION_LABELS, formatProfit, getGroupName, listProfitCaveats } from './sales-text';
 import { SalesSummary } from './SalesSummary';
 
 export function SalesGroupsScreen() {
@@ -46,7 +46,10 @@ function SalesRanking({ dimension }: { dimension: SalesDimension }) {
 
   async function createSheets() {
     const allGroups = await listSalesGroups(database, dimension, timeRange, { order });
-    return [createGroupsSheet(dimension, allGroups, isProfitVisible)];
+    const titleLines = isProfitVisible
+      ? listProfitCaveats(await getSalesTotals(database, timeRange))
+      : [];
+    return [{ ...createGroupsSheet(dimension, allGroups, isProfitVisible), titleLines }];
   }
 
   function renderGroup(group: SalesGroup) {

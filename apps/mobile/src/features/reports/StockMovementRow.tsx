@@ -11,8 +11,8 @@ export function StockMovementRow({ row, onPress }: { row: StockReportRow; onPres
   const { isCostVisible } = useVisibility();
   const quantities = [
     { label: t`At start`, qty: row.openingQty },
-    { label: t`Stock in`, qty: row.inQty },
-    { label: t`Stock out`, qty: row.outQty },
+    { label: t`In`, qty: row.inQty },
+    { label: t`Out`, qty: row.outQty },
     { label: t`At end`, qty: row.closingQty },
   ];
   return (

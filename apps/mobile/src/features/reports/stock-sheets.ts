@@ -9,7 +9,7 @@ import type { MoneyLine } from './money-sheet';
 
 const FLOW_LABELS: Record<StockFlow, MessageDescriptor> = {
   opening: msg`Opening stock entered`,
-  purchase: msg`Bought in`,
+  purchase: msg`Purchased stock`,
   saleReturn: msg`Returned by customers`,
   gain: msg`Stock gains`,
   transferIn: msg`Transferred in`,
@@ -44,8 +44,8 @@ export function createStockSheet(rows: StockReportRow[], isCostVisible: boolean)
       createColumn(t`Spec`, 'text', (row) => row.spec),
       createColumn(t`Unit`, 'text', getStockUnit),
       createColumn(t`At start`, 'quantity', (row) => row.openingQty),
-      createColumn(t`Stock in`, 'quantity', (row) => row.inQty),
-      createColumn(t`Stock out`, 'quantity', (row) => row.outQty),
+      createColumn(t`In`, 'quantity', (row) => row.inQty),
+      createColumn(t`Out`, 'quantity', (row) => row.outQty),
       createColumn(t`At end`, 'quantity', (row) => row.closingQty),
       isCostVisible &&
         createColumn(t`Value at the end`, 'money', (row) => row.closingValue ?? undefined),
