@@ -38,11 +38,17 @@ test('the expiry list writes off the expired batch rather than the oldest', asyn
   await expect(rows).toHaveText([/A1.*5袋/]);
 });
 
-test('a sale takes another lot instead of the expired one', async ({ owner, openApp }) => {
+test('a sale from an expired batch asks first, and can take another lot', async ({
+  owner,
+  openApp,
+}) => {
   await seedLots(owner, { A1: -1, B2: 300 });
   const app = await openApp(owner, { path: '/sales/new' });
 
   await app.tapButton(/复合肥/);
+  await app.tapButton(/^收款/);
+  await expect(app.getControl('heading', '要卖过期的货？')).toBeVisible();
+  await app.tapButton('取消');
   await app.tapButton('换一批');
   await app.tapButton(/批号 B2/);
   await expect(app.getText('复合肥先出这一批：批号 B2')).toBeVisible();

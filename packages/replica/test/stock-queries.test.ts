@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, parseLabel } from '@books/ledger';
-import { listExpiringBatches } from '@books/replica/queries/expiry';
+import { findExpiredGoods, listExpiringBatches } from '@books/replica/queries/expiry';
 import { listProducts, listProductsByLabel } from '@books/replica/queries/products';
 import {
   getProductSales,
@@ -159,6 +159,18 @@ describe('expiring batches', () => {
     expect(await listExpiringBatches(database, '2026-03-01')).toEqual([]);
   });
 });
+
+test.each([
+  [[20], undefined],
+  [[20, 0.5], { name: '复合肥', expiresOn: '2026-02-28' }],
+])(
+  'with 20 good packs before an expired one, lines of %j find %j',
+  async (quantities, expected) => {
+    await device.saveInputs(buildAdjustment('opening', product, 21, { expiresOn: '2026-02-28' }));
+    const lines = quantities.map((quantity) => ({ productId: product.id, qty: toQty(quantity) }));
+    expect(await findExpiredGoods(database, lines, '2026-03-01')).toEqual(expected);
+  },
+);
 
 describe('a stock-take', () => {
   /** Counts now, and moves the device's clock on so that later changes follow the count. */

@@ -1,6 +1,8 @@
-import { addDays, EXPIRY_WARNING_DAYS, isBatchExpired } from '@books/ledger';
+import { addDays, EXPIRY_WARNING_DAYS, isBatchExpired, listDrawnBatches } from '@books/ledger';
 import type { Visible } from '@books/ledger';
+import { sumBy, uniqBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { listOpenBatches } from './products.ts';
 
 const NO_LIMIT = -1;
 
@@ -31,4 +33,32 @@ export async function listExpiringBatches(
     if (!product || !expiresOn) return [];
     return { ...batch, expiresOn, isExpired: isBatchExpired(batch, today), product };
   });
+}
+
+export interface OutgoingLine {
+  productId: string;
+  qty: number;
+  batchId?: string;
+}
+
+/** Finds the first product that a sale of `lines` on `date` would take from an expired batch. */
+export async function findExpiredGoods(
+  database: ShopDatabase,
+  lines: OutgoingLine[],
+  date: string,
+) {
+  for (const { productId, batchId } of uniqBy(lines, (line) => line.productId)) {
+    const qty = sumBy(lines, (line) => (line.productId === productId ? line.qty : 0));
+    const batches = (await listOpenBatches(database, productId)).filter(
+      (batch) => !batch.placeholder,
+    );
+    const expiredBatch = listDrawnBatches(batches, qty, batchId).find((batch) =>
+      isBatchExpired(batch, date),
+    );
+    if (expiredBatch?.expiresOn) {
+      const product = await database.find('products', productId);
+      return product && { name: product.name, expiresOn: expiredBatch.expiresOn };
+    }
+  }
+  return undefined;
 }

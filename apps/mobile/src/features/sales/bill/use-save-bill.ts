@@ -8,6 +8,7 @@ import { useSingleFlight } from '@/forms';
 import { useShop } from '@/shop';
 import { confirmAction } from '@/ui';
 import { buildBuyerChanges } from '../../buyer-records/buyer-form';
+import { confirmExpiredGoods } from '../../expiry/confirm-expired-goods';
 import { listProductIds } from './bill';
 import type { Bill } from './bill';
 import { convertBillToSale } from './bill-conversion';
@@ -30,7 +31,8 @@ export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: S
   // The rendered figures can lag behind the last tap, so the bill is priced again here.
   async function postBill(bill: Bill, settlement: Settlement): Promise<boolean> {
     const priceList = await getPriceList(database, listProductIds(bill));
-    const pricing = priceBill(bill, priceList, bill.date ?? defaultDate);
+    const date = bill.date ?? defaultDate;
+    const pricing = priceBill(bill, priceList, date);
     const payment = parsePayment(bill, pricing.total, settlement);
     const error =
       pricing.lines.length === 0
@@ -38,6 +40,7 @@ export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: S
         : (payment.paidError ?? payment.secondAmountError);
     setSaveError(error);
     if (error) return false;
+    if (!replaced && !(await confirmExpiredGoods(database, bill.lines, date))) return false;
 
     const customer = await getCustomer(database, bill.customerId);
     const unpaid = pricing.total - payment.paid;
