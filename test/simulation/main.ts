@@ -8,7 +8,7 @@ import { isMainThread, parentPort, Worker, workerData } from 'node:worker_thread
 import { mapValues, range } from 'es-toolkit';
 import { Simulation } from './simulation.ts';
 
-const PROGRESS_INTERVAL = 500;
+const PROGRESS_INTERVAL = 100;
 
 function readOptions() {
   const option = { type: 'string' };
