@@ -6,20 +6,29 @@ import { countDaysOwing } from './debt-texts';
 
 /** The age of a debt and its due date. */
 export function DebtBadges({ debtor: { owingSince, dueDate } }: { debtor: Debtor }) {
-  const { t } = useLingui();
-  const { shop, getToday } = useShop();
-  const today = getToday();
-  const dayCount =
-    owingSince === undefined ? 0 : countDaysOwing(owingSince, today, shop.utcOffsetMinutes);
   return (
     <>
-      {dayCount > 0 && <Badge tone="muted" label={t`Owing ${dayCount} d`} />}
-      {dueDate !== undefined &&
-        (dueDate < today ? (
-          <Badge tone="debt" label={t`Overdue: ${dueDate}`} />
-        ) : (
-          <Badge tone="muted" label={t`Due ${dueDate}`} />
-        ))}
+      {owingSince !== undefined && <AgeBadge owingSince={owingSince} />}
+      {dueDate !== undefined && <DueDateBadge dueDate={dueDate} />}
     </>
+  );
+}
+
+function AgeBadge({ owingSince }: { owingSince: number }) {
+  const { t } = useLingui();
+  const { shop, getToday } = useShop();
+  const dayCount = countDaysOwing(owingSince, getToday(), shop.utcOffsetMinutes);
+  return (
+    <Badge tone="muted" label={dayCount > 0 ? t`Owing ${dayCount} d` : t`Owing since today`} />
+  );
+}
+
+function DueDateBadge({ dueDate }: { dueDate: string }) {
+  const { t } = useLingui();
+  const isOverdue = dueDate < useShop().getToday();
+  return isOverdue ? (
+    <Badge tone="debt" label={t`Overdue: ${dueDate}`} />
+  ) : (
+    <Badge tone="muted" label={t`Due ${dueDate}`} />
   );
 }

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { IconButton, showToast } from '@/ui';
 
 /** Opens the dialler. Renders nothing when `phone` holds no number. */
@@ -14,7 +14,9 @@ export function CallButton({ name, phone = '' }: { name: string; phone?: string 
       tone="accent"
       label={t`Call ${name}`}
       onPress={() =>
-        openURL(`tel:${number}`).catch(() => showToast(t`This device cannot call ${number}`))
+        Linking.openURL(`tel:${number}`).catch(() =>
+          showToast(t`This device cannot call ${number}`),
+        )
       }
     />
   );

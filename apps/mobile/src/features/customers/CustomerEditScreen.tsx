@@ -33,7 +33,7 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
   const { t } = useLingui();
   const { hasPermission } = useShop();
   const [original] = useState(customer);
-  const { defaultDate: today, getDocumentTime } = useDocumentDate();
+  const { defaultDate: today, dateInput, getDocumentTime } = useDocumentDate();
 
   function buildChanges(values: InferType<typeof customerSchema>, newId: string): ChangeInput[] {
     const customerId = original?.id ?? newId;
@@ -50,13 +50,15 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
   }
 
   const defaultValues = createCustomerInputs(original, today);
-  const form = useChangeForm({ schema: customerSchema, defaultValues, buildChanges });
+  const schema = customerSchema.shape({ openingDate: dateInput });
+  const form = useChangeForm({ schema, defaultValues, buildChanges });
   const { control } = form;
 
   /** A paper book is copied out village by village, so the next customer starts with the same one. */
   async function addAnother(): Promise<void> {
     const { village, openingDate } = form.getValues();
     await form.submitAndAddAnother({ village, openingDate });
+    if (form.getValues('name') === '') form.setFocus('name');
   }
 
   return (

@@ -6,9 +6,10 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useShop, useShopQuery } from '@/shop';
-import { Badge, EmptyState, ListRow, Money, RecordList, Text, usePageLimit } from '@/ui';
+import { EmptyState, ListRow, Money, RecordList, Text, usePageLimit } from '@/ui';
 import { getDocumentHref } from '../documents/document-links';
-import { describeDocumentContents } from '../documents/ledger-descriptions';
+import { VoidBadge } from '../documents/VoidBadge';
+import { summarizeGoods } from '../sales/summarize-goods';
 
 /** Everything that a customer bought. The ledger has only what they did not pay for at once. */
 export function CustomerSales({
@@ -44,9 +45,9 @@ function CustomerSaleRow({ sale, products }: { sale: Visible<'sales'>; products:
   const owed = formatMoney(sale.total - sale.paid);
   return (
     <ListRow
-      title={describeDocumentContents({ ...sale, collection: 'sales' }, products)}
+      title={summarizeGoods(sale.lines, products)}
       subtitle={getShopDate(sale.at, useShop().shop.utcOffsetMinutes)}
-      badges={isVoid && <Badge tone="muted" label={t`Voided`} />}
+      badges={<VoidBadge document={sale} />}
       onPress={() => router.push(getDocumentHref('sales', sale.id))}
     >
       <Money fen={sale.total} isStruckOut={isVoid} />

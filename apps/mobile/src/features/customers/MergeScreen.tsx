@@ -4,7 +4,7 @@ import { useRecord } from '@/shop';
 import { ListRow, Monogram, RowCard, Section } from '@/ui';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { CustomerLink } from './CustomerLink';
+import { DocumentCustomer } from './DocumentCustomer';
 import { describeCustomer } from './CustomerRow';
 
 export function MergeScreen() {
@@ -16,7 +16,7 @@ export function MergeScreen() {
   return (
     <DocumentScreen collection="customerMerges" document={merge}>
       <Section title={t`Record to keep`}>
-        <CustomerLink customerId={merge.targetId} />
+        <DocumentCustomer customerId={merge.targetId} />
       </Section>
       {source && (
         <Section title={t`Duplicate record`}>

@@ -6,9 +6,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery } from '@/shop';
-import { Badge, EmptyState, ListRow, Money, RecordList, Text, usePageLimit } from '@/ui';
+import { EmptyState, ListRow, Money, RecordList, Text, usePageLimit } from '@/ui';
 import { getDocumentHref, getDocumentName } from './document-links';
 import { describeDocumentContents, getDocumentKindName } from './ledger-descriptions';
+import { VoidBadge } from './VoidBadge';
 
 interface PartyLedgerProps {
   collection: PartyCollection;
@@ -49,7 +50,7 @@ function PartyLedgerRow({ row }: { row: LedgerRow }) {
     <ListRow
       title={document ? getDocumentKindName(document) : getDocumentName(collection)}
       subtitle={joinDetails(date, document && describeDocumentContents(document, products))}
-      badges={isVoid && <Badge tone="muted" label={t`Voided`} />}
+      badges={<VoidBadge document={document ?? row.entry} />}
       onPress={() => router.push(getDocumentHref(collection, documentId))}
     >
       <Money

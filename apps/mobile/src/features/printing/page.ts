@@ -22,11 +22,14 @@ export interface Page {
   paper: Paper;
 }
 
-export function getPaperSizeInPoints(paper: Paper): { width: number; height: number } {
-  const { widthMm, heightMm } = PAPERS[paper];
+/** Returns expo-print's layout options, in points. iOS reads `margins`, and Android reads `@page`. */
+export function getPaperLayout(paper: Paper) {
+  const { widthMm, heightMm, marginMm } = PAPERS[paper];
+  const margin = Math.round(marginMm * POINTS_PER_MM);
   return {
     width: Math.round(widthMm * POINTS_PER_MM),
     height: Math.round(heightMm * POINTS_PER_MM),
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
   };
 }
 

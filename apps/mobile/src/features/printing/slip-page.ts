@@ -16,6 +16,7 @@ const SLIP_STYLE = html`<style>
   .field > :last-child { flex: auto; text-align: right; }
   .emphasized { font-size: 1.3em; font-weight: bold; }
   .paragraph { font-size: 1.1em; line-height: 1.8; }
+  .signatures { margin-bottom: 0.8em; }
   .signature { display: flex; gap: 0.5em; padding-top: 2.2em; }
   .signature::after { content: ''; flex: 1; border-bottom: 0.5pt solid; }
   .footnote { margin: 0; font-size: 0.9em; text-align: center; }

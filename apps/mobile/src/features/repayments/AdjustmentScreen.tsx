@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useRecord, useShop } from '@/shop';
-import { Card, DetailRow, Money } from '@/ui';
-import { CustomerLink } from '../customers/CustomerLink';
+import { DocumentCustomer } from '../customers/DocumentCustomer';
 import { getBalanceLabel } from '../customers/CustomerRow';
+import { AmountCard } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { getBalanceChangeName } from '../documents/ledger-descriptions';
-import { getTenderName } from '../documents/tenders';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 
 export function AdjustmentScreen() {
@@ -23,15 +22,12 @@ export function AdjustmentScreen() {
       title={getBalanceChangeName(kind)}
       isLocked={kind !== 'refund' && !hasPermission('owner')}
     >
-      <CustomerLink customerId={customerId} />
-      <Card>
-        <DetailRow label={kind === 'opening' ? getBalanceLabel(amount) : t`Amount`}>
-          <Money fen={Math.abs(amount)} variant="figure" />
-        </DetailRow>
-        {kind === 'refund' && (
-          <DetailRow label={t`Refund method`}>{getTenderName(adjustment)}</DetailRow>
-        )}
-      </Card>
+      <DocumentCustomer customerId={customerId} />
+      <AmountCard
+        label={kind === 'opening' ? getBalanceLabel(amount) : t`Amount`}
+        fen={Math.abs(amount)}
+        document={adjustment}
+      />
     </DocumentScreen>
   );
 }

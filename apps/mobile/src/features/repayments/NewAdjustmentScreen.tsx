@@ -1,7 +1,7 @@
 import { CUSTOMER_ADJUSTMENT_KINDS, formatMoneyInput, parseMoney } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { FormChipChoice, FormDateField, FormScreen, FormTextField, useChangeForm } from '@/forms';
+import { FormChipChoice, FormScreen, FormTextField, useChangeForm } from '@/forms';
 import { useShop } from '@/shop';
 import { Card } from '@/ui';
 import { CustomerField } from '../customers/CustomerField';
@@ -13,11 +13,12 @@ import {
   signOpeningAmount,
 } from '../customers/opening-balance';
 import { useBalanceWithout } from '../customers/use-balance-without';
+import { DocumentFields } from '../documents/DocumentFields';
 import { getBalanceChangeName } from '../documents/ledger-descriptions';
-import { createTender, getTenderChoice, listTenderOptions } from '../documents/tenders';
-import { useDocumentDate } from '../documents/use-document-date';
+import { listTenderOptions } from '../documents/tenders';
+import { useAmountDocument } from '../documents/use-amount-document';
 import {
-  createAdjustmentSchema,
+  createAdjustmentShape,
   explainAdjustment,
   getBalanceChange,
   getSettlingAmount,
@@ -48,28 +49,18 @@ function AdjustmentForm({
   // A correction has no limit, because later documents have moved the balance since.
   const settlingAmount = replaced ? undefined : getSettlingAmount(kind, balance);
   const defaultAmount = replaced?.amount ?? settlingAmount ?? 0;
-  const { defaultDate, dateFieldProps, getDocumentTime } = useDocumentDate(replaced);
+  const { schema, defaultValues, buildData } = useAmountDocument('customerAdjustments', replaced);
 
   const form = useChangeForm({
-    schema: createAdjustmentSchema(settlingAmount),
+    schema: schema.shape(createAdjustmentShape(settlingAmount)),
     defaultValues: {
+      ...defaultValues,
       amount: defaultAmount === 0 ? '' : formatMoneyInput(Math.abs(defaultAmount)),
       side: getOpeningSide(defaultAmount),
-      tender: getTenderChoice(replaced),
-      date: defaultDate,
-      note: replaced?.note ?? '',
     },
-    buildChanges({ amount, side, tender, date, note }, id) {
-      const data = {
-        ...(kind === 'refund' && createTender(tender)),
-        id,
-        kind,
-        note,
-        customerId: customer.id,
-        amount: signOpeningAmount(amount, side),
-        at: getDocumentTime(date),
-        replaces: replaced?.id,
-      };
+    buildChanges(values, id) {
+      const amount = signOpeningAmount(values.amount, values.side);
+      const data = { ...buildData(values, id), customerId: customer.id, kind, amount };
       return [{ type: 'customerAdjustment.post', data }];
     },
     onSaved: () => router.dismissTo(`/customers/${customer.id}`),
@@ -106,12 +97,7 @@ function AdjustmentForm({
           />
         )}
       </Card>
-      <Card>
-        <FormTextField control={control} name="note" label={t`Note`} />
-        {hasPermission('owner') && (
-          <FormDateField control={control} name="date" {...dateFieldProps} />
-        )}
-      </Card>
+      <DocumentFields control={control} canBackdate={hasPermission('owner')} />
     </FormScreen>
   );
 }

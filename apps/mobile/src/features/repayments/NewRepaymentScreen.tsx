@@ -1,12 +1,13 @@
 import { formatMoney, formatMoneyInput, parseMoney } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { FormChipChoice, FormDateField, FormScreen, FormTextField } from '@/forms';
+import { FormChipChoice, FormScreen, FormTextField } from '@/forms';
 import { useShop } from '@/shop';
 import { Card, Chip, Row } from '@/ui';
 import { CustomerField } from '../customers/CustomerField';
 import { CustomerFormLoader } from '../customers/CustomerFormLoader';
 import type { CustomerFormProps } from '../customers/CustomerFormLoader';
+import { DocumentFields } from '../documents/DocumentFields';
 import { listTenderOptions } from '../documents/tenders';
 import { BalanceAfter } from './BalanceAfter';
 import { listForgivenessSuggestions } from './forgiveness';
@@ -21,7 +22,7 @@ function RepaymentForm(props: CustomerFormProps<'repayments'>) {
   const { hasPermission } = useShop();
   const { kind } = useLocalSearchParams<{ kind?: string }>();
   const isPrepayment = props.replaced?.prepayment ?? kind === 'prepayment';
-  const { form, debt, canForgive, dateFieldProps } = useRepaymentForm(props, isPrepayment);
+  const { form, debt, canForgive } = useRepaymentForm(props, isPrepayment);
   const { control } = form;
   const amount = parseMoney(form.watch('amount')) ?? 0;
   const forgiven = parseMoney(form.watch('forgiven')) ?? 0;
@@ -71,12 +72,7 @@ function RepaymentForm(props: CustomerFormProps<'repayments'>) {
           options={listTenderOptions()}
         />
       </Card>
-      <Card>
-        <FormTextField control={control} name="note" label={t`Note`} />
-        {hasPermission('owner') && (
-          <FormDateField control={control} name="date" {...dateFieldProps} />
-        )}
-      </Card>
+      <DocumentFields control={control} canBackdate={hasPermission('owner')} />
     </FormScreen>
   );
 }

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRecord } from '@/shop';
-import { Button, Card, DetailRow, Money } from '@/ui';
-import { CustomerLink } from '../customers/CustomerLink';
+import { Button, Card, DetailRow } from '@/ui';
+import { DocumentCustomer } from '../customers/DocumentCustomer';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { getDocumentKindName } from '../documents/ledger-descriptions';
+import { MoneyRow } from '../documents/MoneyRow';
 import { getTenderName } from '../documents/tenders';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 
@@ -26,16 +27,15 @@ export function RepaymentScreen() {
         />
       }
     >
-      <CustomerLink customerId={repayment.customerId} />
+      <DocumentCustomer customerId={repayment.customerId} />
       <Card>
-        <DetailRow label={t`Amount received`}>
-          <Money fen={repayment.amount} variant="figure" />
-        </DetailRow>
-        {repayment.forgiven > 0 && (
-          <DetailRow label={t`Forgiven`}>
-            <Money fen={repayment.forgiven} />
-          </DetailRow>
-        )}
+        <MoneyRow
+          label={t`Amount received`}
+          fen={repayment.amount}
+          variant="figure"
+          isStruckOut={repayment.status === 'void'}
+        />
+        {repayment.forgiven > 0 && <MoneyRow label={t`Forgiven`} fen={repayment.forgiven} />}
         <DetailRow label={t`Payment method`}>{getTenderName(repayment)}</DetailRow>
       </Card>
     </DocumentScreen>

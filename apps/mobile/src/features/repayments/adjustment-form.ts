@@ -2,10 +2,8 @@ import { formatMoney, LIMITS } from '@books/ledger';
 import type { Visible } from '@books/ledger';
 import { i18n } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
-import { object, string } from 'yup';
-import { noteInput, positiveMoneyInput } from '@/forms';
+import { positiveMoneyInput } from '@/forms';
 import { openingSideInput } from '../customers/opening-balance';
-import { tenderInput } from '../documents/tenders';
 
 type AdjustmentKind = Visible<'customerAdjustments'>['kind'];
 
@@ -36,13 +34,10 @@ export function getSettlingAmount(kind: AdjustmentKind, balance: number): number
   return kind === 'refund' ? Math.max(-balance, 0) : undefined;
 }
 
-export function createAdjustmentSchema(limit: number = LIMITS.money) {
+export function createAdjustmentShape(limit: number = LIMITS.money) {
   const maxAmount = formatMoney(limit);
-  return object({
+  return {
     amount: positiveMoneyInput.max(limit, () => t`At most ${maxAmount}`),
     side: openingSideInput,
-    tender: tenderInput,
-    date: string().required(),
-    note: noteInput,
-  });
+  };
 }

@@ -18,17 +18,22 @@ export function buildIouSlip(customer: Customer, context: SlipContext): Slip {
   const shopName = context.shop.name;
   const capitals = formatMoneyInCapitals(customer.balance);
   const amount = formatMoney(customer.balance);
-  // Nobody can promise a date that has passed, so that is left blank to agree on anew.
-  const dueDate =
-    customer.dueDate && customer.dueDate >= today ? customer.dueDate : t`(date) ____________`;
+  // Nobody can promise a date that has passed, so the slip has a blank line for a new one.
+  const dueDate = customer.dueDate && customer.dueDate >= today ? customer.dueDate : undefined;
   return {
     shopName,
     title: t`IOU`,
-    facts: compact([buildCustomerField(customer), buildOptionalField(t`Phone`, customer.phone)]),
-    paragraph: t`As of ${today} I owe ${shopName} RMB ${capitals} (${amount}) for farm supplies. I will repay it in full by ${dueDate}.`,
+    facts: compact([
+      { ...buildCustomerField(customer), label: t`Debtor` },
+      buildOptionalField(t`Phone`, customer.phone),
+    ]),
+    paragraph: t`As of ${today} I owe ${shopName} RMB ${capitals} (${amount}) for goods, which I will repay in full by the due date.`,
     items: [],
-    totals: [buildTotalField(t`Amount owed`, customer.balance)],
-    signatureLabels: [t`Debtor’s signature`, t`Date`],
+    totals: compact([
+      buildTotalField(t`Amount owed`, customer.balance),
+      buildOptionalField(t`Due date`, dueDate),
+    ]),
+    signatureLabels: compact([!dueDate && t`Due date`, t`Debtor’s signature`, t`Date signed`]),
     footnotes: listFootnotes(context),
   };
 }
