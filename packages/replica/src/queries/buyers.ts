@@ -56,7 +56,7 @@ export async function loadBuyers(
 }
 
 /** Loads customers, and returns a function that gives each one or the one it was merged into. */
-export async function loadCurrentCustomers(
+async function loadCurrentCustomers(
   database: ShopDatabase,
   ids: (string | undefined)[],
 ): Promise<(id: string | undefined) => Customer | undefined> {

@@ -7,15 +7,11 @@ import { createColumn, createWorksheet } from '../worksheet';
 import type { PagedWorksheet, Worksheet } from '../worksheet';
 import { createCatalogSheet } from './catalog-sheets';
 import type { CatalogSheetOptions } from './catalog-sheets';
-import {
-  createExpenseSheet,
-  createStockMovementSheet,
-  listCustomerSheets,
-  listSaleSheets,
-  listSupplierSheets,
-} from './history-sheets';
+import { createExpenseSheet, createStockMovementSheet } from './history-sheets';
 import type { HistorySource } from './history-sheets';
+import { listCustomerSheets, listSaleSheets } from './sale-sheets';
 import { createSharedColumns } from './shop-columns';
+import { listSupplierSheets } from './supplier-sheets';
 
 type Promotion = Visible<'promotions'>;
 

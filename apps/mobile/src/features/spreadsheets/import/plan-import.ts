@@ -52,7 +52,7 @@ export function isRowPending({ status }: PlannedRow): boolean {
   return status === 'new' || status === 'opening';
 }
 
-export function calculateStockValue({ stock = 0, packCost = 0, perPack = 1 }: ImportRow): number {
+function calculateStockValue({ stock = 0, packCost = 0, perPack = 1 }: ImportRow): number {
   return calculateShare(packCost, Math.max(0, stock), getPackSize(perPack));
 }
 
