@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { signInWithCode } from '../support/sign-in.ts';
+import { addLooseQuantity, addPacks, chooseCustomer, openBill, tapGoods } from '../support/till.ts';
 import { expect, test } from './fixtures.ts';
-
-async function signIn(app, server, contact) {
-  await app.fillFields({ 手机号或邮箱: contact });
-  await app.tapButton('获取验证码');
-  await expect(app.getField('6 位验证码')).toBeVisible();
-  await app.fillFields({ '6 位验证码': server.codes.get(contact) });
-  await app.tapButton('登录');
-}
 
 async function buyBags(app, count, yuan) {
   await app.tapButton('进货');
@@ -23,24 +17,15 @@ async function buyBags(app, count, yuan) {
   await app.tapButton('返回');
 }
 
-async function startSale(app, quantity, unit) {
-  await app.tapButton('开单');
-  await app.tapButton('选择商品');
-  await app.tapButton(/复合肥/);
-  await app.tapOption(unit);
-  await app.fillFields({ 数量: quantity });
-  await app.tapButton('完成');
-}
-
 test('a new shop buys, sells on credit, works offline and shares its books', async ({
   server,
   openApp,
 }) => {
   const contact = `${randomUUID()}@example.com`;
-  const app = await openApp();
+  const app = await openApp(undefined, { hasServiceWorker: true });
 
   await test.step('sign in and create the shop', async () => {
-    await signIn(app, server, contact);
+    await signInWithCode(app, server, contact);
     await app.fillFields({ 店名: '丰收农资' });
     await app.tapButton('创建店铺');
     await app.expectFigures({ 销售额: '¥0.00' });
@@ -69,20 +54,21 @@ test('a new shop buys, sells on credit, works offline and shares its books', asy
   await test.step('buy two batches and sell across them, partly on credit', async () => {
     await buyBags(app, 10, 50);
     await buyBags(app, 10, 60);
-    await startSale(app, 12, '袋');
-    await app.tapButton('选择客户');
-    await app.tapButton(/客户甲/);
+    await app.tapButton('开单');
+    await addPacks(app, '复合肥', 12);
+    await chooseCustomer(app, '客户甲');
+    await openBill(app);
     await app.fillFields({ 实付: 500 });
-    await app.tapButton('保存');
+    await app.tapButton('收 ¥500.00，赊 ¥460.00');
     await app.expectFigures({ 成本: '¥620.00', 毛利: '¥340.00' });
-    await app.tapButton('返回');
   });
 
   await test.step('sell 2.5 kg loose', async () => {
-    await startSale(app, 2.5, 'kg');
-    await app.tapButton('保存');
-    await app.expectFigures({ 合计: '¥10.00', 成本: '¥6.00' });
-    await app.tapButton('返回');
+    await app.tapButton('再开一单');
+    await addLooseQuantity(app, 2.5);
+    await app.tapButton('收款');
+    await app.expectFigures({ 成本: '¥6.00', 毛利: '¥4.00' });
+    await app.tapButton('完成');
   });
 
   await test.step('take a repayment', async () => {
@@ -91,6 +77,7 @@ test('a new shop buys, sells on credit, works offline and shares its books', asy
     await app.tapButton('收还款');
     await app.fillFields({ 金额: 150 });
     await app.tapButton('保存');
+    await app.tapButton('完成');
     await expect(app.getButton(/还款.*-¥150.00.*余额 ¥310.00/)).toBeVisible();
     await app.tapButton('返回');
     await app.tapTab('首页');
@@ -98,19 +85,23 @@ test('a new shop buys, sells on credit, works offline and shares its books', asy
   });
 
   const secondApp = await openApp();
-  await signIn(secondApp, server, contact);
+  await signInWithCode(secondApp, server, contact);
   await expect(secondApp.getButton(/客户欠款.*¥310.00/)).toBeVisible();
 
-  await test.step('sell while the server is stopped', async () => {
+  await test.step('sell and restart the app while the server is stopped', async () => {
+    await app.page.evaluate(() => navigator.serviceWorker.ready);
     await server.stopListening();
-    await startSale(app, 1, '袋');
-    await app.tapButton('保存');
+    await app.tapButton('开单');
+    await tapGoods(app, '复合肥');
+    await app.tapButton('收款');
+    await app.expectFigures({ 毛利: '¥20.00' });
+    await app.openPath('/');
+    await app.expectFigures({ 销售额: '¥1,050.00' });
     await expect(app.getText('离线 – 1 条记录等待同步')).toBeVisible();
   });
 
   await test.step('both devices agree once the server is back', async () => {
     await server.listen();
-    await app.openPath('/');
     for (const device of [app, secondApp])
       await device.expectFigures({ 销售额: '¥1,050.00', 毛利: '¥364.00' });
   });

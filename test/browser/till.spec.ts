@@ -6,6 +6,10 @@ import {
   buildRepayment,
   buildSale,
 } from '../support/change-builders.ts';
+import { DESKTOP_VIEWPORT } from '../support/chromium.ts';
+import { createFakeCamera } from '../support/fake-camera.ts';
+import { typeKeySequence } from '../support/keyboard-scanner.ts';
+import { getRelativeDate } from '../support/stock-builders.ts';
 import {
   addLooseQuantity,
   addPacks,
@@ -14,7 +18,6 @@ import {
   editLine,
   expectBillTotal,
   getGoodsRow,
-  getRelativeDate,
   openBill,
   openLine,
   tapGoods,
@@ -279,7 +282,7 @@ test('correcting a sale leaves the half-entered bill alone', async ({ owner, ope
 test('on a PC, sales are made with the keyboard alone', async ({ owner, openApp }) => {
   const { customer } = await owner.seedStock();
   await owner.saveInputs(buildProduct({ name: '复合肥二号', packPrice: toFen(100) }));
-  const app = await openApp(owner, { ...TILL_OPTIONS, viewport: { width: 1280, height: 800 } });
+  const app = await openApp(owner, { ...TILL_OPTIONS, viewport: DESKTOP_VIEWPORT });
   const { keyboard } = app.page;
 
   async function enterText(field, text) {
@@ -310,4 +313,20 @@ test('on a PC, sales are made with the keyboard alone', async ({ owner, openApp 
     paid: toFen(100),
     channel: 'wechat',
   });
+});
+
+test('the camera and a keyboard-type scanner each add a pack', async ({ owner, openApp }, {
+  outputDir,
+}) => {
+  const barcode = '012345678905';
+  await owner.seedStock({ barcode });
+  const camera = await createFakeCamera(outputDir, 'UPCA', barcode);
+  const app = await openApp(owner, { ...TILL_OPTIONS, ...camera, viewport: DESKTOP_VIEWPORT });
+
+  await app.tapButton('扫码');
+  await app.expectFigures({ 合计: '¥80.00' });
+  await typeKeySequence(app.page, barcode);
+  await app.page.keyboard.press('F9');
+
+  expect((await waitForSyncedDocument(app, owner)).lines).toMatchObject([{ qty: toQty(50) }]);
 });

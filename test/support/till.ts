@@ -1,14 +1,11 @@
 // Steps on the New sale screen of a BrowserApp at phone width.
 
-import { addDays, DEFAULT_UTC_OFFSET_MINUTES, getShopDate } from '@books/ledger';
 import { expect } from '@playwright/test';
 import { buildInput } from './change-builders.ts';
+import { getRelativeDate } from './stock-builders.ts';
 
 /** Options for `openApp` that start it on the New sale screen. */
 export const TILL_OPTIONS = { path: '/sales/new' };
-
-export const getRelativeDate = (dayOffset) =>
-  addDays(getShopDate(Date.now(), DEFAULT_UTC_OFFSET_MINUTES), dayOffset);
 
 /** An active promotion that started a week ago. */
 export const buildPromotion = (product, packPrice, end) =>
@@ -56,7 +53,7 @@ export async function chooseCustomer(app, name) {
 }
 
 /** Waits for the receipt that follows a save, and returns its document's id. */
-export async function waitForReceipt(app) {
+async function waitForReceipt(app) {
   await expect(app.page).toHaveURL(/\/receipts\//);
   return new URL(app.page.url()).pathname.split('/').at(-1);
 }

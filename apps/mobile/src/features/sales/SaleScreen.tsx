@@ -58,7 +58,6 @@ function SaleActions({ view }: { view: SaleView }) {
         <Button
           fill
           variant="secondary"
-          icon="keyboard-return"
           label={t`Return goods`}
           onPress={() => router.push(`/sale-returns/new?saleId=${id}`)}
         />

@@ -32,6 +32,10 @@ export function SalesScreen() {
   const range = period && getTimeRange(period, shop.utcOffsetMinutes);
   const entries = useShopQuery(listSalesJournal, { search, range, limit });
 
+  // Totals cover every sale, so they would mislead beside the matches of a search.
+  const renderTotals = (dates: DateRange) =>
+    search ? undefined : <PeriodTotals key={dates.start} period={dates} />;
+
   const periodToggle = (
     <Button
       variant="plain"
@@ -51,7 +55,6 @@ export function SalesScreen() {
       {canMakeChange('saleReturn.post') && (
         <Button
           variant="secondary"
-          icon="keyboard-return"
           label={t`Return goods`}
           onPress={() => router.push('/sale-returns/new')}
         />
@@ -72,13 +75,13 @@ export function SalesScreen() {
         items={entries}
         getKey={({ document }) => document.id}
         getGroup={({ document }) => getShopDate(document.at, shop.utcOffsetMinutes)}
-        renderGroupHeader={(date) =>
-          search ? (
-            <Section title={formatDayHeading(date, today)} />
-          ) : (
-            <DayHeader key={date} date={date} />
-          )
-        }
+        renderGroupHeader={(date) => (
+          <Section
+            title={formatDayHeading(date, today)}
+            action={renderTotals({ start: date, end: date })}
+          />
+        )}
+        header={period && period.start < period.end ? renderTotals(period) : undefined}
         renderItem={(entry) => <JournalRow entry={entry} />}
         empty={<NoSales isFiltered={search !== '' || period !== undefined} />}
         onEndReached={onEndReached}
@@ -87,20 +90,16 @@ export function SalesScreen() {
   );
 }
 
-/** Shows the totals of the whole day, net of returns, however many of its rows are loaded. */
-function DayHeader({ date }: { date: string }) {
+/** Sums the whole of `period`, net of returns, however many of its rows are loaded. */
+function PeriodTotals({ period }: { period: DateRange }) {
   const { shop } = useShop();
-  const today = useToday();
-  const totals = useShopQuery(
-    getSalesTotals,
-    getTimeRange({ start: date, end: date }, shop.utcOffsetMinutes),
-  );
-  const saleCount = totals?.saleCount ?? 0;
-  const summary =
-    totals &&
-    joinDetails(plural(saleCount, { one: '# sale', other: '# sales' }), formatMoney(totals.total));
+  const totals = useShopQuery(getSalesTotals, getTimeRange(period, shop.utcOffsetMinutes));
+  if (!totals) return null;
+  const { saleCount, total } = totals;
   return (
-    <Section title={formatDayHeading(date, today)} action={<Text tone="muted">{summary}</Text>} />
+    <Text tone="muted" align="center">
+      {joinDetails(plural(saleCount, { one: '# sale', other: '# sales' }), formatMoney(total))}
+    </Text>
   );
 }
 

@@ -50,7 +50,7 @@ function CustomerButton() {
       onPress={() => openSheet({ name: 'customer' })}
     >
       <Row gap="none">
-        <Text variant="heading" tone={customer ? 'text' : 'accent'} numberOfLines={1}>
+        <Text variant="heading" tone={customer ? 'text' : 'accent'} numberOfLines={2}>
           {customer?.name ?? t`Choose a customer`}
         </Text>
         <Icon name="chevron-right" tone="accent" />

@@ -46,9 +46,11 @@ export function CheckoutBar({ onSave, onOpenBill }: CheckoutBarProps) {
           />
         </Column>
       )}
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <RoundOffChip />
-        <SaveButtons onSave={onSave} />
+        <Row gap="sm" style={{ flexGrow: 1, flexShrink: 1 }}>
+          <SaveButtons onSave={onSave} />
+        </Row>
       </Row>
     </Column>
   );

@@ -1,4 +1,4 @@
-import { canWaiveAmount } from '@books/ledger';
+import { canWaiveAmount, getShopDate } from '@books/ledger';
 import type { SaleUnit } from '@books/ledger';
 import { getPriceList, listLastPrices } from '@books/replica/queries/bills';
 import type { PriceList } from '@books/replica/queries/bills';
@@ -8,7 +8,6 @@ import type { Sale } from '@books/replica/queries/sales';
 import { sumBy } from 'es-toolkit';
 import { createContext, use, useState } from 'react';
 import { useSaveChanges, useShop, useShopQuery, useToday } from '@/shop';
-import { useDocumentDate } from '../../documents/use-document-date';
 import { listProductIds } from './bill';
 import type { Bill, NewBillLine } from './bill';
 import { getPriorBalance, parsePayment } from './bill-payment';
@@ -39,8 +38,7 @@ export function useCreateBillEditor({ initialBill, replaced, onChange }: BillEdi
   });
   const { bill } = state;
   const today = useToday();
-  const documentDate = useDocumentDate(replaced);
-  const defaultDate = replaced ? documentDate.defaultDate : today;
+  const defaultDate = replaced ? getShopDate(replaced.at, shop.utcOffsetMinutes) : today;
   const date = bill.date ?? defaultDate;
   const priceList = useShopQuery(getPriceList, listProductIds(bill)) ?? EMPTY_PRICE_LIST;
   const customer = useShopQuery(getCustomer, bill.customerId);
@@ -62,7 +60,6 @@ export function useCreateBillEditor({ initialBill, replaced, onChange }: BillEdi
     priorBalance: getPriorBalance(customer, replaced),
     defaultDate,
     date,
-    getDocumentTime: documentDate.getDocumentTime,
     pricing,
     promotions: priceList.promotions,
     payment: parsePayment(bill, pricing.total),

@@ -1,11 +1,11 @@
-import { formatMoney } from '@books/ledger';
+import { formatMoney, getTimeOnDate } from '@books/ledger';
 import { getPriceList } from '@books/replica/queries/bills';
 import { getCustomer } from '@books/replica/queries/customers';
 import type { Customer } from '@books/replica/queries/customers';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useSingleFlight } from '@/forms';
-import { useShop } from '@/shop';
+import { getCurrentTime, useShop } from '@/shop';
 import { confirmAction } from '@/ui';
 import { buildBuyerChanges } from '../../buyer-records/buyer-form';
 import { confirmExpiredGoods } from '../../expiry/confirm-expired-goods';
@@ -25,8 +25,9 @@ export interface SaveBillOptions {
 
 /** Returns a function that saves the bill once and opens its receipt, or shows why it cannot. */
 export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: SaveBillOptions) {
-  const { database } = useShop().replica;
-  const { replaced, defaultDate, getDocumentTime, saveChanges, setSaveError } = editor;
+  const { shop, replica } = useShop();
+  const { database } = replica;
+  const { replaced, defaultDate, saveChanges, setSaveError } = editor;
 
   // The rendered figures can lag behind the last tap, so the bill is priced again here.
   async function postBill(bill: Bill, settlement: Settlement): Promise<boolean> {
@@ -50,7 +51,7 @@ export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: S
     const data = {
       ...convertBillToSale(bill, pricing, payment),
       replaces: replaced?.id,
-      at: bill.date === undefined ? undefined : getDocumentTime(bill.date),
+      at: bill.date ? getTimeOnDate(bill.date, getCurrentTime(), shop.utcOffsetMinutes) : undefined,
     };
     const buyerChanges = buildBuyerChanges(bill.id, Object.values(priceList.products), bill.buyer);
     return saveChanges([{ type: 'sale.post', data }, ...buyerChanges], getSavedSettings?.());
