@@ -1,9 +1,15 @@
-import { LIMITS } from '@books/ledger';
+import { getStockLineId, LIMITS } from '@books/ledger';
 import { createNetworkError } from '@books/replica';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { buildCustomer, buildRepayment, buildSale } from '../../../test/support/change-builders.ts';
+import {
+  buildCustomer,
+  buildPurchase,
+  buildRepayment,
+  buildSale,
+} from '../../../test/support/change-builders.ts';
 import { TestDevice } from '../../../test/support/test-device.ts';
+import { toQty } from '../../../test/support/units.ts';
 import { buildGrant, EMPTY_OUTBOX, takeBackup, test } from './fixtures.ts';
 
 const buildCustomers = (count) => range(count).map(() => buildCustomer());
@@ -95,6 +101,23 @@ test('more failed changes than fit one push are all retried', async ({ server, o
   await restarted.pushAll();
 
   expect(await restarted.countOutbox()).toEqual(EMPTY_OUTBOX);
+});
+
+test('a sale with more later lines than a device replays can be corrected', async ({
+  owner,
+  device,
+  product,
+}) => {
+  const [sale, purchase] = await device.saveInputs(
+    buildSale(product, 1),
+    buildPurchase(product, 1000, 5000, { supplierId: owner.seeded.supplier.id }),
+    ...range(510).map(() => buildSale(product, 1)),
+  );
+  const correction = buildSale(product, 2, product.packPrice, { replaces: sale.id });
+  correction.data.lines[0].batchId = getStockLineId(purchase.id, 0);
+  await device.saveInputs(correction);
+
+  expect((await device.getRecord('products', product)).stock).toBe(toQty(508 * 25));
 });
 
 test('a first download finishes on a link too weak for a full page', async ({ owner }) => {

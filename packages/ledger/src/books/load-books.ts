@@ -7,7 +7,7 @@ import type { RecordSet, Stored } from '../records/collections.ts';
 import { listStockMoveIds } from '../records/ids.ts';
 import { Books } from './books.ts';
 import { LoadPlan } from './load-plan.ts';
-import type { RecordReader } from './read-request.ts';
+import type { ReadRequest, RecordReader } from './read-request.ts';
 
 export interface Author {
   shopId: string;
@@ -36,7 +36,7 @@ export async function loadBooks(
   // Terminates because the plan never repeats a request and storage is finite.
   for (;;) {
     for (const change of changes) getHandler(change.type).planLoad(plan, change);
-    const request = plan.takeRequest();
+    const request = plan.takeRequest() ?? takeRemainingReplayInputs(plan, books);
     if (!request) return books;
     const records = await readRecords(request);
     books.addLoadedRecords(records);
@@ -61,6 +61,14 @@ function requestDependencies(plan: LoadPlan, books: Books, records: RecordSet): 
     for (const taking of line.takings) plan.requestRecord('batches', taking.batchId);
     if (books.hasHistory(line.productId, line.at)) requestReplayInputs(plan, line);
   }
+}
+
+/** A device truncates long histories, so a line loaded by id may not be returned with its history. */
+function takeRemainingReplayInputs(plan: LoadPlan, books: Books): ReadRequest | undefined {
+  for (const line of books.list('stockLines')) {
+    if (books.hasHistory(line.productId, line.at)) requestReplayInputs(plan, line);
+  }
+  return plan.takeRequest();
 }
 
 function requestReplayInputs(plan: LoadPlan, line: Stored<'stockLines'>): void {
