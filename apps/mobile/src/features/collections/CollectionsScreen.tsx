@@ -98,10 +98,10 @@ function OrderChoice(props: { value: DebtorOrder; onChange: (order: DebtorOrder)
       {...props}
       label={t`Sort by`}
       options={[
-        { value: 'amount', label: t`Largest` },
-        { value: 'age', label: t`Oldest` },
-        { value: 'dueDate', label: t`Due first` },
-        { value: 'village', label: t`By village` },
+        { value: 'amount', label: t({ context: 'sort order', message: 'Sum' }) },
+        { value: 'age', label: t({ context: 'sort order', message: 'Age' }) },
+        { value: 'dueDate', label: t({ context: 'sort order', message: 'Due' }) },
+        { value: 'village', label: t({ context: 'sort order', message: 'Village' }) },
       ]}
     />
   );

@@ -36,7 +36,7 @@ export function DebtorRow({ debtor, onRemind }: { debtor: Debtor; onRemind: () =
         <Money fen={balance} variant="heading" tone="debt" />
       </Touchable>
       <Row gap="none" style={styles.actions}>
-        <Row gap="xs" wrap fill>
+        <Row gap="xs" wrap fill style={styles.badges}>
           <DebtBadges debtor={debtor} />
         </Row>
         <CallButton name={name} phone={phone} />
@@ -62,4 +62,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingTop: SPACE.md,
   },
   actions: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  badges: { paddingVertical: SPACE.sm },
 }));

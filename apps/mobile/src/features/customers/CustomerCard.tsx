@@ -87,7 +87,7 @@ function Shortcuts({ customer: { id, balance } }: { customer: Customer }) {
       {canMakeChange('saleReturn.post') && (
         <Shortcut
           icon="keyboard-return"
-          label={t`Take goods back`}
+          label={t`Return goods`}
           href={`/sale-returns/new?customerId=${id}`}
         />
       )}
