@@ -14,6 +14,15 @@ function splitAmount(amount, weights) {
   return weights.map((_, index) => getCumulative(index + 1) - getCumulative(index));
 }
 
+/** Each line of an adjustment is an event of its own, because a count's lines differ in time. */
+function splitAdjustment(document) {
+  if (document.type !== 'adjustment.post') return document;
+  return document.lines.map((line, index) => {
+    const isEarlier = document.kind === 'count' && line.countedAt < document.time;
+    return { ...document, line, index, time: isEarlier ? line.countedAt : document.time };
+  });
+}
+
 /** Returns the documents that are not void or replaced, in book order. */
 function listPostedDocuments(changes) {
   const posts = new Map(
@@ -43,6 +52,7 @@ function listPostedDocuments(changes) {
       time: getTime(post),
       original: getOriginal(post),
     }))
+    .flatMap(splitAdjustment)
     .sort(
       (a, b) =>
         a.time - b.time ||
@@ -167,6 +177,17 @@ export function runNaiveModel(changes) {
   }
   const getNamedLot = ({ batchId }) => batchId && getLotKey(...batchId.split(':'));
 
+  function adjustStock({ id, kind, line, index }) {
+    const product = products[line.productId];
+    const gain = kind === 'loss' ? -line.qty : line.qty - product.getStock();
+    if (gain <= 0) return product.removeGoods(Math.abs(gain), getNamedLot(line));
+    const hasStatedCost = kind === 'opening' && line.packCost !== undefined;
+    const cost = hasStatedCost
+      ? roundShare(line.packCost, gain, product.packSize)
+      : product.getLastCost(gain);
+    return product.addGoods(getLotKey(id, index), gain, cost, kind === 'opening');
+  }
+
   const rules = {
     'sale.post'(sale) {
       const amounts = sale.lines.map(({ price, qty, unit, productId }) =>
@@ -237,18 +258,7 @@ export function runNaiveModel(changes) {
       const total = sumValues(document.lines.map((line) => line.amount));
       settleMoney((purchase ?? document).supplierId, document.refund - total, document.refund);
     },
-    'adjustment.post'({ id, kind, lines }) {
-      costedLines[id] = lines.map((line, index) => {
-        const product = products[line.productId];
-        const gain = kind === 'loss' ? -line.qty : line.qty - product.getStock();
-        if (gain <= 0) return product.removeGoods(Math.abs(gain), getNamedLot(line));
-        const hasStatedCost = kind === 'opening' && line.packCost !== undefined;
-        const cost = hasStatedCost
-          ? roundShare(line.packCost, gain, product.packSize)
-          : product.getLastCost(gain);
-        return product.addGoods(getLotKey(id, index), gain, cost, kind === 'opening');
-      });
-    },
+    'adjustment.post': (event) => (costedLines[event.id] ??= []).push(adjustStock(event)),
     'transfer.post'(transfer) {
       const { cost } = products[transfer.sourceProductId].removeGoods(transfer.sourceQty);
       products[transfer.targetProductId].addGoods(

@@ -47,13 +47,13 @@ export function generateInput(random, listRecords, now) {
   if (existing && random.nextBoolean(0.12))
     return { type: `${name}.void`, data: { id: existing.id } };
 
-  const data = { id: random.nextUuid(), ...createGenerators(random, listRecords)[name]() };
+  const data = { id: random.nextUuid(), ...createGenerators(random, listRecords, now)[name]() };
   if (existing && random.nextBoolean(0.1)) data.replaces = existing.id;
   if (random.nextBoolean(0.12)) data.at = now - random.nextInteger(0, 3) * HOUR_MS;
   return { type: `${name}.post`, data };
 }
 
-function createGenerators({ nextInteger, nextBoolean, pickItem, nextUuid }, listRecords) {
+function createGenerators({ nextInteger, nextBoolean, pickItem, nextUuid }, listRecords, now) {
   const pickRecord = (collection) => pickItem(listRecords(collection));
   const pickSource = (collection) => (nextBoolean(0.85) ? pickRecord(collection) : undefined);
   const generateMoney = () => nextInteger(1, 20_000);
@@ -150,6 +150,7 @@ function createGenerators({ nextInteger, nextBoolean, pickItem, nextUuid }, list
       lines: generateLines((product) => ({
         qty: generateQty(),
         packCost: generateMoney(),
+        countedAt: nextBoolean(0.3) ? now - nextInteger(0, 2) * HOUR_MS : undefined,
         batchId: pickBatchId(product),
       })),
     }),

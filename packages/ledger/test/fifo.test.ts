@@ -217,6 +217,15 @@ describe('counts', () => {
     expect(shop.getRecord('adjustments', count).cost).toBe(0);
   });
 
+  test('a sale between counting a product and saving the stock-take is no loss or gain', async () => {
+    const countedAt = shop.now + 1;
+    const count = await shop.adjustStock('count', product, 10, { countedAt });
+    await shop.sellPacks(product, 2, toFen(80), {}, { createdAt: countedAt + 1 });
+
+    expect(getProduct().stock).toBe(toQty(8));
+    expect(shop.getRecord('adjustments', count).cost).toBe(0);
+  });
+
   test('voiding a sale made before a count removes the gain', async () => {
     const mistake = await shop.sellPacks(product, 2);
     const count = await shop.adjustStock('count', product, 10);

@@ -194,8 +194,9 @@ describe('a stock-take', () => {
     const count = countPacks(product, 19);
     await device.saveInputs(buildSale(product, 3));
     expect(await saveCounts(count)).toMatchObject([
-      { lines: [{ qty: toQty(16), delta: toQty(-1) }] },
+      { lines: [{ qty: toQty(19), delta: toQty(-1) }] },
     ]);
+    expect((await device.getRecord('products', product)).stock).toBe(toQty(16));
   });
 
   test('does not deduct twice a sale from before the count that syncs after it', async () => {
@@ -212,10 +213,11 @@ describe('a stock-take', () => {
     expect(await saveCounts(count)).toMatchObject([{ lines: [{ delta: 0 }] }]);
   });
 
-  test('leaves no stock when more was sold than was counted', async () => {
+  test('leaves a shortfall when more was sold than was counted', async () => {
     const count = countPacks(product, 2);
     await device.saveInputs(buildSale(product, 5));
-    expect(await saveCounts(count)).toMatchObject([{ lines: [{ qty: 0 }] }]);
+    await saveCounts(count);
+    expect((await device.getRecord('products', product)).stock).toBe(toQty(-3));
   });
 
   test('drops a count that a later count supersedes', async () => {

@@ -10,6 +10,7 @@ import {
   noteSchema,
   perPackSchema,
   stockLevelSchema,
+  timestampSchema,
 } from '../changes/value-schemas.ts';
 import { assertTotalWithinLimit } from '../documents/amount-checks.ts';
 import type { DocumentType } from '../documents/document-type.ts';
@@ -31,6 +32,7 @@ const schema = v.object({
       perPack: makeOptional(perPackSchema),
       packCost: makeOptional(moneySchema),
       batchId: makeOptional(batchIdSchema),
+      countedAt: makeOptional(timestampSchema),
     }),
   ),
 });
@@ -42,7 +44,7 @@ export const adjustmentType: DocumentType<'adjustments', v.InferOutput<typeof sc
 
   planLoad(plan, data, at) {
     for (const line of data.lines) {
-      plan.requestIncomingStock(line.productId, at);
+      plan.requestIncomingStock(line.productId, getLineTime(line.countedAt, at));
       plan.requestNamedBatch(line.batchId);
     }
   },
@@ -55,26 +57,35 @@ export const adjustmentType: DocumentType<'adjustments', v.InferOutput<typeof sc
       const perPack = getVerifiedPerPack(books, line);
       const packCost = kind === 'opening' ? line.packCost : undefined;
       assertTotalWithinLimit(calculateShare(packCost ?? 0, line.qty, getPackSize(perPack)));
-      return { ...line, perPack, packCost, delta: 0, cost: 0 };
+      const countedAt = kind === 'count' ? line.countedAt : undefined;
+      return { ...line, perPack, packCost, countedAt, delta: 0, cost: 0 };
     });
     return { ...header, kind, reason, lines, cost: 0 };
   },
 
-  listGoods: ({ kind, lines }) =>
-    lines.map(({ productId, qty, perPack, packCost, batchId, lot, producedOn, expiresOn }) => ({
-      kind,
-      productId,
-      qty,
-      batchId,
-      statedCost:
-        packCost === undefined ? undefined : { cost: packCost, qty: getPackSize(perPack) },
-      lot,
-      producedOn,
-      expiresOn,
-    })),
+  listGoods: ({ kind, lines, at }) =>
+    lines.map(
+      ({ productId, qty, perPack, packCost, batchId, countedAt, lot, producedOn, expiresOn }) => ({
+        kind,
+        at: getLineTime(countedAt, at),
+        productId,
+        qty,
+        batchId,
+        statedCost:
+          packCost === undefined ? undefined : { cost: packCost, qty: getPackSize(perPack) },
+        lot,
+        producedOn,
+        expiresOn,
+      }),
+    ),
 
   applyLineCost: (adjustment, { line, cost, delta }) =>
     setLineFigures(adjustment, line, { cost, delta }),
 
   getActivity: () => ({ kind: 'adjustment' }),
 };
+
+/** A stock-take lasts hours while the shop trades, so each count stands at its own time. */
+function getLineTime(countedAt: number | undefined, documentTime: number): number {
+  return Math.min(countedAt ?? documentTime, documentTime);
+}

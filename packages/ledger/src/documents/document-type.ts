@@ -16,6 +16,7 @@ export type GoodsFacts = Pick<StockLine, 'kind' | 'productId' | 'qty'> &
   Partial<
     Pick<
       StockLine,
+      | 'at'
       | 'amount'
       | 'batchId'
       | 'linkedLineId'

@@ -43,8 +43,8 @@ export function planVoid(
 
   const party = getParty(document);
   if (party) plan.requestRecord(party.collection, party.id);
-  for (const [index, { productId }] of (type.listGoods?.(document) ?? []).entries()) {
-    plan.requestStock(productId, document.at);
+  for (const [index, goods] of (type.listGoods?.(document) ?? []).entries()) {
+    plan.requestStock(goods.productId, goods.at ?? document.at);
     plan.requestRecord('stockLines', getStockLineId(document.id, index));
   }
   type.planVoid?.(plan, document);

@@ -201,6 +201,8 @@ export const DOCUMENT_COLLECTIONS = {
         ...lotFields,
         batchId: optionalText,
         packCost: field.optional(costMoney),
+        /** When this line of a count was taken, if before the document's `at`. */
+        countedAt: optionalInteger,
         /** The derived change in stock. */
         delta: field.integer(),
         cost: profitMoney,

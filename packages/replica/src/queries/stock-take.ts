@@ -1,5 +1,5 @@
 // A stock-take can last for days while the shop trades. Each count is a fact about the moment when
-// it was made, so what has moved since is added to it before it is posted as the present stock.
+// it was made, and is posted at that time. What has moved since is added for display.
 
 import { LIMITS } from '@books/ledger';
 import type { ChangeInput } from '@books/ledger';
@@ -17,6 +17,7 @@ export interface StockCount {
 export interface ReconciledCount {
   product: Product;
   countedQty: number;
+  countedAt: number;
   /** The change in stock since the count. */
   movedQty: number;
   /** What is on the shelf now. */
@@ -49,7 +50,7 @@ export async function reconcileCounts(
     'products',
     counts.map((count) => count.productId),
   );
-  return counts.flatMap(({ productId, qty, perPack }) => {
+  return counts.flatMap(({ productId, qty, perPack, countedAt }) => {
     const product = products[productId];
     const { movedQty = 0, isRecounted } = movementsByProduct.get(productId) ?? {};
     if (product?.perPack !== perPack || isRecounted) return [];
@@ -57,6 +58,7 @@ export async function reconcileCounts(
     return {
       product,
       countedQty: qty,
+      countedAt,
       movedQty,
       presentQty,
       difference: presentQty - product.stock,
@@ -70,10 +72,11 @@ export function buildStockTakeChanges(
   reason: string,
   createId: () => string,
 ): Extract<ChangeInput, { type: 'adjustment.post' }>[] {
-  const allLines = counts.map(({ product, presentQty }) => ({
+  const allLines = counts.map(({ product, countedQty, countedAt }) => ({
     productId: product.id,
     perPack: product.perPack,
-    qty: presentQty,
+    qty: countedQty,
+    countedAt,
   }));
   return chunk(allLines, LIMITS.linesPerDocument).map((lines) => ({
     type: 'adjustment.post',
