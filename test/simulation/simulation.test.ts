@@ -66,16 +66,16 @@ test('a server that does not re-cost after a late change is caught', async () =>
 });
 
 test('a repayment that is posted twice is caught', async () => {
-  const plantFault = ({ server, random }) =>
+  const swapIds = (change) => ({
+    ...change,
+    id: change.data.id,
+    data: { ...change.data, id: change.id },
+  });
+  const plantFault = ({ server }) =>
     wrapMethod(server, 'handleRequest', async (handleRequest, request) => {
-      const changes = request.body?.changes
-        ?.filter((change) => change.type === 'repayment.post')
-        .map((change) => ({
-          ...change,
-          id: random.nextUuid(),
-          data: { ...change.data, id: random.nextUuid() },
-        }));
-      if (changes) await handleRequest({ ...request, body: { changes } });
+      const repayments = request.body?.changes?.filter(({ type }) => type === 'repayment.post');
+      if (repayments)
+        await handleRequest({ ...request, body: { changes: repayments.map(swapIds) } });
       return handleRequest(request);
     });
 
