@@ -1,36 +1,44 @@
 import { CATALOG_COLLECTIONS, COLLECTION_NAMES } from '@books/ledger';
 import type { Collection } from '@books/ledger';
-import { memoize } from 'es-toolkit';
 import type { PoolClient } from 'pg';
-import type { PageRow, PageScope, VersionRange } from '../sync/shop-store.ts';
+import type { PageRow, PageScope, ShopSnapshot } from '../sync/shop-store.ts';
 import { buildRecordJson, getTableName } from './columns.ts';
 import { runStatement } from './statement.ts';
 
-export function readPage(
+/** For each collection, the version of the shop's last commit that wrote to it. */
+export type CollectionVersions = Partial<Record<Collection, number>>;
+
+export function createPageReader(
   client: PoolClient,
   shopId: string,
-  scope: PageScope,
-  { after, upTo }: VersionRange,
-  limit: number,
-): Promise<PageRow[]> {
-  return runStatement(client, buildPageStatement(scope), [shopId, after, upTo, limit]);
+  collectionVersions: CollectionVersions,
+): ShopSnapshot['readPage'] {
+  return async (scope, { after, upTo }, limit) => {
+    // Opening a table costs more than reading a sale's rows, so unchanged tables are left out.
+    const selects = COLLECTION_NAMES.filter(
+      (collection) => (collectionVersions[collection] ?? 0) > after,
+    ).flatMap((collection) => buildSelect(scope, collection) ?? []);
+    if (selects.length === 0) return [];
+    const text = `select * from (${selects.join(' union all ')}) page ${buildOrder(scope)}`;
+    return runStatement<PageRow>(client, text, [shopId, after, upTo, limit]);
+  };
 }
 
 /** Each branch is sorted, so PostgreSQL merges them lazily and reads about `limit` rows in all. */
-const buildPageStatement = memoize((scope: PageScope) => {
-  const order = `order by version ${scope === 'history' ? 'desc' : 'asc'} limit $4`;
-  const selects = COLLECTION_NAMES.flatMap((collection) => {
-    const condition = getScopeCondition(scope, collection);
-    if (!condition) return [];
-    return `(
-      select '${collection}' as collection, version, updated_at as "updatedAt",
-        ${buildRecordJson(collection)} as record
-      from ${getTableName(collection)} t
-      where shop_id = $1 and version > $2 and version <= $3 and ${condition} ${order}
-    )`;
-  });
-  return `select * from (${selects.join(' union all ')}) page ${order}`;
-});
+function buildSelect(scope: PageScope, collection: Collection): string | undefined {
+  const condition = getScopeCondition(scope, collection);
+  if (!condition) return undefined;
+  return `(
+    select '${collection}' as collection, version, updated_at as "updatedAt",
+      ${buildRecordJson(collection)} as record
+    from ${getTableName(collection)} t
+    where shop_id = $1 and version > $2 and version <= $3 and ${condition} ${buildOrder(scope)}
+  )`;
+}
+
+function buildOrder(scope: PageScope): string {
+  return `order by version ${scope === 'history' ? 'desc' : 'asc'} limit $4`;
+}
 
 function getScopeCondition(scope: PageScope, collection: Collection): string | undefined {
   if (scope === 'updates') return 'true';

@@ -4,7 +4,8 @@ import type { Pool, PoolClient } from 'pg';
 import type { ShopHead, ShopSnapshot, ShopStore, ShopTransaction } from '../sync/shop-store.ts';
 import { buildRecordJson } from './columns.ts';
 import { startCommitListener } from './commit-listener.ts';
-import { readPage } from './read-page.ts';
+import { createPageReader } from './read-page.ts';
+import type { CollectionVersions } from './read-page.ts';
 import { readRecords } from './read-records.ts';
 import { createScopedTransactionRunner } from './scoped-transaction.ts';
 import { runStatement } from './statement.ts';
@@ -13,7 +14,10 @@ import { writeCommit } from './write-commit.ts';
 const HEAD_COLUMNS = 'version, token, last_adjusted_at as "lastAdjustedAt"';
 const SNAPSHOT_MODE = 'isolation level repeatable read read only';
 
-type SnapshotRow = ShopHead & { member: Stored<'members'> | null };
+type SnapshotRow = ShopHead & {
+  member: Stored<'members'> | null;
+  collectionVersions: CollectionVersions;
+};
 
 export async function createPostgresShopStore(pool: Pool): Promise<ShopStore> {
   const runScoped = await createScopedTransactionRunner(pool);
@@ -46,7 +50,7 @@ export async function createPostgresShopStore(pool: Pool): Promise<ShopStore> {
 
     readSnapshot(shopId, userId, action) {
       const firstQuery = `
-        select ${HEAD_COLUMNS}, (
+        select ${HEAD_COLUMNS}, collection_versions as "collectionVersions", (
           select ${buildRecordJson('members')} from members t
           where t.shop_id = h.shop_id and t.id = ${escapeLiteral(userId)}
         ) as member
@@ -77,12 +81,12 @@ function createTransaction(client: PoolClient, shopId: string, head: ShopHead): 
 function createSnapshot(
   client: PoolClient,
   shopId: string,
-  { member, ...head }: SnapshotRow,
+  { member, collectionVersions, ...head }: SnapshotRow,
 ): ShopSnapshot {
   return {
     head,
     member: member ?? undefined,
-    readPage: (scope, range, limit) => readPage(client, shopId, scope, range, limit),
+    readPage: createPageReader(client, shopId, collectionVersions),
     async hasCommit({ version, token }) {
       const text = 'select from shop_commits where shop_id = $1 and version = $2 and token = $3';
       return (await runStatement(client, text, [shopId, version, token])).length > 0;

@@ -2,8 +2,12 @@ import type { PoolClient, QueryResultRow } from 'pg';
 
 /** Bounds the memory that prepared statements take in each PostgreSQL backend. */
 const MAX_PREPARED_STATEMENTS = 200;
+/** Rare combinations of tables must not use up the prepared statements. */
+const USES_BEFORE_PREPARING = 10;
+const MAX_COUNTED_STATEMENTS = 500;
 
 const statementNames = new Map<string, string>();
+const useCounts = new Map<string, number>();
 
 /** Collects the parameters of a statement while its text is being built. */
 export class Parameters {
@@ -15,14 +19,22 @@ export class Parameters {
   }
 }
 
-/** Runs `text` as a prepared statement, because planning it costs more than executing it. */
+/** Prepares `text` once it is frequent, because planning it costs more than executing it. */
 export async function runStatement<Row extends QueryResultRow>(
   client: PoolClient,
   text: string,
   values: unknown[],
 ): Promise<Row[]> {
+  return (await client.query<Row>({ name: getStatementName(text), text, values })).rows;
+}
+
+function getStatementName(text: string): string | undefined {
   if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `statement_${statementNames.size}`);
+    if (useCounts.size >= MAX_COUNTED_STATEMENTS) useCounts.clear();
+    const useCount = (useCounts.get(text) ?? 0) + 1;
+    useCounts.set(text, useCount);
+    if (useCount >= USES_BEFORE_PREPARING)
+      statementNames.set(text, `statement_${statementNames.size}`);
   }
-  return (await client.query<Row>({ name: statementNames.get(text), text, values })).rows;
+  return statementNames.get(text);
 }

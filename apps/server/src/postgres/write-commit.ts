@@ -39,6 +39,10 @@ export async function writeCommit(
   const version = parameters.bind(commit.head.version, 'bigint');
   const token = parameters.bind(commit.head.token, 'text');
   const lastAdjustedAt = parameters.bind(commit.head.lastAdjustedAt, 'bigint');
+  const collectionVersions = parameters.bind(
+    Object.fromEntries(commit.records.map(({ collection }) => [collection, commit.head.version])),
+    'jsonb',
+  );
   const bindInsert = (buildInsert: InsertBuilder, { rows, baseVersion }: VersionedRows<object>) =>
     buildInsert(
       parameters.bind(JSON.stringify(rows), 'json'),
@@ -48,7 +52,8 @@ export async function writeCommit(
     );
 
   const steps = [
-    `update shop_heads set version = ${version}, token = ${token}, last_adjusted_at = ${lastAdjustedAt}
+    `update shop_heads set version = ${version}, token = ${token}, last_adjusted_at = ${lastAdjustedAt},
+      collection_versions = collection_versions || ${collectionVersions}
       where shop_id = ${shop}`,
     `insert into shop_commits (shop_id, version, token) values (${shop}, ${version}, ${token})`,
     bindInsert(buildChangeInsert, commit.changes),

@@ -5,7 +5,8 @@ export const CATALOG_SQL = [
      shop_id uuid primary key,
      version bigint not null default 0,
      token text not null default '',
-     last_adjusted_at bigint not null default 0
+     last_adjusted_at bigint not null default 0,
+     collection_versions jsonb not null default '{}'
    );
    grant select, update on shop_heads to pg_database_owner;
 
