@@ -8,7 +8,7 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const DUPLICATE_DATABASE = '42P04';
 
 /** Returns DATABASE_URL, or else the local server as `psql` would reach it. */
-export function getPostgresUrl(): string {
+function getPostgresUrl(): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const url = new URL(`postgresql://${encodeURIComponent(userInfo().username)}@localhost/postgres`);
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>

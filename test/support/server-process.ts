@@ -9,7 +9,7 @@ import { createTestDatabase, TEST_AUTH_SECRET } from './test-server.ts';
 const BUILD_DIRECTORY = path.join(import.meta.dirname, '../../apps/server/dist');
 
 /** A process that runs one entry point of the built server, with only `env` as its environment. */
-export class ServerProcess {
+class ServerProcess {
   /** Standard output and standard error so far. */
   output = '';
 

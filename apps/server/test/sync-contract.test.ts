@@ -114,10 +114,10 @@ describe.each([
     }));
 
   test('a non-member can neither push nor pull', async () => {
-    const stranger = Object.assign(await server.signIn(), { shopId: owner.shopId });
+    const nonMember = Object.assign(await server.signIn(), { shopId: owner.shopId });
 
-    await expect(stranger.pushInputs(buildProduct())).rejects.toMatchObject({ status: 403 });
-    await expect(stranger.pullPage()).rejects.toMatchObject({ status: 403 });
+    await expect(nonMember.pushInputs(buildProduct())).rejects.toMatchObject({ status: 403 });
+    await expect(nonMember.pullPage()).rejects.toMatchObject({ status: 403 });
   });
 
   test("`applied` names the user's own changes only", async () => {

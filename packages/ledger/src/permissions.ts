@@ -16,7 +16,7 @@ export type Permissions = Record<Permission, boolean>;
 export type Requirement = 'member' | Permission | 'owner';
 
 /** Who may read a value. Each level includes the ones before it; `server` reaches no device. */
-export const ACCESS_LEVELS = ['member', 'profit', 'cost', 'owner', 'server'] as const;
+const ACCESS_LEVELS = ['member', 'profit', 'cost', 'owner', 'server'] as const;
 export type AccessLevel = (typeof ACCESS_LEVELS)[number];
 
 interface Membership {

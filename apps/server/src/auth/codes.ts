@@ -19,7 +19,7 @@ export async function sendCode(
 ): Promise<void> {
   const { rateLimiter, codeSender } = services;
   const deliveryLimits = getDeliveryLimits(contact);
-  await rateLimiter.consume({ codesPerAddress: getClientAddress(request), ...deliveryLimits });
+  await rateLimiter.consumeQuota({ codesPerAddress: getClientAddress(request), ...deliveryLimits });
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   try {
@@ -28,7 +28,7 @@ export async function sendCode(
     const { name, code: reason = name } = error as NodeJS.ErrnoException;
     request.log.error({ contactKind: getContactKind(contact), reason }, 'sign-in code not sent');
     // Retries during a provider's outage must not lock the user out afterwards.
-    await rateLimiter.refund(deliveryLimits);
+    await rateLimiter.refundQuota(deliveryLimits);
     throw convertSendError(error);
   }
   await storeCode(services, contact, code);

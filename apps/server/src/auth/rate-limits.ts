@@ -31,9 +31,9 @@ export type LimitKeys = Partial<Record<LimitName, string>>;
 
 export interface RateLimiter {
   /** Counts one use against every limit in `keys`, or throws a 429 and spends none of them. */
-  consume(keys: LimitKeys): Promise<void>;
-  /** Reverses a successful `consume`. */
-  refund(keys: LimitKeys): Promise<void>;
+  consumeQuota(keys: LimitKeys): Promise<void>;
+  /** Reverses a successful `consumeQuota`. */
+  refundQuota(keys: LimitKeys): Promise<void>;
 }
 
 export function createRateLimiter(pool: Pool, config: Config): RateLimiter {
@@ -52,26 +52,26 @@ export function createRateLimiter(pool: Pool, config: Config): RateLimiter {
       }),
   );
 
-  async function consume(keys: LimitKeys): Promise<void> {
+  async function consumeQuota(keys: LimitKeys): Promise<void> {
     const consumed: LimitKeys = {};
     for (const [name, key] of listEntries(keys)) {
       try {
         await counters[name].consume(hashSecret(config, key));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
-        await refund(consumed);
+        await refundQuota(consumed);
         throw new RateLimitError(name, Math.ceil(error.msBeforeNext / 1000));
       }
       consumed[name] = key;
     }
   }
 
-  async function refund(keys: LimitKeys): Promise<void> {
+  async function refundQuota(keys: LimitKeys): Promise<void> {
     for (const [name, key] of listEntries(keys))
       await counters[name].reward(hashSecret(config, key));
   }
 
-  return { consume, refund };
+  return { consumeQuota, refundQuota };
 }
 
 /** An IPv6 subscriber holds a whole /64 network, which therefore counts as one address. */

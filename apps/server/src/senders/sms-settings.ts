@@ -1,8 +1,6 @@
 import { readRequired, readUrl } from '../config.ts';
 import type { Environment } from '../config.ts';
 
-export type SmsSettings = ReturnType<typeof readSmsSettings>;
-
 export function readSmsSettings(env: Environment) {
   return {
     keyId: readRequired(env, 'SMS_KEY_ID', "the provider's AccessKey ID or SecretId"),

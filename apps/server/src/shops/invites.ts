@@ -61,7 +61,7 @@ async function claimInvite(
 ) {
   // Every attempt counts until it proves right, so simultaneous guesses cannot exceed the limits.
   const guessLimits = { inviteGuessesPerAddress: address, inviteGuessesPerUser: userId };
-  await rateLimiter.consume(guessLimits);
+  await rateLimiter.consumeQuota(guessLimits);
 
   const normalizedCode = code.normalize('NFKC').replace(/\s/g, '').toUpperCase();
   // Claiming the invite in one statement lets only one of several simultaneous users have it.
@@ -74,7 +74,7 @@ async function claimInvite(
     .returning(['codeHash', 'shopId', 'perms'])
     .executeTakeFirst();
   if (!invite) throw new HttpError(400, 'invite_invalid', 'Invite code invalid or expired');
-  await rateLimiter.refund(guessLimits);
+  await rateLimiter.refundQuota(guessLimits);
   return invite;
 }
 

@@ -9,24 +9,24 @@ export async function waitForChanges(
   request: PullRequest,
   signal: AbortSignal,
 ): Promise<PullResponse> {
-  let wakeUp = Promise.withResolvers<undefined>();
-  const wake = () => wakeUp.resolve(undefined);
+  let notification = Promise.withResolvers<undefined>();
+  const resolveNotification = () => notification.resolve(undefined);
   // Subscribing before the first read leaves no gap in which a commit goes unnoticed.
-  const unsubscribe = services.shopStore.subscribe(request.shopId, wake);
-  signal.addEventListener('abort', wake);
+  const unsubscribe = services.shopStore.subscribe(request.shopId, resolveNotification);
+  signal.addEventListener('abort', resolveNotification);
   try {
     let response = await pullChanges(services, request);
     while (isEmpty(response)) {
-      if (!signal.aborted) await wakeUp.promise;
+      if (!signal.aborted) await notification.promise;
       // Devices set their clock by `serverTime`, so it must not date from before the wait.
       if (signal.aborted) return { ...response, serverTime: services.getTime() };
-      wakeUp = Promise.withResolvers();
+      notification = Promise.withResolvers();
       response = await pullChanges(services, { ...request, since: response.cursor });
     }
     return response;
   } finally {
     unsubscribe();
-    signal.removeEventListener('abort', wake);
+    signal.removeEventListener('abort', resolveNotification);
   }
 }
 

@@ -62,11 +62,11 @@ test.each(['aliyun', 'tencent'])(
 );
 
 test('processes that reach the migrations at the same moment all start', async () => {
-  const fresh = await Deployment.create();
-  onTestFinished(() => fresh.dispose());
+  const emptyDeployment = await Deployment.create();
+  onTestFinished(() => emptyDeployment.dispose());
   // An uncommitted table of the same name stalls the first migration until all processes wait.
-  const blocker = await holdLock(fresh.database, 'create table users ()');
-  const starts = Promise.all(range(3).map(() => fresh.startServer()));
+  const blocker = await holdLock(emptyDeployment.database, 'create table users ()');
+  const starts = Promise.all(range(3).map(() => emptyDeployment.startServer()));
   await blocker.waitForBlocked(3);
   await blocker.release();
 
@@ -75,10 +75,12 @@ test('processes that reach the migrations at the same moment all start', async (
 });
 
 test('a database of a newer release ends the start with one line', async () => {
-  const fresh = await Deployment.create();
-  onTestFinished(() => fresh.dispose());
-  await fresh.startServer();
-  await fresh.database.query("insert into kysely_migration values ('999-future', '2100-01-01')");
+  const emptyDeployment = await Deployment.create();
+  onTestFinished(() => emptyDeployment.dispose());
+  await emptyDeployment.startServer();
+  await emptyDeployment.database.query(
+    "insert into kysely_migration values ('999-future', '2100-01-01')",
+  );
 
-  await expectOneLineError(fresh.spawnServer(), 'a release no older than the data');
+  await expectOneLineError(emptyDeployment.spawnServer(), 'a release no older than the data');
 });

@@ -2,7 +2,7 @@ import type { Collection, Stored } from '../records/collections.ts';
 import type { Books } from './books.ts';
 import type { ReadRequest } from './read-request.ts';
 
-/** Accumulates what the next round must read, requesting each thing once. */
+/** Accumulates what the next round must read, requesting each record once. */
 export class LoadPlan {
   /** The `at` of each document being posted, which a later change of the same push may replace. */
   readonly documentTimes = new Map<string, number>();

@@ -18,7 +18,7 @@ import { createCredit, createDebit, normalizeTender } from '../documents/entries
 import { getVerifiedPerPack } from '../documents/goods.ts';
 import { LIMITS } from '../limits.ts';
 import { getPackSize } from '../numbers/quantity.ts';
-import { calculateLandedCosts } from '../pricing.ts';
+import { calculateLandedCosts } from '../goods/pricing.ts';
 import { getStockLineId } from '../records/ids.ts';
 import { RefusalError } from '../refusal.ts';
 

@@ -3,7 +3,7 @@ import { listStatesSince } from '../catalog/revisions.ts';
 import type { PostContext } from '../changes/handler.ts';
 import { getPackSize } from '../numbers/quantity.ts';
 import { hasPermission } from '../permissions.ts';
-import { getUnitPrice, listPromotionOffers } from '../pricing.ts';
+import { getUnitPrice, listPromotionOffers } from '../goods/pricing.ts';
 import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
 

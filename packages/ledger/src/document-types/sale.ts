@@ -20,7 +20,7 @@ import { createCredit, createDebit, normalizeTender } from '../documents/entries
 import { getVerifiedPerPack, setLineFigures } from '../documents/goods.ts';
 import { SALE_UNITS } from '../numbers/quantity.ts';
 import { spreadAmount } from '../numbers/share.ts';
-import { calculateLineAmount, getUnitPrice } from '../pricing.ts';
+import { calculateLineAmount, getUnitPrice } from '../goods/pricing.ts';
 import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
 import { assertSaleLineAllowed } from './sale-line-checks.ts';

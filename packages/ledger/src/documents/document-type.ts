@@ -12,7 +12,7 @@ export type DocumentData = Pick<DocumentHeader, 'id' | 'replaces' | 'receiptNumb
 };
 
 /** What a document states about one movement of goods. FIFO derives the rest. */
-export type GoodsFacts = Pick<StockLine, 'kind' | 'productId' | 'qty'> &
+type GoodsFacts = Pick<StockLine, 'kind' | 'productId' | 'qty'> &
   Partial<
     Pick<
       StockLine,

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
-import { listProductIds, loadDocuments } from './entry-documents.ts';
-import type { DocumentReference, TaggedDocument } from './entry-documents.ts';
+import { listProductIds, loadDocuments } from './documents.ts';
+import type { DocumentReference, TaggedDocument } from './documents.ts';
 
 /** What a list of mixed documents shows of each one. */
 export interface DocumentSummary {

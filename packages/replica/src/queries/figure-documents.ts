@@ -3,7 +3,7 @@ import { groupBy, orderBy, sum, sumBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 import { addDocumentSummaries } from './document-summaries.ts';
 import type { DocumentSummary } from './document-summaries.ts';
-import type { DocumentReference } from './entry-documents.ts';
+import type { DocumentReference } from './documents.ts';
 import { listFigureSources } from './figure-sources.ts';
 import type { Figure, FigureSource } from './figure-sources.ts';
 

@@ -16,7 +16,7 @@ export interface LedgerFilter {
   range: TimeRange;
 }
 
-export interface LedgerRow {
+export interface LegalLedgerRow {
   line: StockLine;
   product: Product;
   /** Negative for a return. */
@@ -41,11 +41,11 @@ function listParameters({ side, productKinds, range }: LedgerFilter) {
 }
 
 /** Lists a ledger's newest rows, for the screen. */
-export async function listLedgerRows(
+export async function listLegalLedgerRows(
   database: ShopDatabase,
   filter: LedgerFilter,
   limit: number,
-): Promise<LedgerRow[]> {
+): Promise<LegalLedgerRow[]> {
   const sql = `select * from stockLines where at >= ? and ${LINE_CONDITION} order by at desc, id limit ?`;
   const parameters = [filter.range.from, ...listParameters(filter), limit];
   return createRows(database, await database.listBySql('stockLines', sql, parameters));
@@ -55,7 +55,7 @@ export async function listLedgerRows(
 export async function* readLedgerPages(
   database: ShopDatabase,
   filter: LedgerFilter,
-): AsyncGenerator<LedgerRow[]> {
+): AsyncGenerator<LegalLedgerRow[]> {
   const pageFilter = {
     from: filter.range.from,
     condition: LINE_CONDITION,
@@ -84,7 +84,7 @@ export async function getLedgerSummary(database: ShopDatabase, filter: LedgerFil
   };
 }
 
-async function createRows(database: ShopDatabase, lines: StockLine[]): Promise<LedgerRow[]> {
+async function createRows(database: ShopDatabase, lines: StockLine[]): Promise<LegalLedgerRow[]> {
   const listDocumentIds = (kind: StockLineKind) =>
     lines.filter((line) => line.kind === kind).map((line) => line.documentId);
   const purchases = await database.indexByIds('purchases', listDocumentIds('purchase'));

@@ -1,7 +1,7 @@
 import type { Visible } from '@books/ledger';
 import type { ShopDatabase } from '../storage/shop-database.ts';
-import { loadDocuments } from './entry-documents.ts';
-import type { ProductsById, TaggedDocument } from './entry-documents.ts';
+import { loadDocuments } from './documents.ts';
+import type { ProductsById, TaggedDocument } from './documents.ts';
 
 const ACCOUNTS = { customers: 'receivable', suppliers: 'payable' } as const;
 

@@ -2,8 +2,8 @@ import type { DocumentHeader } from '@books/ledger';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 import { getCustomer } from './customers.ts';
 import type { Customer } from './customers.ts';
-import { loadDocuments } from './entry-documents.ts';
-import type { ProductsById, TaggedDocument } from './entry-documents.ts';
+import { loadDocuments } from './documents.ts';
+import type { ProductsById, TaggedDocument } from './documents.ts';
 import { listPartyIds } from './party-ledger.ts';
 
 const RECEIPT_COLLECTIONS = ['sales', 'saleReturns', 'repayments'] as const;

@@ -1,1 +1,1 @@
-export { AdjustmentScreen as default } from '@/features/repayments/AdjustmentScreen';
+export { CustomerAdjustmentScreen as default } from '@/features/repayments/CustomerAdjustmentScreen';

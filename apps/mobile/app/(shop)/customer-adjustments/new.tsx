@@ -1,4 +1,4 @@
 import { requirePermission } from '@/features/navigation/require-permission';
-import { NewAdjustmentScreen } from '@/features/repayments/NewAdjustmentScreen';
+import { NewCustomerAdjustmentScreen } from '@/features/repayments/NewCustomerAdjustmentScreen';
 
-export default requirePermission('voidSale', NewAdjustmentScreen);
+export default requirePermission('voidSale', NewCustomerAdjustmentScreen);

@@ -1,6 +1,6 @@
 import { formatMoney, getShopDate } from '@books/ledger';
 import type { Visible } from '@books/ledger';
-import type { ProductsById } from '@books/replica/queries/entry-documents';
+import type { ProductsById } from '@books/replica/queries/documents';
 import { listCustomerSales } from '@books/replica/queries/party-ledger';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';

@@ -1,5 +1,5 @@
 import type { Visible } from '@books/ledger';
-import type { ProductsById, TaggedDocument } from '@books/replica/queries/entry-documents';
+import type { ProductsById, TaggedDocument } from '@books/replica/queries/documents';
 import { i18n } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 import { joinDetails } from '@/i18n/formats';

@@ -2,10 +2,10 @@ import { getMonthStart, getShopDate, getTimeRange } from '@books/ledger';
 import type { ProductKind } from '@books/ledger';
 import {
   getLedgerSummary,
-  listLedgerRows,
+  listLegalLedgerRows,
   readLedgerPages,
 } from '@books/replica/queries/legal-ledgers';
-import type { LedgerRow, LedgerSide } from '@books/replica/queries/legal-ledgers';
+import type { LegalLedgerRow, LedgerSide } from '@books/replica/queries/legal-ledgers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -53,7 +53,7 @@ export function LegalLedgersScreen() {
     productKinds: listProductKinds(kind),
     range: getTimeRange(period, utcOffsetMinutes),
   };
-  const rows = useShopQuery(listLedgerRows, filter, limit);
+  const rows = useShopQuery(listLegalLedgerRows, filter, limit);
   const summary = useShopQuery(getLedgerSummary, filter);
   const rowCount = summary?.rowCount ?? 0;
   const kindName = getKindName(kind);
@@ -149,7 +149,7 @@ export function LegalLedgersScreen() {
   );
 }
 
-function LedgerRowItem({ line, product, qty, lots, buyer, supplier }: LedgerRow) {
+function LedgerRowItem({ line, product, qty, lots, buyer, supplier }: LegalLedgerRow) {
   const { t } = useLingui();
   const canOpen = useShop().hasPermission(supplier ? 'purchase' : 'member');
   return (

@@ -1,7 +1,7 @@
 import { getPackSize, getShopDate } from '@books/ledger';
 import type { ProductKind, Visible } from '@books/ledger';
 import type { Buyer } from '@books/replica/queries/buyers';
-import type { LedgerRow, LedgerSide } from '@books/replica/queries/legal-ledgers';
+import type { LegalLedgerRow, LedgerSide } from '@books/replica/queries/legal-ledgers';
 import { t } from '@lingui/core/macro';
 import { createColumn } from '@/features/spreadsheets/worksheet';
 import type { SheetColumn } from '@/features/spreadsheets/worksheet';
@@ -48,7 +48,7 @@ export function listLedgerColumns({
   isOwner,
   utcOffsetMinutes,
   getMemberName,
-}: LedgerColumnOptions): (SheetColumn<LedgerRow> | false)[] {
+}: LedgerColumnOptions): (SheetColumn<LegalLedgerRow> | false)[] {
   const tradeName = side === 'sales' ? t`Sold to buyer` : t`Bought in`;
   const returnName = t`Goods returned`;
   return [
@@ -73,7 +73,7 @@ export function listLedgerColumns({
   ];
 }
 
-function listSupplyColumns(): SheetColumn<LedgerRow>[] {
+function listSupplyColumns(): SheetColumn<LegalLedgerRow>[] {
   return [
     createColumn(t`Manufacturer’s contact`, 'text', ({ product }) => product.manufacturerContact),
     createColumn(t`Production date`, 'date', ({ line }) => line.producedOn),
@@ -87,7 +87,7 @@ function listSupplyColumns(): SheetColumn<LedgerRow>[] {
   ];
 }
 
-function listIdentityColumns(isOwner: boolean): SheetColumn<LedgerRow>[] {
+function listIdentityColumns(isOwner: boolean): SheetColumn<LegalLedgerRow>[] {
   return [
     createColumn(t`ID number`, 'text', ({ buyer }) =>
       isOwner || !buyer?.hasIdNumber ? buyer?.idNumber : t`On record`,

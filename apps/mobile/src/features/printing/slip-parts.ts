@@ -2,7 +2,7 @@
 
 import { formatMoney } from '@books/ledger';
 import type { Visible } from '@books/ledger';
-import type { ProductsById } from '@books/replica/queries/entry-documents';
+import type { ProductsById } from '@books/replica/queries/documents';
 import { t } from '@lingui/core/macro';
 import { compact } from 'es-toolkit';
 import { formatLineQuantity, formatStock, joinDetails } from '@/i18n/formats';

@@ -1,6 +1,6 @@
 import { getShopDate } from '@books/ledger';
 import type { DateRange, LedgerAccount } from '@books/ledger';
-import type { ProductsById, TaggedDocument } from '@books/replica/queries/entry-documents';
+import type { ProductsById, TaggedDocument } from '@books/replica/queries/documents';
 import type { Statement } from '@books/replica/queries/statements';
 import { t } from '@lingui/core/macro';
 import { compact } from 'es-toolkit';

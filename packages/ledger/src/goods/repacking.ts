@@ -1,4 +1,4 @@
-import type { ProductKind } from './records/catalog-collections.ts';
+import type { ProductKind } from '../records/catalog-collections.ts';
 
 const SEALED_KINDS: ProductKind[] = ['pesticide', 'restrictedPesticide', 'seed'];
 const MEASURE_UNIT_PATTERN = /^(m?g|kg|m?l|jin|[千毫]?克|[公市]?斤|两|[毫公]?升)$/i;

@@ -1,7 +1,7 @@
 // What a code scanned from a pack says about its product. A URL in a code is text, never opened.
 
-import { LIMITS } from './limits.ts';
-import type { ProductKind } from './records/catalog-collections.ts';
+import { LIMITS } from '../limits.ts';
+import type { ProductKind } from '../records/catalog-collections.ts';
 
 /** The product fields that a code gives. It has either a `barcode` or a `traceKey`. */
 export interface ProductLabel {

@@ -2,7 +2,7 @@
 
 import type { Requirement } from '../permissions.ts';
 import type { Stored } from '../records/collections.ts';
-import type { ImportField } from './columns.ts';
+import type { ImportField } from './import-columns.ts';
 
 export const IMPORT_KINDS = ['products', 'customers', 'suppliers'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];

@@ -1,7 +1,7 @@
 // When two rows, or a row and a record, are the same product or person.
 
-import { listEquivalentBarcodes } from '../labels.ts';
-import type { ImportRow } from './protocol.ts';
+import { listEquivalentBarcodes } from '../goods/labels.ts';
+import type { ImportRow } from './import-preview.ts';
 
 export type Identity = Pick<
   ImportRow,

@@ -1,8 +1,8 @@
 // The bodies of the HTTP interface that devices and the server share.
 
-import { MINUTE_MS } from './calendar.ts';
-import type { RecordSet } from './records/collections.ts';
-import type { Refusal } from './refusal.ts';
+import { MINUTE_MS } from '../calendar.ts';
+import type { RecordSet } from '../records/collections.ts';
+import type { Refusal } from '../refusal.ts';
 
 /** The server moves a `createdAt` that is further than this ahead of its own clock. */
 export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;

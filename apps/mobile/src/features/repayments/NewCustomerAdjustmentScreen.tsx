@@ -25,7 +25,7 @@ import {
 } from './adjustment-form';
 import { BalanceAfter } from './BalanceAfter';
 
-export function NewAdjustmentScreen() {
+export function NewCustomerAdjustmentScreen() {
   return <CustomerFormLoader collection="customerAdjustments" Form={AdjustmentForm} />;
 }
 

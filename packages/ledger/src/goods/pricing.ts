@@ -1,8 +1,8 @@
 import { sum } from 'es-toolkit';
-import { getUnitSize } from './numbers/quantity.ts';
-import type { SaleUnit } from './numbers/quantity.ts';
-import { calculateShare, spreadAmount } from './numbers/share.ts';
-import type { Visible } from './records/collections.ts';
+import { getUnitSize } from '../numbers/quantity.ts';
+import type { SaleUnit } from '../numbers/quantity.ts';
+import { calculateShare, spreadAmount } from '../numbers/share.ts';
+import type { Visible } from '../records/collections.ts';
 
 interface UnitPrices {
   packPrice: number;

@@ -1,5 +1,5 @@
-import { isValidDate } from './calendar.ts';
-import type { ProductKind } from './records/catalog-collections.ts';
+import { isValidDate } from '../calendar.ts';
+import type { ProductKind } from '../records/catalog-collections.ts';
 
 /** What a sale must record of its buyer: nothing, a name, or also ID number, crop and purpose. */
 export type BuyerRequirement = 'none' | 'name' | 'identity';

@@ -8,7 +8,7 @@ import { DocumentScreen } from '../documents/DocumentScreen';
 import { getBalanceChangeName } from '../documents/ledger-descriptions';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 
-export function AdjustmentScreen() {
+export function CustomerAdjustmentScreen() {
   const { t } = useLingui();
   const { hasPermission } = useShop();
   const result = useRecord('customerAdjustments', useLocalSearchParams<{ id: string }>().id);

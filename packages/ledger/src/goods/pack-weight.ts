@@ -1,5 +1,5 @@
-import { parseDecimal } from './numbers/decimal.ts';
-import { calculateShare } from './numbers/share.ts';
+import { parseDecimal } from '../numbers/decimal.ts';
+import { calculateShare } from '../numbers/share.ts';
 
 const GRAMS_PER_TONNE = 1_000_000;
 const GRAMS_PER_UNIT = new Map([
