@@ -59,9 +59,12 @@ export function getYearStart(date: string): string {
   return `${date.slice(0, 4)}-01-01`;
 }
 
-export function listDates({ start, end }: DateRange): string[] {
-  const dayCount = (getDayStart(end, 0) - getDayStart(start, 0)) / DAY_MS + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(start, index));
+export function countDays({ start, end }: DateRange): number {
+  return (getDayStart(end, 0) - getDayStart(start, 0)) / DAY_MS + 1;
+}
+
+export function listDates(range: DateRange): string[] {
+  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.start, index));
 }
 
 /** Returns the instant on `date` that has the time of day of `now`. Used for back-dating. */

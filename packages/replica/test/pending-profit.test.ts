@@ -1,11 +1,10 @@
+import { ALL_TIME } from '@books/replica/queries/bounds';
 import { getSalesTotals } from '@books/replica/queries/sales-totals';
 import { expect, onTestFinished, test } from 'vitest';
 import { buildSale } from '../../../test/support/change-builders.ts';
 import { TestDevice } from '../../../test/support/test-device.ts';
 import { TestServer } from '../../../test/support/test-server.ts';
 import { toFen } from '../../../test/support/units.ts';
-
-const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
 
 test("without viewCost, the totals leave out a new sale's profit until it syncs", async () => {
   const server = await TestServer.start();

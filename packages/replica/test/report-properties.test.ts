@@ -1,4 +1,5 @@
 import { addDays, getShopDate, getTimeRange, HOUR_MS, listDates } from '@books/ledger';
+import { ALL_TIME } from '@books/replica/queries/bounds';
 import { listDayCloseRows } from '@books/replica/queries/day-close';
 import { getFigureTotal, listFigureDocuments } from '@books/replica/queries/figure-documents';
 import { getNetProfitReport, PROFIT_LINES } from '@books/replica/queries/net-profit';
@@ -18,7 +19,6 @@ const CHANGES_PER_SEED = 120;
 const PERIODS_PER_SEED = 3;
 const UTC_OFFSET_MINUTES = 480;
 const FIRST_DATE = getShopDate(START_TIME, UTC_OFFSET_MINUTES);
-const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
 
 const histories = [];
 /** Each history with each of its random periods. */

@@ -3,6 +3,8 @@ export * from './field-schemas';
 export * from './fields';
 export * from './FormScreen';
 export * from './parse-input';
+export * from './use-archiving';
+export * from './use-async-action';
 export * from './use-change-form';
 export * from './use-discard-guard';
 export * from './use-inputs-listener';

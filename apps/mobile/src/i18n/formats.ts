@@ -49,17 +49,15 @@ export function formatDateTime(
   return `${getShopDate(time, utcOffsetMinutes)} ${getShopTimeOfDay(time, utcOffsetMinutes)}`;
 }
 
+/** Formats the chosen parts of a date in the app's language. */
+export function formatDate(date: string, parts: Intl.DateTimeFormatOptions): string {
+  return i18n.date(new Date(getDayStart(date, 0)), { ...parts, timeZone: 'UTC' });
+}
+
 /** Formats a date as a heading, with the year only if it is not that of `today`: `3月1日周日`. */
 export function formatDayHeading(date: string, today: string): string {
   const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
-  const options = {
-    year,
-    month: 'short',
-    day: 'numeric',
-    weekday: 'short',
-    timeZone: 'UTC',
-  } as const;
-  return i18n.date(new Date(getDayStart(date, 0)), options);
+  return formatDate(date, { year, month: 'short', day: 'numeric', weekday: 'short' });
 }
 
 /** Joins the details that are present: `东村 · 8000`. */

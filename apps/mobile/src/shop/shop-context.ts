@@ -1,5 +1,10 @@
-import { getRequirement, getShopDate, hasPermission } from '@books/ledger';
-import type { ChangeType, Requirement } from '@books/ledger';
+import {
+  getBackdatingRequirement,
+  getRequirement,
+  getShopDate,
+  hasPermission,
+} from '@books/ledger';
+import type { ChangeType, DocumentCollection, Requirement } from '@books/ledger';
 import { createContext, use } from 'react';
 import type { OpenShop, ShopIdentity } from './open-shop';
 import { getCurrentTime } from './sync-store';
@@ -15,6 +20,8 @@ export function createShopContextValue(
     syncNow,
     hasPermission: (requirement: Requirement) => hasPermission(member, requirement),
     canMakeChange: (type: ChangeType) => hasPermission(member, getRequirement(type)),
+    canBackdate: (collection: DocumentCollection) =>
+      hasPermission(member, getBackdatingRequirement(collection)),
     getToday: () => getShopDate(getCurrentTime(), shop.utcOffsetMinutes),
   };
 }

@@ -1,16 +1,16 @@
-import { deriveBooks, DOCUMENT_COLLECTIONS, getFields, isJsonEqual } from '@books/ledger';
+import { deriveBooks, DOCUMENT_COLLECTION_NAMES, getFields, isJsonEqual } from '@books/ledger';
 import type { AnyRecord, Books, Collection, RecordSet } from '@books/ledger';
 import type { PoolClient } from 'pg';
 import type { ScopedTransactionRunner } from '../postgres/scoped-transaction.ts';
 import { readCollection } from './read-collection.ts';
 
 /** These hold the facts. Some of their fields, such as costs and balances, are derived too. */
-const SOURCE_COLLECTIONS = [
+const SOURCE_COLLECTIONS: Collection[] = [
   'products',
   'customers',
   'suppliers',
-  ...Object.keys(DOCUMENT_COLLECTIONS),
-] as Collection[];
+  ...DOCUMENT_COLLECTION_NAMES,
+];
 const AUDITED_COLLECTIONS: Collection[] = [
   ...SOURCE_COLLECTIONS,
   'batches',

@@ -1,23 +1,21 @@
 // A refused sale, return or repayment still happened at the counter. It stays out of the books and
 // is held for the owner, who accepts or dismisses it.
 
+import { pick } from 'es-toolkit';
 import * as v from 'valibot';
 import type { Books } from '../books/books.ts';
-import { repaymentType } from '../document-types/repayment.ts';
-import { saleReturnType } from '../document-types/sale-return.ts';
-import { saleType } from '../document-types/sale.ts';
-import { createPostHandler } from '../documents/post-handler.ts';
 import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
 import type { Refusal } from '../refusal.ts';
+import { DOCUMENT_HANDLERS } from './document-handlers.ts';
 import type { ChangeHandler } from './handler.ts';
 import { idSchema } from './value-schemas.ts';
 
-export const HOLDABLE_HANDLERS = {
-  'sale.post': createPostHandler(saleType),
-  'saleReturn.post': createPostHandler(saleReturnType),
-  'repayment.post': createPostHandler(repaymentType),
-};
+const HOLDABLE_HANDLERS = pick(DOCUMENT_HANDLERS, [
+  'sale.post',
+  'saleReturn.post',
+  'repayment.post',
+]);
 
 export function isHoldable(type: string): type is keyof typeof HOLDABLE_HANDLERS {
   return Object.hasOwn(HOLDABLE_HANDLERS, type);

@@ -1,15 +1,14 @@
 import * as v from 'valibot';
-import { assertPermission } from '../changes/handler.ts';
 import {
   documentShape,
   idSchema,
   optionalTenderShape,
   signedMoneySchema,
 } from '../changes/value-schemas.ts';
-import { assertAdjustmentAmount } from '../documents/amount-checks.ts';
 import type { DocumentType } from '../documents/document-type.ts';
-import { createCredit, createDebit, normalizeTender } from '../documents/entries.ts';
+import { createCredit, createDebit } from '../documents/entries.ts';
 import { CUSTOMER_ADJUSTMENT_KINDS } from '../records/document-collections.ts';
+import { assertAdjustmentPermission, createAdjustmentFields } from './balance-adjustments.ts';
 
 const schema = v.object({
   ...documentShape,
@@ -19,7 +18,7 @@ const schema = v.object({
   amount: signedMoneySchema,
 });
 
-/** Changes a customer's balance without goods. Only `refund` moves money; the rest need the owner. */
+/** Changes a customer's balance without goods. */
 export const customerAdjustmentType: DocumentType<
   'customerAdjustments',
   v.InferOutput<typeof schema>
@@ -30,13 +29,11 @@ export const customerAdjustmentType: DocumentType<
 
   planLoad: (plan, data) => plan.requestRecord('customers', data.customerId),
 
-  createDocument(context, data, header) {
-    const { customerId, kind, amount } = data;
-    assertAdjustmentAmount(data);
-    if (kind === 'refund') return { ...header, ...normalizeTender(data), customerId, kind, amount };
-    assertPermission(context, 'owner');
-    return { ...header, customerId, kind, amount };
-  },
+  createDocument: (context, data, header) => ({
+    ...header,
+    ...createAdjustmentFields(context, data),
+    customerId: data.customerId,
+  }),
 
   listEntries(adjustment) {
     const { kind, amount } = adjustment;
@@ -54,7 +51,5 @@ export const customerAdjustmentType: DocumentType<
 
   getActivity: ({ amount }) => ({ kind: 'adjustment', amount }),
 
-  afterVoid(context, { kind }) {
-    if (kind !== 'refund') assertPermission(context, 'owner');
-  },
+  afterVoid: assertAdjustmentPermission,
 };

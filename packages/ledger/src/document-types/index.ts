@@ -1,4 +1,5 @@
 import type { AnyDocumentType } from '../documents/document-type.ts';
+import type { Requirement } from '../permissions.ts';
 import type { DocumentCollection } from '../records/document-collections.ts';
 import { adjustmentType } from './adjustment.ts';
 import { buyerRecordType } from './buyer-record.ts';
@@ -29,3 +30,7 @@ export const DOCUMENT_TYPES = {
   transfers: transferType,
   expenses: expenseType,
 } satisfies Record<DocumentCollection, AnyDocumentType>;
+
+export function getBackdatingRequirement(collection: DocumentCollection): Requirement {
+  return DOCUMENT_TYPES[collection].backdatingRequirement ?? 'owner';
+}

@@ -78,6 +78,8 @@ export const purchaseType: DocumentType<'purchases', PurchaseData> = {
     createCredit('money', purchase.paid, purchase),
     createCredit('payable', purchase.total - purchase.paid),
   ],
+
+  assertVoidable: assertBatchesUnconsumed,
 };
 
 function createLine(books: Books, line: PurchaseData['lines'][number], amount: number) {
@@ -92,7 +94,7 @@ function createLine(books: Books, line: PurchaseData['lines'][number], amount: n
   return { ...line, perPack, qty, amount };
 }
 
-export function assertBatchesUnconsumed(books: Books, purchaseId: string): void {
+function assertBatchesUnconsumed(books: Books, purchaseId: string): void {
   const purchase = books.get('purchases', purchaseId);
   const batches = new Map(books.list('batches').map((batch) => [batch.id, batch]));
   for (const [index, { qty }] of purchase.lines.entries()) {

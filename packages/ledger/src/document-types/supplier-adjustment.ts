@@ -1,15 +1,14 @@
 import * as v from 'valibot';
-import { assertPermission } from '../changes/handler.ts';
 import {
   documentShape,
   idSchema,
   optionalTenderShape,
   signedMoneySchema,
 } from '../changes/value-schemas.ts';
-import { assertAdjustmentAmount } from '../documents/amount-checks.ts';
 import type { DocumentType } from '../documents/document-type.ts';
-import { createCredit, createDebit, normalizeTender } from '../documents/entries.ts';
+import { createCredit, createDebit } from '../documents/entries.ts';
 import { SUPPLIER_ADJUSTMENT_KINDS } from '../records/document-collections.ts';
+import { assertAdjustmentPermission, createAdjustmentFields } from './balance-adjustments.ts';
 
 const schema = v.object({
   ...documentShape,
@@ -19,7 +18,7 @@ const schema = v.object({
   amount: signedMoneySchema,
 });
 
-/** Changes a supplier's balance without goods. Only `refund` moves money; the rest need the owner. */
+/** Changes a supplier's balance without goods. */
 export const supplierAdjustmentType: DocumentType<
   'supplierAdjustments',
   v.InferOutput<typeof schema>
@@ -30,13 +29,11 @@ export const supplierAdjustmentType: DocumentType<
 
   planLoad: (plan, data) => plan.requestRecord('suppliers', data.supplierId),
 
-  createDocument(context, data, header) {
-    const { supplierId, kind, amount } = data;
-    assertAdjustmentAmount(data);
-    if (kind === 'refund') return { ...header, ...normalizeTender(data), supplierId, kind, amount };
-    assertPermission(context, 'owner');
-    return { ...header, supplierId, kind, amount };
-  },
+  createDocument: (context, data, header) => ({
+    ...header,
+    ...createAdjustmentFields(context, data),
+    supplierId: data.supplierId,
+  }),
 
   listEntries(adjustment) {
     const { kind, amount } = adjustment;
@@ -52,7 +49,5 @@ export const supplierAdjustmentType: DocumentType<
 
   getActivity: ({ amount }) => ({ kind: 'adjustment', amount }),
 
-  afterVoid(context, { kind }) {
-    if (kind !== 'refund') assertPermission(context, 'owner');
-  },
+  afterVoid: assertAdjustmentPermission,
 };

@@ -21,10 +21,3 @@ export function assertRefundWithinTotal(refund: number, total: number): void {
     throw new RefusalError('refund_exceeds_total', `refund=${refund} exceeds total=${total}`);
   }
 }
-
-/** Only an opening balance is signed: a negative one is credit from before the app. */
-export function assertAdjustmentAmount({ kind, amount }: { kind: string; amount: number }): void {
-  if (amount === 0 || (amount < 0 && kind !== 'opening')) {
-    throw new RefusalError('invalid_change', `amount=${amount} is not valid for kind=${kind}`);
-  }
-}

@@ -54,6 +54,8 @@ export interface DocumentType<Name extends DocumentCollection, Data extends Docu
   applyLineCost?(document: Stored<Name>, line: StockLine): Stored<Name>;
   /** Returns what the owner's audit trail should say about the posting, if anything. */
   getActivity?(document: Stored<Name>): ActivityFacts | undefined;
+  /** Runs on up-to-date batches before a void, but not before a correction. May refuse. */
+  assertVoidable?(books: Books, documentId: string): void;
   /** Requests what `afterVoid` reads. */
   planVoid?(plan: LoadPlan, document: Stored<Name>): void;
   afterPost?(books: Books, document: Stored<Name>): void;

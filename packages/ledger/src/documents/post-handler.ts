@@ -2,20 +2,19 @@ import type { Books } from '../books/books.ts';
 import { markReferenced } from '../catalog/removal.ts';
 import { assertPermission } from '../changes/handler.ts';
 import type { ChangeHandler, PostContext } from '../changes/handler.ts';
+import { getBackdatingRequirement } from '../document-types/index.ts';
 import { hasPermission } from '../permissions.ts';
 import type { DocumentCollection, DocumentHeader } from '../records/document-collections.ts';
 import { getEntryId, getStockLineId } from '../records/ids.ts';
 import { RefusalError } from '../refusal.ts';
 import { recordActivity } from './activities.ts';
 import { getParty } from './document-type.ts';
-import type { AnyDocument, AnyDocumentType, DocumentData, DocumentType } from './document-type.ts';
+import type { AnyDocument, AnyDocumentType, DocumentData } from './document-type.ts';
 import { putDocument } from './entries.ts';
 import { postGoods } from './goods.ts';
 import { planVoid, voidDocument } from './void-handler.ts';
 
-export function createPostHandler<Name extends DocumentCollection, Data extends DocumentData>(
-  type: DocumentType<Name, Data>,
-): ChangeHandler<Data> {
+export function createPostHandler(type: AnyDocumentType): ChangeHandler<DocumentData> {
   return {
     schema: type.schema,
     requirement: type.requirement,
@@ -119,7 +118,7 @@ function recordBackdating(
   type: AnyDocumentType,
   header: DocumentHeader,
 ): void {
-  if (!hasPermission(context.member, type.backdatingRequirement ?? 'owner')) {
+  if (!hasPermission(context.member, getBackdatingRequirement(type.collection))) {
     throw new RefusalError(
       'backdating_not_allowed',
       `only the owner may set at=${header.at} on a document in ${type.collection}`,

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import type { Books } from '../books/books.ts';
 import type { LoadPlan } from '../books/load-plan.ts';
 import type { ChangeHandler, PostContext } from '../changes/handler.ts';
 import { idSchema } from '../changes/value-schemas.ts';
@@ -8,24 +7,20 @@ import { getStockLineId } from '../records/ids.ts';
 import { RefusalError } from '../refusal.ts';
 import { recordActivity } from './activities.ts';
 import { getParty } from './document-type.ts';
-import type { AnyDocument, AnyDocumentType, DocumentData, DocumentType } from './document-type.ts';
+import type { AnyDocument, AnyDocumentType } from './document-type.ts';
 import { putDocument } from './entries.ts';
 import { voidGoods } from './goods.ts';
 
-/** `assertBatches` is a check on current batches that binds a void but not a correction. */
-export function createVoidHandler<Name extends DocumentCollection, Data extends DocumentData>(
-  type: DocumentType<Name, Data>,
-  assertBatches?: (books: Books, documentId: string) => void,
-): ChangeHandler<{ id: string }> {
+export function createVoidHandler(type: AnyDocumentType): ChangeHandler<{ id: string }> {
   return {
     schema: v.object({ id: idSchema }),
     requirement: type.voidRequirement ?? type.requirement,
-    readsBatches: assertBatches !== undefined,
+    readsBatches: type.assertVoidable !== undefined,
     planLoad: (plan, { data }) => planVoid(plan, type, data.id),
     apply(context, { id }) {
       const document = context.books.get<DocumentCollection>(type.collection, id);
       if (document.status === 'void') return;
-      assertBatches?.(context.books, id);
+      type.assertVoidable?.(context.books, id);
       voidDocument(context, type, document);
       recordActivity(context, type.collection, id, { kind: 'void' });
     },

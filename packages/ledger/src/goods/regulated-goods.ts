@@ -15,6 +15,14 @@ export function getBuyerRequirement(products: readonly { kind: ProductKind }[]):
   return products.some(({ kind }) => KINDS_REQUIRING_BUYER.includes(kind)) ? 'name' : 'none';
 }
 
+export function isBuyerComplete(
+  buyer: { name?: string; hasIdNumber: boolean; crop?: string; purpose?: string },
+  requirement: BuyerRequirement,
+): boolean {
+  if (requirement === 'identity') return Boolean(buyer.hasIdNumber && buyer.crop && buyer.purpose);
+  return requirement === 'none' || Boolean(buyer.name);
+}
+
 const ID_NUMBER_PATTERN = /^[1-9]\d{5}(\d{4})(\d{2})(\d{2})\d{3}[\dX]$/;
 
 /** Checks the form, birth date and ISO 7064 MOD 11-2 check character of a resident ID number. */

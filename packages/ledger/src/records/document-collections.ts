@@ -228,3 +228,5 @@ export const DOCUMENT_COLLECTIONS = {
 };
 
 export type DocumentCollection = keyof typeof DOCUMENT_COLLECTIONS;
+
+export const DOCUMENT_COLLECTION_NAMES = Object.keys(DOCUMENT_COLLECTIONS) as DocumentCollection[];

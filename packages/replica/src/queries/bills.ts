@@ -1,9 +1,10 @@
 import type { SaleUnit, Visible } from '@books/ledger';
 import { uniqBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
-import { indexProducts, listActivePromotions, listProductsForBill } from './products.ts';
+import { PARTY_IDS_SQL } from './parties.ts';
+import { indexProducts, listProductsForBill } from './products.ts';
 import type { Product } from './products.ts';
-import { CUSTOMER_IDS_SQL } from './sales.ts';
+import { listActivePromotions } from './promotions.ts';
 import type { SearchOptions } from './search.ts';
 
 /** How many of a customer's newest sales are searched for their last prices. */
@@ -55,7 +56,7 @@ export async function listLastPrices(
             value ->> 'price' as price, max(at) as at
      from (
        select lines, at from sales
-       where customerId in (${CUSTOMER_IDS_SQL}) and status = 'posted'
+       where customerId in (${PARTY_IDS_SQL}) and status = 'posted'
        order by +at desc limit ${PRICE_HISTORY_SALE_COUNT}
      ), json_each(lines)
      where price > 0 group by productId, unit`,

@@ -1,12 +1,13 @@
-import { getBuyerRequirement, KINDS_REQUIRING_BUYER, LIMITS } from '@books/ledger';
+import { getBuyerRequirement, KINDS_REQUIRING_BUYER } from '@books/ledger';
 import type { BuyerRequirement, Visible } from '@books/ledger';
 import { groupBy, intersection } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { ALL_TIME } from './bounds.ts';
+import type { Customer } from './customers.ts';
+import type { Sale } from './sales.ts';
 
-type Sale = Visible<'sales'>;
 /** A sale, or a return that names none. */
 type BuyerSource = Pick<Sale, 'id' | 'original' | 'customerId'>;
-type Customer = Visible<'customers'>;
 export type BuyerRecord = Visible<'buyerRecords'>;
 
 /** A sale's buyer records merged, later over earlier, and laid over its customer. */
@@ -24,14 +25,6 @@ export interface SaleBuyerView {
   requirement: BuyerRequirement;
   /** The sale's products that require a buyer. */
   products: Visible<'products'>[];
-}
-
-export function isBuyerComplete(
-  buyer: Pick<Buyer, 'name' | 'hasIdNumber' | 'crop' | 'purpose'>,
-  requirement: BuyerRequirement,
-): boolean {
-  if (requirement === 'identity') return Boolean(buyer.hasIdNumber && buyer.crop && buyer.purpose);
-  return requirement === 'none' || Boolean(buyer.name);
 }
 
 /** Loads the buyers of `sales`, and returns a function that gives each one's. */
@@ -122,15 +115,15 @@ export async function listSalesMissingBuyer(
   { limit }: { limit: number },
 ): Promise<SaleBuyerView[]> {
   const sql = `select * from sales where id in (${INCOMPLETE_SALE_IDS_SQL}) order by at desc limit ?`;
-  const parameters = [0, LIMITS.timestamp, JSON.stringify(KINDS_REQUIRING_BUYER), limit];
+  const parameters = [ALL_TIME.from, ALL_TIME.to, JSON.stringify(KINDS_REQUIRING_BUYER), limit];
   return createViews(database, await database.listBySql('sales', sql, parameters));
 }
 
 /** Counts such sales of `productKinds` between the times `from` and `to`. */
 export async function countSalesMissingBuyer(
   database: ShopDatabase,
-  from = 0,
-  to: number = LIMITS.timestamp,
+  from = ALL_TIME.from,
+  to = ALL_TIME.to,
   productKinds = KINDS_REQUIRING_BUYER,
 ): Promise<number> {
   const [row] = await database.selectRows<{ saleCount: number }>(

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 import { getSyncState } from '../sync-state.ts';
+import { NO_LIMIT } from './bounds.ts';
 import type { Customer } from './customers.ts';
 
 const ORDER_SQL = {
@@ -10,7 +11,6 @@ const ORDER_SQL = {
   village: 'village nulls last, balance desc',
 };
 const OWING_SINCE_DATE = `date(owingSince / 1000 + (select utcOffsetMinutes * 60 from shops), 'unixepoch')`;
-const NO_LIMIT = -1;
 
 export type DebtorOrder = keyof typeof ORDER_SQL;
 

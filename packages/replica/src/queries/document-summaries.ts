@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 import { listProductIds, loadDocuments } from './documents.ts';
 import type { DocumentReference, TaggedDocument } from './documents.ts';
+import { indexParties } from './parties.ts';
 
 /** What a list of mixed documents shows of each one. */
 export interface DocumentSummary {
@@ -22,10 +23,7 @@ export async function addDocumentSummaries<Row extends DocumentReference>(
 ): Promise<(Row & { summary?: DocumentSummary })[]> {
   const { documents, products } = await loadDocuments(database, rows);
   const partyIds = uniq(Object.values(documents).map(getPartyId));
-  const parties = {
-    ...(await database.indexByIds('customers', partyIds)),
-    ...(await database.indexByIds('suppliers', partyIds)),
-  };
+  const parties = await indexParties(database, partyIds);
   return rows.map((row) => {
     const document = documents[row.documentId];
     const summary = document && {

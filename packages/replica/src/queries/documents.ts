@@ -1,4 +1,4 @@
-import type { DocumentCollection, Visible } from '@books/ledger';
+import type { DocumentCollection, Visible, VisibleRecords } from '@books/ledger';
 import { groupBy, keyBy, uniq } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 
@@ -34,8 +34,15 @@ export async function loadDocuments(
   };
 }
 
-export function listProductIds(document: TaggedDocument): string[] {
-  if (document.collection === 'transfers')
-    return [document.sourceProductId, document.targetProductId];
+export function listProductIds(document: VisibleRecords[DocumentCollection]): string[] {
+  if ('sourceProductId' in document) return [document.sourceProductId, document.targetProductId];
   return 'lines' in document ? document.lines.map((line) => line.productId) : [];
+}
+
+export function indexLineProducts(
+  database: ShopDatabase,
+  documents: { lines: { productId: string }[] }[],
+): Promise<ProductsById> {
+  const productIds = documents.flatMap(({ lines }) => lines.map((line) => line.productId));
+  return database.indexByIds('products', productIds);
 }

@@ -2,9 +2,8 @@ import { addDays, EXPIRY_WARNING_DAYS, isBatchExpired, listDrawnBatches } from '
 import type { Visible } from '@books/ledger';
 import { sumBy, uniqBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { NO_LIMIT } from './bounds.ts';
 import { listOpenBatches } from './products.ts';
-
-const NO_LIMIT = -1;
 
 export type ExpiringBatch = Visible<'batches'> & {
   expiresOn: string;

@@ -1,6 +1,7 @@
 import type { TimeRange } from '@books/ledger';
 import { groupBy, orderBy, sum, sumBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { NO_LIMIT } from './bounds.ts';
 import { addDocumentSummaries } from './document-summaries.ts';
 import type { DocumentSummary } from './document-summaries.ts';
 import type { DocumentReference } from './documents.ts';
@@ -65,7 +66,7 @@ function listSourceParts(
   database: ShopDatabase,
   source: FigureSource,
   { from, to }: TimeRange,
-  limit = -1,
+  limit = NO_LIMIT,
 ): Promise<FigureDocument[]> {
   const { sql, parameters } = createFromClause(source);
   const { amountSql, profitSql = 'null', qtySql = '0' } = source;

@@ -5,9 +5,9 @@ import type { ShopDatabase } from '../storage/shop-database.ts';
 import { loadBuyers } from './buyers.ts';
 import type { Buyer } from './buyers.ts';
 import { readHistoryPages } from './pages.ts';
+import type { Product } from './products.ts';
 
 type StockLine = Visible<'stockLines'>;
-type Product = Visible<'products'>;
 export type LedgerSide = 'purchases' | 'sales';
 
 export interface LedgerFilter {

@@ -2,6 +2,7 @@ import type { Visible } from '@books/ledger';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 import { loadDocuments } from './documents.ts';
 import type { ProductsById, TaggedDocument } from './documents.ts';
+import { listPartyIds } from './parties.ts';
 
 const ACCOUNTS = { customers: 'receivable', suppliers: 'payable' } as const;
 
@@ -15,17 +16,6 @@ export interface LedgerRow {
   /** The change in the party's balance, and the balance after it. A void row changes nothing. */
   change: number;
   balance: number;
-}
-
-/** Lists `partyId` and the ids of all customers merged into it. Documents keep their original id. */
-export async function listPartyIds(database: ShopDatabase, partyId: string): Promise<string[]> {
-  const rows = await database.selectRows<{ id: string }>(
-    `with recursive party(id) as (
-       select ? union select customers.id from customers join party on mergedIntoId = party.id
-     ) select id from party`,
-    [partyId],
-  );
-  return rows.map((row) => row.id);
 }
 
 /**
@@ -58,17 +48,4 @@ export async function listLedgerRows(
     if (entry.status === 'posted') balance -= row.change;
     return row;
   });
-}
-
-/** Lists a customer's newest sales, paid or not, including those of the records merged into it. */
-export async function listCustomerSales(database: ShopDatabase, customerId: string, limit: number) {
-  const sales = await database.listBySql(
-    'sales',
-    `select * from sales indexed by "sales(customerId, at)"
-     where customerId in (select value from json_each(?)) order by at desc limit ?`,
-    [JSON.stringify(await listPartyIds(database, customerId)), limit],
-  );
-  const productIds = sales.flatMap((sale) => sale.lines.map((line) => line.productId));
-  const products = await database.indexByIds('products', productIds);
-  return sales.map((sale) => ({ sale, products }));
 }

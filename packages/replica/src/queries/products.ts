@@ -113,7 +113,3 @@ export async function listOpenBatches(
     .sort(compareBatchOrder)
     .map((batch) => ({ ...batch, supplierName: suppliers[batch.supplierId ?? '']?.name }));
 }
-
-export function listActivePromotions(database: ShopDatabase): Promise<Visible<'promotions'>[]> {
-  return database.list('promotions', Q.where('active', true));
-}

@@ -1,4 +1,5 @@
 import type { Visible } from '@books/ledger';
+import { Q } from '@nozbe/watermelondb';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 
 export type Promotion = Visible<'promotions'>;
@@ -14,4 +15,8 @@ export function listPromotions(
     'select * from promotions order by "end" < ?, start desc, id limit ?',
     [today, limit],
   );
+}
+
+export function listActivePromotions(database: ShopDatabase): Promise<Promotion[]> {
+  return database.list('promotions', Q.where('active', true));
 }

@@ -4,10 +4,10 @@ import { normalizeSearchText } from '../storage/search-keys.ts';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 import { loadBuyers } from './buyers.ts';
 import type { Buyer } from './buyers.ts';
+import type { Product } from './products.ts';
 import type { SearchOptions } from './search.ts';
 
 type Batch = Visible<'batches'>;
-type Product = Visible<'products'>;
 
 /** All of a product's deliveries with one lot number, or a single delivery that has none. */
 export interface Lot {

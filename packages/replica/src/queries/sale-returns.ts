@@ -2,13 +2,10 @@ import { getReturnedQty } from '@books/ledger';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 import { getCustomer } from './customers.ts';
 import type { Customer } from './customers.ts';
+import { indexLineProducts } from './documents.ts';
+import { PARTY_IDS_SQL } from './parties.ts';
 import type { Product } from './products.ts';
-import {
-  CUSTOMER_IDS_SQL,
-  getSaleView,
-  indexDocumentCustomers,
-  indexLineProducts,
-} from './sales.ts';
+import { getSaleView, indexDocumentCustomers } from './sales.ts';
 import type { Sale, SaleReturn, SaleView } from './sales.ts';
 
 export interface SaleReturnView {
@@ -84,7 +81,7 @@ function listPostedSales(
   { customerId, productId = '', limit }: SoldLineFilter,
 ): Promise<Sale[]> {
   const matchCustomer = (column: string) =>
-    customerId ? `${column} in (${CUSTOMER_IDS_SQL})` : 'true';
+    customerId ? `${column} in (${PARTY_IDS_SQL})` : 'true';
   const condition = productId
     ? `id in (
          select documentId from stockLines

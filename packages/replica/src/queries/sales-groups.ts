@@ -1,5 +1,6 @@
 import type { TimeRange } from '@books/ledger';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { NO_LIMIT } from './bounds.ts';
 import type { Product } from './products.ts';
 import { SALES_LINES_SQL, SALES_TOTALS_SQL } from './sales-totals.ts';
 
@@ -52,7 +53,7 @@ export async function listSalesGroups(
   database: ShopDatabase,
   dimension: SalesDimension,
   { from, to }: TimeRange,
-  { order = 'total', limit = -1 }: { order?: SalesGroupOrder; limit?: number } = {},
+  { order = 'total', limit = NO_LIMIT }: { order?: SalesGroupOrder; limit?: number } = {},
 ): Promise<SalesGroup[]> {
   const { column, join, key, name, detail } = GROUPINGS[dimension];
   // Summing before the join reads each product or customer once, not once per line.

@@ -2,8 +2,11 @@ import type { TimeRange, Visible } from '@books/ledger';
 import { orderBy } from 'es-toolkit';
 import { normalizeSearchText } from '../storage/search-keys.ts';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { ALL_TIME } from './bounds.ts';
 import { getCustomer } from './customers.ts';
 import type { Customer } from './customers.ts';
+import { indexLineProducts } from './documents.ts';
+import { listPartyIds, PARTY_IDS_SQL } from './parties.ts';
 import type { Product } from './products.ts';
 import { searchRecords } from './search.ts';
 import type { SearchOptions } from './search.ts';
@@ -13,14 +16,6 @@ export type SaleReturn = Visible<'saleReturns'>;
 
 /** A search lists the documents of at most this many matching customers. */
 const MAX_MATCHED_CUSTOMERS = 500;
-const ALL_TIME: TimeRange = { from: 0, to: Number.MAX_SAFE_INTEGER };
-
-/** Selects the ids in the JSON array bound as `?1`, and the ids of customers merged into them. */
-export const CUSTOMER_IDS_SQL = `
-  with recursive family(id) as (
-    select value from json_each(?1)
-    union select customers.id from customers join family on mergedIntoId = family.id
-  ) select id from family`;
 
 export type JournalEntry = (
   { collection: 'sales'; document: Sale } | { collection: 'saleReturns'; document: SaleReturn }
@@ -43,7 +38,7 @@ export async function listSalesJournal(
     const condition = text
       ? `rowid in (select rowid from (
            select rowid, at from ${table}
-           where customerId in (${CUSTOMER_IDS_SQL}) and +at >= ?3 and +at < ?4
+           where customerId in (${PARTY_IDS_SQL}) and +at >= ?3 and +at < ?4
            union select rowid, at from ${table}
            where instr(receiptNumber, ?2) and +at >= ?3 and +at < ?4
            order by at desc limit ?5))`
@@ -84,6 +79,18 @@ async function findCustomerIds(database: ShopDatabase, search: string): Promise<
   return customers.map((customer) => customer.id);
 }
 
+/** Lists a customer's newest sales, paid or not, including those of the records merged into it. */
+export async function listCustomerSales(database: ShopDatabase, customerId: string, limit: number) {
+  const sales = await database.listBySql(
+    'sales',
+    `select * from sales indexed by "sales(customerId, at)"
+     where customerId in (select value from json_each(?)) order by at desc limit ?`,
+    [JSON.stringify(await listPartyIds(database, customerId)), limit],
+  );
+  const products = await indexLineProducts(database, sales);
+  return sales.map((sale) => ({ sale, products }));
+}
+
 export interface SaleView {
   sale: Sale;
   customer: Customer | undefined;
@@ -105,14 +112,6 @@ export async function getSaleView(
     products: await indexLineProducts(database, [sale]),
     returns: orderBy(returns, ['at'], ['asc']),
   };
-}
-
-export function indexLineProducts(
-  database: ShopDatabase,
-  documents: { lines: { productId: string }[] }[],
-): Promise<Record<string, Product>> {
-  const productIds = documents.flatMap(({ lines }) => lines.map((line) => line.productId));
-  return database.indexByIds('products', productIds);
 }
 
 export function indexDocumentCustomers(

@@ -18,8 +18,8 @@ export async function getShopBalances(database: ShopDatabase): Promise<ShopBalan
   return {
     customerDebt: customers.debt,
     customerCredit: customers.credit,
-    supplierDebt: suppliers?.owed ?? 0,
-    supplierPrepayment: suppliers?.prepaid ?? 0,
+    supplierDebt: suppliers.owed,
+    supplierPrepayment: suppliers.prepaid,
     stockValue: await getStockValue(database),
   };
 }

@@ -5,7 +5,7 @@ import { getCustomer } from './customers.ts';
 import type { Customer } from './customers.ts';
 import { loadDocuments } from './documents.ts';
 import type { ProductsById, TaggedDocument } from './documents.ts';
-import { listPartyIds } from './party-ledger.ts';
+import { listPartyIds } from './parties.ts';
 
 type Entry = Visible<'entries'>;
 

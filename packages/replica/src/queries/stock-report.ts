@@ -4,6 +4,7 @@
 import type { TimeRange } from '@books/ledger';
 import { sortBy, sumBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { ALL_TIME, NO_LIMIT } from './bounds.ts';
 import type { Product } from './products.ts';
 import { STOCK_FLOWS, sumStockFlows } from './stock-flows.ts';
 import type { StockFlow } from './stock-flows.ts';
@@ -31,7 +32,7 @@ export interface StockValueReport {
 export function listStockReportRows(
   database: ShopDatabase,
   { from, to }: TimeRange,
-  limit = -1,
+  limit = NO_LIMIT,
 ): Promise<StockReportRow[]> {
   // The unary plus keeps SQLite from scanning all history by the productId index to skip a sort.
   return database.selectRows(
@@ -75,10 +76,7 @@ export async function getStockValueReport(
 }
 
 /** Returns the value of all stock just before the instant `time`, or else its current value. */
-export async function getStockValue(
-  database: ShopDatabase,
-  time = Number.MAX_SAFE_INTEGER,
-): Promise<number> {
+export async function getStockValue(database: ShopDatabase, time = ALL_TIME.to): Promise<number> {
   const [row] = await database.selectRows<{ value: number }>(
     `select (select coalesce(sum(stockValue), 0) from products) + coalesce(sum(cost), 0) as value
      from stockLines where at >= ? and status = 'posted'`,

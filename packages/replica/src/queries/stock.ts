@@ -1,6 +1,9 @@
 import type { Visible } from '@books/ledger';
 import { Q } from '@nozbe/watermelondb';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { indexLineProducts } from './documents.ts';
+import { indexParties } from './parties.ts';
+import { SALES_AMOUNT_SQL, SALES_LINES_SQL } from './sales-totals.ts';
 
 /** A money figure is null when the member may not see it, or when there is nothing to sum. */
 interface StockOverview {
@@ -47,8 +50,8 @@ export async function getProductSales(
     `select coalesce(-sum(delta), 0) as qty,
             coalesce(sum(revenue), 0) as amount,
             iif(count(cost) = count(*), coalesce(sum(revenue - cost), 0), null) as profit
-     from (select delta, cost, iif(kind = 'sale', amount, -amount) as revenue from stockLines
-           where productId = ? and status = 'posted' and kind in ('sale', 'saleReturn'))`,
+     from (select delta, cost, ${SALES_AMOUNT_SQL} as revenue from stockLines l
+           where productId = ? and ${SALES_LINES_SQL})`,
     [productId],
   );
   return sales;
@@ -73,10 +76,7 @@ export async function listStockMovements(
     [productId, limit],
   );
   const partyIds = lines.map((line) => line.partyId);
-  const parties = {
-    ...(await database.indexByIds('customers', partyIds)),
-    ...(await database.indexByIds('suppliers', partyIds)),
-  };
+  const parties = await indexParties(database, partyIds);
   let stock = (await database.find('products', productId))?.stock ?? 0;
   return lines.map((line) => {
     const stockAfter = stock;
@@ -103,9 +103,7 @@ export async function listAdjustments(database: ShopDatabase, limit: number) {
 /** Reads an adjustment with the products of its lines. */
 export async function getAdjustment(database: ShopDatabase, id: string | undefined) {
   const adjustment = await database.find('adjustments', id);
-  if (!adjustment) return undefined;
-  const productIds = adjustment.lines.map((line) => line.productId);
-  return { adjustment, products: await database.indexByIds('products', productIds) };
+  return adjustment && { adjustment, products: await indexLineProducts(database, [adjustment]) };
 }
 
 /** Reads a transfer with its two products. */

@@ -1,6 +1,7 @@
 import type { VisibleRecords } from '@books/ledger';
 import { normalizeSearchText } from '../storage/search-keys.ts';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { listProductIds } from './documents.ts';
 import type { Product } from './products.ts';
 import type { Supplier } from './suppliers.ts';
 
@@ -80,10 +81,6 @@ export async function createDocumentViews<Name extends SupplierCollection>(
 
 function getSupplierId(document: VisibleRecords[SupplierCollection]): string {
   return document.supplierId;
-}
-
-export function listProductIds(document: VisibleRecords[SupplierCollection]): string[] {
-  return 'lines' in document ? document.lines.map(({ productId }) => productId) : [];
 }
 
 function hasLines(collection: SupplierCollection): boolean {

@@ -21,16 +21,14 @@ export interface SupplierTotals {
 }
 
 /** Archived suppliers count too, because archiving does not settle a balance. */
-export async function getSupplierTotals(
-  database: ShopDatabase,
-): Promise<SupplierTotals | undefined> {
+export async function getSupplierTotals(database: ShopDatabase): Promise<SupplierTotals> {
   const [totals] = await database.selectRows<SupplierTotals>(
     `select coalesce(sum(max(balance, 0)), 0) as owed,
        coalesce(sum(max(-balance, 0)), 0) as prepaid,
        coalesce(sum(archived), 0) as archivedCount
      from suppliers`,
   );
-  return totals;
+  return { owed: 0, prepaid: 0, archivedCount: 0, ...totals };
 }
 
 export async function hasOpeningBalance(

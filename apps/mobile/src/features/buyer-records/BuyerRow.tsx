@@ -1,5 +1,5 @@
+import { isBuyerComplete } from '@books/ledger';
 import type { BuyerRequirement } from '@books/ledger';
-import { isBuyerComplete } from '@books/replica/queries/buyers';
 import type { Buyer } from '@books/replica/queries/buyers';
 import { t } from '@lingui/core/macro';
 import { joinDetails } from '@/i18n/formats';

@@ -1,4 +1,5 @@
-import { getSaleBuyerView, isBuyerComplete } from '@books/replica/queries/buyers';
+import { isBuyerComplete } from '@books/ledger';
+import { getSaleBuyerView } from '@books/replica/queries/buyers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { getDocumentHref } from '@/features/documents/document-links';

@@ -18,7 +18,7 @@ import {
 } from '@/ui';
 import { NoCustomers } from '../customers/NoCustomers';
 import { printPage } from '../printing';
-import { useExport } from '../spreadsheets/export-workbook';
+import { useExport } from '../spreadsheets/use-export';
 import { useSlipContext } from '../statements/use-slip-context';
 import { buildCollectionPage } from './collection-page';
 import { getVillageLabel } from './debt-texts';

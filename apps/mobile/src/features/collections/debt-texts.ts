@@ -1,9 +1,8 @@
-import { formatMoney, getShopDate } from '@books/ledger';
+import { countDays, formatMoney, getShopDate } from '@books/ledger';
 import type { Visible } from '@books/ledger';
 import type { Debtor } from '@books/replica/queries/debtors';
 import { t } from '@lingui/core/macro';
 import { compact } from 'es-toolkit';
-import { countDays } from '../periods/periods';
 
 export function getVillageLabel(village: string | undefined): string {
   return village || t`No village`;

@@ -2,8 +2,9 @@ import { listMergedCustomers } from '@books/replica/queries/customers';
 import type { Customer } from '@books/replica/queries/customers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useSaveChanges, useShop, useShopQuery } from '@/shop';
-import { confirmAction, goBack, ListRow, Notice, RowCard, Sheet } from '@/ui';
+import { useArchiving } from '@/forms';
+import { useShop, useShopQuery } from '@/shop';
+import { goBack, ListRow, Notice, RowCard, Sheet } from '@/ui';
 import { getDocumentHref } from '../documents/document-links';
 
 /** A customer's rare actions. */
@@ -16,7 +17,7 @@ export function CustomerActionsSheet({
 }) {
   const { t } = useLingui();
   const { hasPermission, canMakeChange } = useShop();
-  const { saveChanges, error } = useSaveChanges();
+  const { removeRecord, restoreRecord, error } = useArchiving('customer', customer.id);
   const { id, balance, archived, hasDocuments } = customer;
   const mergedCustomers = useShopQuery(listMergedCustomers, id);
   const isOwner = hasPermission('owner');
@@ -32,21 +33,20 @@ export function CustomerActionsSheet({
   }
 
   async function removeCustomer(): Promise<void> {
-    const isConfirmed = await confirmAction({
+    const isRemoved = await removeRecord({
       title: hasDocuments ? t`Archive this customer?` : t`Delete this customer?`,
       message: hasDocuments
         ? t`They leave the customer list. Their ledger and balance are kept, and you can restore them.`
         : t`Nothing has been recorded for them. This cannot be undone.`,
       confirmLabel: removalLabel,
-      isDestructive: true,
     });
-    if (!isConfirmed || !(await saveChanges([{ type: 'customer.remove', data: { id } }]))) return;
+    if (!isRemoved) return;
     onClose();
     goBack();
   }
 
   async function restoreCustomer(): Promise<void> {
-    if (await saveChanges([{ type: 'customer.save', data: { id, archived: false } }])) onClose();
+    if (await restoreRecord()) onClose();
   }
 
   return (

@@ -20,7 +20,7 @@ import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { ContactFields } from './ContactFields';
 import { buildCustomerFields, createCustomerInputs, customerSchema } from './customer-form';
 import { getDueDateFieldProps } from './due-dates';
-import { listOpeningSideOptions, signOpeningAmount } from './opening-balance';
+import { listOpeningSideOptions, signOpeningAmount } from '../documents/opening-balance';
 
 export function CustomerEditScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -77,7 +77,7 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
               control={control}
               name="openingSide"
               label={t`Debt or prepayment`}
-              options={listOpeningSideOptions()}
+              options={listOpeningSideOptions('customers')}
             />
             <FormTextField
               control={control}

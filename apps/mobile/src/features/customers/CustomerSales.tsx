@@ -1,7 +1,7 @@
 import { formatMoney, getShopDate } from '@books/ledger';
 import type { Visible } from '@books/ledger';
 import type { ProductsById } from '@books/replica/queries/documents';
-import { listCustomerSales } from '@books/replica/queries/party-ledger';
+import { listCustomerSales } from '@books/replica/queries/sales';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';

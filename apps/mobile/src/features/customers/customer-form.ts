@@ -10,7 +10,7 @@ import {
   optionalMoneyInput,
   phoneInput,
 } from '@/forms';
-import { openingSideInput } from './opening-balance';
+import { openingSideInput } from '../documents/opening-balance';
 
 export const contactSchema = object({
   name: createRequiredTextInput(),

@@ -3,8 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { string } from 'yup';
 import { getCurrentTime, useShop } from '@/shop';
-
-const EARLIEST_DATE = '2000-01-01';
+import { isSelectableDate } from '../periods/periods';
 
 /** The date of a new document, or of the correction of `replaced`. */
 export function useDocumentDate(replaced?: { at: number }) {
@@ -17,10 +16,8 @@ export function useDocumentDate(replaced?: { at: number }) {
     /** A browser's date field accepts typed dates outside its bounds. */
     dateInput: string()
       .required()
-      .test(
-        'range',
-        t`Pick a date from 2000 to today`,
-        (date) => date >= EARLIEST_DATE && date <= getToday(),
+      .test('range', t`Pick a date from 2000 to today`, (date) =>
+        isSelectableDate(date, getToday()),
       ),
     dateFieldProps: {
       label: t`Date`,

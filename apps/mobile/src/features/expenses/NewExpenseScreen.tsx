@@ -60,7 +60,7 @@ function ExpenseForm({ replaced }: { replaced?: Expense }) {
         </Column>
         <TenderField control={control} name="tender" />
       </Card>
-      <DocumentFields control={control} canBackdate />
+      <DocumentFields control={control} collection="expenses" />
     </FormScreen>
   );
 }

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsHistoryComplete } from '@/features/spreadsheets/DownloadNotice';
-import { exportWorkbook, useExport } from '@/features/spreadsheets/export-workbook';
+import { exportWorkbook } from '@/features/spreadsheets/export-workbook';
 import type { PagedWorksheet, Worksheet } from '@/features/spreadsheets/export-workbook';
 import { Button, Notice, Row, Text } from '@/ui';
+import { useExport } from '../spreadsheets/use-export';
 import { printWorksheet } from './print-worksheet';
 
 /** About 200 pages. The print service lays all of them out in memory. */

@@ -1,13 +1,6 @@
-import { getDayStart } from '@books/ledger';
 import type { DateRange } from '@books/ledger';
-import { i18n } from '@lingui/core';
-import { formatDayHeading } from '@/i18n/formats';
+import { formatDate, formatDayHeading } from '@/i18n/formats';
 import type { CalendarUnit } from './periods';
-
-/** Formats the chosen parts of a date in the app's language. */
-export function formatDate(date: string, parts: Intl.DateTimeFormatOptions): string {
-  return i18n.date(new Date(getDayStart(date, 0)), { ...parts, timeZone: 'UTC' });
-}
 
 /** Formats both dates in full: `2026-03-01 ~ 2026-03-31`, or one date for a single day. */
 export function formatDateRange({ start, end }: DateRange): string {

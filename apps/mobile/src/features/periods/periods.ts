@@ -1,8 +1,7 @@
 import {
   addDays,
   addMonths,
-  DAY_MS,
-  getDayStart,
+  countDays,
   getMonthStart,
   getYearStart,
   isValidDate,
@@ -40,10 +39,6 @@ export function findCalendarUnit(
   return [preferredUnit, ...CALENDAR_UNITS].find((unit) =>
     isEqual(getCalendarPeriod(unit, period.start, today), period),
   );
-}
-
-export function countDays({ start, end }: DateRange): number {
-  return (getDayStart(end, 0) - getDayStart(start, 0)) / DAY_MS + 1;
 }
 
 /** Returns the adjacent period: one `unit` away or, without a unit, of the same length. */

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { Button, Notice, Sheet } from '@/ui';
 import type { IconName } from '@/ui';
-import { useExport } from '../spreadsheets/export-workbook';
+import { useExport } from '../spreadsheets/use-export';
 
 export interface ShareOption {
   icon: IconName;

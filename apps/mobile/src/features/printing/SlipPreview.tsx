@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { usePreferences } from '@/preferences';
 import { Button, Notice, Row } from '@/ui';
-import { useExport } from '../spreadsheets/export-workbook';
+import { useExport } from '../spreadsheets/use-export';
 import { PaperChoice } from './PaperChoice';
 import type { PaperPreference } from './PaperChoice';
 import { printPage } from './print-page';

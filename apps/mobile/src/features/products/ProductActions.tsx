@@ -1,9 +1,10 @@
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import { useArchiving } from '@/forms';
 import { formatStock } from '@/i18n/formats';
-import { useSaveChanges, useShop } from '@/shop';
-import { Button, confirmAction, goBack, ListRow, Notice, Row, RowCard } from '@/ui';
+import { useShop } from '@/shop';
+import { Button, goBack, ListRow, Notice, Row, RowCard } from '@/ui';
 
 export function StockButtons({ product }: { product: Product }) {
   const { t } = useLingui();
@@ -32,18 +33,12 @@ export function StockButtons({ product }: { product: Product }) {
 export function ArchivedNotice({ product }: { product: Product }) {
   const { t } = useLingui();
   const { canMakeChange } = useShop();
-  const { saveChanges, error } = useSaveChanges();
+  const { restoreRecord, error } = useArchiving('product', product.id);
   return (
     <Notice tone="muted" message={t`This product is archived, so lists and bills do not offer it.`}>
       <Notice message={error} />
       {canMakeChange('product.save') && (
-        <Button
-          variant="plain"
-          label={t`Restore product`}
-          onPress={() =>
-            saveChanges([{ type: 'product.save', data: { id: product.id, archived: false } }])
-          }
-        />
+        <Button variant="plain" label={t`Restore product`} onPress={restoreRecord} />
       )}
     </Notice>
   );
@@ -51,7 +46,7 @@ export function ArchivedNotice({ product }: { product: Product }) {
 
 export function ProductActions({ product }: { product: Product }) {
   const { t } = useLingui();
-  const { saveChanges, error } = useSaveChanges();
+  const { removeRecord, error } = useArchiving('product', product.id);
   const { id, name, hasDocuments } = product;
   const canReturn = useShop().canMakeChange('purchaseReturn.post');
   const stock = formatStock(product.stock, product);
@@ -71,8 +66,7 @@ export function ProductActions({ product }: { product: Product }) {
   const removal = hasDocuments ? archiving : deletion;
 
   async function removeProduct() {
-    if (!(await confirmAction({ ...removal, isDestructive: true }))) return;
-    if (await saveChanges([{ type: 'product.remove', data: { id } }])) goBack();
+    if (await removeRecord(removal)) goBack();
   }
 
   if (product.archived) return null;

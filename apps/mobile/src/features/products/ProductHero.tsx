@@ -1,7 +1,7 @@
 import { formatMoney, getBestOffer, getUnitPrice, isLowStock } from '@books/ledger';
 import type { SaleUnit } from '@books/ledger';
-import { listActivePromotions } from '@books/replica/queries/products';
 import type { Product } from '@books/replica/queries/products';
+import { listActivePromotions } from '@books/replica/queries/promotions';
 import { useLingui } from '@lingui/react/macro';
 import { formatStock, getUnitName } from '@/i18n/formats';
 import { useShopQuery, useToday, useVisibility } from '@/shop';

@@ -1,6 +1,6 @@
 import { getBestOffer } from '@books/ledger';
-import { listActivePromotions } from '@books/replica/queries/products';
 import type { Product } from '@books/replica/queries/products';
+import { listActivePromotions } from '@books/replica/queries/promotions';
 import type { ReactElement } from 'react';
 import { useShopQuery, useToday } from '@/shop';
 import { RecordList } from '@/ui';

@@ -11,7 +11,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useDiscardGuard, useValidatedForm } from '@/forms';
-import { useSaveChanges, useShop, useShopQueryResult } from '@/shop';
+import { useSaveChanges, useShopQueryResult } from '@/shop';
 import { Button, ListRow, RowCard, Screen } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
 import { createSettlementInputs } from '../documents/settlement';
@@ -59,7 +59,6 @@ function ReturnForm({ sources, supplierId }: { sources: ReturnSources; supplierI
   const { t } = useLingui();
   const { purchase } = sources;
   const replaced = sources.replaced?.document;
-  const isOwner = useShop().hasPermission('owner');
   const { saveChanges, error } = useSaveChanges();
   const { defaultDate, dateInput, getDocumentTime } = useDocumentDate(replaced);
   const [id] = useState(randomUUID);
@@ -117,7 +116,7 @@ function ReturnForm({ sources, supplierId }: { sources: ReturnSources; supplierI
         <SupplierField control={control} name="supplierId" />
       )}
       <ReturnLines control={control} canChooseProducts={!purchase} />
-      <DocumentFields control={control} canBackdate={isOwner} />
+      <DocumentFields control={control} collection="purchaseReturns" />
       {validValues && (
         <SettlementSheet
           total={total}

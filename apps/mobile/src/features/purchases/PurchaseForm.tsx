@@ -116,7 +116,7 @@ export function PurchaseForm({
           hint={t`Added to the total, and spread over the goods’ cost.`}
         />
       </Card>
-      <DocumentFields control={control} canBackdate />
+      <DocumentFields control={control} collection="purchases" />
       {validValues && (
         <SettlementSheet
           total={total}

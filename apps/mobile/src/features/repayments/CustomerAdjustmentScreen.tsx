@@ -1,3 +1,4 @@
+import { getAdjustmentRequirement } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useRecord, useShop } from '@/shop';
@@ -20,7 +21,7 @@ export function CustomerAdjustmentScreen() {
       collection="customerAdjustments"
       document={adjustment}
       title={getBalanceChangeName(kind)}
-      isLocked={kind !== 'refund' && !hasPermission('owner')}
+      isLocked={!hasPermission(getAdjustmentRequirement(kind))}
     >
       <DocumentCustomer customerId={customerId} />
       <AmountCard

@@ -2,7 +2,6 @@ import { CUSTOMER_ADJUSTMENT_KINDS, formatMoneyInput, parseMoney } from '@books/
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { FormChipChoice, FormScreen, FormTextField, useChangeForm } from '@/forms';
-import { useShop } from '@/shop';
 import { Card } from '@/ui';
 import { CustomerField } from '../customers/CustomerField';
 import { CustomerFormLoader } from '../customers/CustomerFormLoader';
@@ -11,7 +10,7 @@ import {
   getOpeningSide,
   listOpeningSideOptions,
   signOpeningAmount,
-} from '../customers/opening-balance';
+} from '../documents/opening-balance';
 import { useBalanceWithout } from '../customers/use-balance-without';
 import { DocumentFields } from '../documents/DocumentFields';
 import { getBalanceChangeName } from '../documents/ledger-descriptions';
@@ -35,7 +34,6 @@ function AdjustmentForm({
   replaced,
 }: CustomerFormProps<'customerAdjustments'>) {
   const { t } = useLingui();
-  const { hasPermission } = useShop();
   const parameters = useLocalSearchParams<{ kind?: string }>();
   const kind =
     replaced?.kind ??
@@ -77,7 +75,7 @@ function AdjustmentForm({
             control={control}
             name="side"
             label={t`Debt or prepayment`}
-            options={listOpeningSideOptions()}
+            options={listOpeningSideOptions('customers')}
           />
         )}
         <FormTextField
@@ -97,7 +95,7 @@ function AdjustmentForm({
           />
         )}
       </Card>
-      <DocumentFields control={control} canBackdate={hasPermission('owner')} />
+      <DocumentFields control={control} collection="customerAdjustments" />
     </FormScreen>
   );
 }

@@ -2,7 +2,6 @@ import { formatMoney, formatMoneyInput, parseMoney } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { FormChipChoice, FormScreen, FormTextField } from '@/forms';
-import { useShop } from '@/shop';
 import { Card, Chip, Row } from '@/ui';
 import { CustomerField } from '../customers/CustomerField';
 import { CustomerFormLoader } from '../customers/CustomerFormLoader';
@@ -19,7 +18,6 @@ export function NewRepaymentScreen() {
 
 function RepaymentForm(props: CustomerFormProps<'repayments'>) {
   const { t } = useLingui();
-  const { hasPermission } = useShop();
   const { kind } = useLocalSearchParams<{ kind?: string }>();
   const isPrepayment = props.replaced?.prepayment ?? kind === 'prepayment';
   const { form, debt, canForgive } = useRepaymentForm(props, isPrepayment);
@@ -72,7 +70,7 @@ function RepaymentForm(props: CustomerFormProps<'repayments'>) {
           options={listTenderOptions()}
         />
       </Card>
-      <DocumentFields control={control} canBackdate={hasPermission('owner')} />
+      <DocumentFields control={control} collection="repayments" />
     </FormScreen>
   );
 }

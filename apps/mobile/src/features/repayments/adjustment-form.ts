@@ -3,7 +3,7 @@ import type { Visible } from '@books/ledger';
 import { i18n } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 import { positiveMoneyInput } from '@/forms';
-import { openingSideInput } from '../customers/opening-balance';
+import { openingSideInput } from '../documents/opening-balance';
 
 type AdjustmentKind = Visible<'customerAdjustments'>['kind'];
 

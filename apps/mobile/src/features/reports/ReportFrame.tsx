@@ -8,7 +8,8 @@ import type { ScreenProps } from '@/ui';
 import { formatDateRange } from '../periods/format-period';
 import { PeriodPicker } from '../periods/PeriodPicker';
 import { ProfitToggle } from '../settings/ProfitToggle';
-import { exportWorkbook, useExport } from '../spreadsheets/export-workbook';
+import { exportWorkbook } from '../spreadsheets/export-workbook';
+import { useExport } from '../spreadsheets/use-export';
 import type { Worksheet } from '../spreadsheets/worksheet';
 import { IncompleteNotice, useIncompleteMessage } from './IncompleteNotice';
 

@@ -1,5 +1,5 @@
-import { DOCUMENT_COLLECTIONS } from '@books/ledger';
-import type { DateRange, DocumentCollection } from '@books/ledger';
+import { DOCUMENT_COLLECTION_NAMES } from '@books/ledger';
+import type { DateRange } from '@books/ledger';
 import { DAY_CLOSE_ACCOUNTS } from '@books/replica/queries/day-close';
 import type { Figure } from '@books/replica/queries/figure-sources';
 import { PROFIT_LINES } from '@books/replica/queries/net-profit';
@@ -30,7 +30,7 @@ const FIGURE_SCHEMAS = [
   object({
     report: createReportSchema('dayClose'),
     account: string().oneOf(DAY_CLOSE_ACCOUNTS).required(),
-    collection: string().oneOf(Object.keys(DOCUMENT_COLLECTIONS) as DocumentCollection[]),
+    collection: string().oneOf(DOCUMENT_COLLECTION_NAMES),
     tender: string(),
     createdBy: string(),
   }),

@@ -16,7 +16,7 @@ import type { ReturnFormOptions, ReturnFormState } from './use-return-form';
 
 export function ReturnForm(options: ReturnFormOptions) {
   const { t } = useLingui();
-  const { shop, hasPermission } = useShop();
+  const { shop, canBackdate } = useShop();
   const { customer, source, replaced } = options;
   const state = useReturnForm(options);
   const { control, formState, error, submit } = state.form;
@@ -62,7 +62,7 @@ export function ReturnForm(options: ReturnFormOptions) {
       <RefundCard {...state} />
       <Card>
         <FormTextField control={control} name="note" label={t`Note`} />
-        {hasPermission('owner') && (
+        {canBackdate('saleReturns') && (
           <FormDateField
             {...state.dateFieldProps}
             control={control}

@@ -6,11 +6,12 @@ import { router } from 'expo-router';
 import { useShop } from '@/shop';
 import { Button, Card, ListRow, Notice, RowCard, Screen, Section, Text } from '@/ui';
 import { DownloadNotice, useIsHistoryComplete } from './DownloadNotice';
-import { exportWorkbook, useExport } from './export-workbook';
+import { exportWorkbook } from './export-workbook';
 import { createCatalogSheet } from './export/catalog-sheets';
 import { listShopSheets } from './export/shop-workbook';
 import { useSheetOptions } from './export/use-sheet-options';
 import { KIND_LABELS } from './import-kinds';
+import { useExport } from './use-export';
 
 export function SpreadsheetsScreen() {
   const { t } = useLingui();

@@ -1,6 +1,3 @@
-import { t } from '@lingui/core/macro';
-import { useState } from 'react';
-import { useSingleFlight } from '@/forms';
 import { createFileName } from '@/platform/file-name';
 import { saveFile } from '@/platform/files';
 import type { PagedWorksheet, Worksheet } from './worksheet';
@@ -26,19 +23,4 @@ export async function exportWorkbook(
   const { writeWorkbook } = require('./write-workbook') as typeof WorkbookWriter;
   const name = createFileName(fileName, 'xlsx');
   await saveFile({ name, bytes: writeWorkbook(sheets), ...XLSX_TYPE });
-}
-
-/** Runs an export or a print, and tracks its progress and its translated error. */
-export function useExport() {
-  const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState<string>();
-  const runExport = useSingleFlight(async (action: () => Promise<unknown>) => {
-    setIsBusy(true);
-    setError(undefined);
-    await action().catch(() =>
-      setError(t`The file could not be made. Free some space and try again.`),
-    );
-    setIsBusy(false);
-  });
-  return { runExport, isBusy, error };
 }

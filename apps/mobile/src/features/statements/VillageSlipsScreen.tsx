@@ -18,7 +18,7 @@ import { printPage } from '../printing';
 import { PaperChoice } from '../printing/PaperChoice';
 import type { Slip } from '../printing/slip';
 import { buildSlipPage } from '../printing/slip-page';
-import { useExport } from '../spreadsheets/export-workbook';
+import { useExport } from '../spreadsheets/use-export';
 import { HistoryGate } from './HistoryGate';
 import { buildIouSlip } from './iou-slip';
 import { buildStatementSlip } from './statement-slip';

@@ -2,14 +2,19 @@ import type { Visible } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { FormChipChoice, FormScreen, FormTextField, useChangeForm } from '@/forms';
-import { useRecord, useShop } from '@/shop';
+import { useRecord } from '@/shop';
 import { Card } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
+import {
+  getOpeningSide,
+  listOpeningSideOptions,
+  openingSideInput,
+  signOpeningAmount,
+} from '../documents/opening-balance';
 import { TenderField } from '../documents/TenderField';
 import { useAmountDocument } from '../documents/use-amount-document';
 import { describeAdjustmentKind } from './adjustment-kinds';
 import type { AdjustmentKind } from './adjustment-kinds';
-import { directionInput, getSignedBalance, listDirectionOptions } from './opening-balance';
 import { SupplierField, supplierInput } from './SupplierField';
 
 interface AdjustmentFormProps {
@@ -38,17 +43,16 @@ export function NewSupplierAdjustmentScreen() {
 
 function AdjustmentForm({ kind, supplierId, replaced }: AdjustmentFormProps) {
   const { t } = useLingui();
-  const isOwner = useShop().hasPermission('owner');
   const { schema, defaultValues, buildData, onSaved } = useAmountDocument(
     'supplierAdjustments',
     replaced,
   );
-  const direction = (replaced?.amount ?? 0) < 0 ? 'prepaid' : 'owed';
+  const side = getOpeningSide(replaced?.amount ?? 0);
   const form = useChangeForm({
-    schema: schema.shape({ supplierId: supplierInput, direction: directionInput }),
-    defaultValues: { ...defaultValues, supplierId, direction },
+    schema: schema.shape({ supplierId: supplierInput, side: openingSideInput }),
+    defaultValues: { ...defaultValues, supplierId, side },
     buildChanges(values, id) {
-      const amount = getSignedBalance(values.direction, values.amount);
+      const amount = signOpeningAmount(values.amount, values.side);
       const data = { ...buildData(values, id), kind, supplierId: values.supplierId, amount };
       return [{ type: 'supplierAdjustment.post', data }];
     },
@@ -64,14 +68,14 @@ function AdjustmentForm({ kind, supplierId, replaced }: AdjustmentFormProps) {
         {kind === 'opening' && (
           <FormChipChoice
             control={control}
-            name="direction"
+            name="side"
             label={t`This amount is`}
-            options={listDirectionOptions()}
+            options={listOpeningSideOptions('suppliers')}
           />
         )}
         {kind === 'refund' && <TenderField control={control} name="tender" />}
       </Card>
-      <DocumentFields control={control} canBackdate={isOwner} />
+      <DocumentFields control={control} collection="supplierAdjustments" />
     </FormScreen>
   );
 }

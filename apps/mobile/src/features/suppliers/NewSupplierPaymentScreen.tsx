@@ -3,7 +3,7 @@ import type { Visible } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { FormScreen, FormTextField, useChangeForm } from '@/forms';
-import { useRecord, useShop, useVisibility } from '@/shop';
+import { useRecord, useVisibility } from '@/shop';
 import { Button, Card, Notice } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
 import { TenderField } from '../documents/TenderField';
@@ -27,7 +27,6 @@ export function NewSupplierPaymentScreen() {
 
 function PaymentForm({ supplierId, replaced }: { supplierId: string; replaced?: Payment }) {
   const { t } = useLingui();
-  const isOwner = useShop().hasPermission('owner');
   const { schema, defaultValues, buildData, onSaved } = useAmountDocument(
     'supplierPayments',
     replaced,
@@ -70,7 +69,7 @@ function PaymentForm({ supplierId, replaced }: { supplierId: string; replaced?: 
         />
         <TenderField control={control} name="tender" />
       </Card>
-      <DocumentFields control={control} canBackdate={isOwner} />
+      <DocumentFields control={control} collection="supplierPayments" />
     </FormScreen>
   );
 }

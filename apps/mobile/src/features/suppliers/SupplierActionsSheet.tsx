@@ -1,8 +1,9 @@
 import type { Supplier } from '@books/replica/queries/suppliers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useSaveChanges, useShop } from '@/shop';
-import { confirmAction, goBack, ListRow, Notice, RowCard, Sheet } from '@/ui';
+import { useArchiving } from '@/forms';
+import { useShop } from '@/shop';
+import { goBack, ListRow, Notice, RowCard, Sheet } from '@/ui';
 
 export function SupplierActionsSheet({
   supplier,
@@ -13,7 +14,7 @@ export function SupplierActionsSheet({
 }) {
   const { t } = useLingui();
   const isOwner = useShop().hasPermission('owner');
-  const { saveChanges, error } = useSaveChanges();
+  const { removeRecord, error } = useArchiving('supplier', supplier.id);
   const { id, hasDocuments, archived } = supplier;
   const removal = hasDocuments
     ? {
@@ -33,8 +34,7 @@ export function SupplierActionsSheet({
   }
 
   async function removeSupplier() {
-    if (!(await confirmAction({ ...removal, isDestructive: true }))) return;
-    if (!(await saveChanges([{ type: 'supplier.remove', data: { id } }]))) return;
+    if (!(await removeRecord(removal))) return;
     onClose();
     goBack();
   }
@@ -71,7 +71,7 @@ export function SupplierActionsSheet({
         />
         {!archived && (
           <ListRow
-            icon={hasDocuments ? 'archive-outline' : 'trash-can-outline'}
+            icon={hasDocuments ? 'archive-outline' : 'delete-outline'}
             tone="danger"
             title={removal.confirmLabel}
             onPress={removeSupplier}

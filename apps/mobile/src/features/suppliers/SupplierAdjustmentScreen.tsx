@@ -1,3 +1,4 @@
+import { getAdjustmentRequirement } from '@books/ledger';
 import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
@@ -11,7 +12,7 @@ import { getSupplierBalanceLabel, SupplierLink } from './SupplierRow';
 export function SupplierAdjustmentScreen() {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isOwner = useShop().hasPermission('owner');
+  const { hasPermission } = useShop();
   const { isCostVisible } = useVisibility();
   const result = useShopQueryResult(
     getSupplierDocument<'supplierAdjustments'>,
@@ -27,7 +28,7 @@ export function SupplierAdjustmentScreen() {
       collection={collection}
       document={adjustment}
       title={describeAdjustmentKind(kind).name}
-      isLocked={kind !== 'refund' && !isOwner}
+      isLocked={!hasPermission(getAdjustmentRequirement(kind))}
     >
       <AmountCard
         label={kind === 'opening' && amount ? getSupplierBalanceLabel(amount) : t`Amount`}

@@ -6,10 +6,10 @@ import {
 import type { SupplierDocumentFilter } from '@books/replica/queries/supplier-documents';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { formatDate } from '@/i18n/formats';
 import { useShop, useShopQuery, useVisibility } from '@/shop';
 import { EmptyState, Money, RecordList, Section, usePageLimit } from '@/ui';
 import type { Option } from '@/ui';
-import { formatDate } from '../periods/format-period';
 import { SupplierDocumentRow } from './SupplierDocumentRow';
 
 export type ListedCollection = 'purchases' | 'purchaseReturns' | 'supplierPayments';

@@ -1,5 +1,5 @@
 import { formatMoney, getShopDate } from '@books/ledger';
-import { listProductIds } from '@books/replica/queries/supplier-documents';
+import { listProductIds } from '@books/replica/queries/documents';
 import type { SupplierDocumentView } from '@books/replica/queries/supplier-documents';
 import { t } from '@lingui/core/macro';
 import { uniq } from 'es-toolkit';

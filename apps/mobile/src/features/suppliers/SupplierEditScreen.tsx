@@ -20,15 +20,19 @@ import {
 } from '@/forms';
 import { useRecord, useShop, useShopQuery } from '@/shop';
 import { Card } from '@/ui';
+import {
+  listOpeningSideOptions,
+  openingSideInput,
+  signOpeningAmount,
+} from '../documents/opening-balance';
 import { useDocumentDate } from '../documents/use-document-date';
-import { directionInput, getSignedBalance, listDirectionOptions } from './opening-balance';
 
 const schema = object({
   name: createRequiredTextInput(),
   phone: phoneInput,
   note: noteInput,
   openingAmount: optionalMoneyInput,
-  direction: directionInput,
+  side: openingSideInput,
 });
 
 export function SupplierEditScreen() {
@@ -49,17 +53,17 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
       phone: original?.phone ?? '',
       note: original?.note ?? '',
       openingAmount: '',
-      direction: 'owed',
+      side: 'owed',
       date: defaultDate,
     },
-    buildChanges({ name, phone, note, openingAmount, direction, date }, newId) {
+    buildChanges({ name, phone, note, openingAmount, side, date }, newId) {
       const supplierId = original?.id ?? newId;
       const fields = pickChangedFields({ name, phone: phone || null, note }, original);
       const changes: ChangeInput[] = [
         { type: 'supplier.save', data: { id: supplierId, ...fields } },
       ];
       if (openingAmount) {
-        const amount = getSignedBalance(direction, openingAmount);
+        const amount = signOpeningAmount(openingAmount, side);
         const at = getDocumentTime(date);
         changes.push({
           type: 'supplierAdjustment.post',
@@ -100,9 +104,9 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
             <>
               <FormChipChoice
                 control={control}
-                name="direction"
+                name="side"
                 label={t`This amount is`}
-                options={listDirectionOptions()}
+                options={listOpeningSideOptions('suppliers')}
               />
               <FormDateField control={control} name="date" {...dateFieldProps} />
             </>

@@ -3,7 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { compact } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useRecord, useSaveChanges, useShop, useVisibility } from '@/shop';
+import { useArchiving } from '@/forms';
+import { useRecord, useShop, useVisibility } from '@/shop';
 import {
   Button,
   Card,
@@ -119,16 +120,10 @@ function BalanceCard({ supplier: { name, balance, phone, note } }: { supplier: S
 
 function ArchivedNotice({ supplierId }: { supplierId: string }) {
   const { t } = useLingui();
-  const { saveChanges, error } = useSaveChanges();
+  const { restoreRecord, error } = useArchiving('supplier', supplierId);
   return (
     <Notice tone={error ? 'danger' : 'muted'} message={error ?? t`This supplier is archived.`}>
-      <Button
-        variant="plain"
-        label={t`Restore`}
-        onPress={() =>
-          saveChanges([{ type: 'supplier.save', data: { id: supplierId, archived: false } }])
-        }
-      />
+      <Button variant="plain" label={t`Restore`} onPress={restoreRecord} />
     </Notice>
   );
 }

@@ -1,4 +1,4 @@
-import type { DocumentCollection } from '@books/ledger';
+import { findDocumentCollection } from '@books/ledger';
 import { i18n } from '@lingui/core';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
@@ -16,8 +16,9 @@ const SUBJECT_NAMES: Record<string, MessageDescriptor> = {
 
 export function getChangeName(changeType: string): string {
   const [subject = '', action] = changeType.split('.');
+  const collection = findDocumentCollection(changeType);
   const subjectName = SUBJECT_NAMES[subject];
-  if (subjectName) return i18n._(subjectName);
-  const documentName = getDocumentName(`${subject}s` as DocumentCollection);
+  if (!collection) return subjectName ? i18n._(subjectName) : changeType;
+  const documentName = getDocumentName(collection);
   return action === 'void' ? t`Void: ${documentName}` : documentName;
 }

@@ -8,7 +8,7 @@ import { useBillEditor } from './bill-editor';
 /** Edits the bill directly, so that closing the sheet loses nothing. */
 export function NotesSheet() {
   const { t } = useLingui();
-  const { hasPermission } = useShop();
+  const { canBackdate } = useShop();
   const { bill, date, defaultDate, setBillFields, closeSheet } = useBillEditor();
   const { dateFieldProps } = useDocumentDate();
   return (
@@ -30,7 +30,7 @@ export function NotesSheet() {
         value={bill.collectedBy ?? ''}
         onChangeText={(name) => setBillFields({ collectedBy: name || undefined })}
       />
-      {hasPermission('owner') && (
+      {canBackdate('sales') && (
         <DateField
           {...dateFieldProps}
           value={date}

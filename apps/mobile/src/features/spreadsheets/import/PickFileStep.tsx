@@ -1,10 +1,11 @@
 import type { ImportKind } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { Button, ListRow, Monogram, Notice, RowCard, Screen } from '@/ui';
-import { exportWorkbook, useExport } from '../export-workbook';
+import { exportWorkbook } from '../export-workbook';
 import { createTemplateSheet } from '../export/catalog-sheets';
 import { useSheetOptions } from '../export/use-sheet-options';
 import { KIND_LABELS } from '../import-kinds';
+import { useExport } from '../use-export';
 import type { ImportSource } from './use-import-preview';
 
 export function PickFileStep({ kind, source }: { kind: ImportKind; source: ImportSource }) {

@@ -4,7 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { useState } from 'react';
 import { getApiClient } from '@/account/api';
-import { useSingleFlight } from '@/forms';
+import { useAsyncAction } from '@/forms';
 import { readPickedFile } from '@/platform/files';
 import { useShop } from '@/shop';
 import { describeFileError, getFileTooLargeMessage } from './problem-messages';
@@ -23,19 +23,14 @@ export type ImportSource = ReturnType<typeof useImportPreview>;
 export function useImportPreview(kind: ImportKind) {
   const { shop } = useShop();
   const [loaded, setLoaded] = useState<{ file: PickedFile; preview: ImportPreview }>();
-  const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState<string>();
-  const showError = (cause: unknown) => setError(describeFileError(cause));
+  const { runAction, isBusy, error, setError } = useAsyncAction(describeFileError);
 
-  const loadPreview = useSingleFlight(async (file: PickedFile, query: string) => {
-    setIsBusy(true);
-    setError(undefined);
-    const path = `/shops/${shop.id}/imports/${kind}${query}`;
-    await getApiClient()
-      .request<ImportPreview>({ path, body: file.bytes, timeoutMs: TIMEOUT_MS })
-      .then((preview) => setLoaded({ file, preview }), showError);
-    setIsBusy(false);
-  });
+  const loadPreview = (file: PickedFile, query: string) =>
+    runAction(async () => {
+      const path = `/shops/${shop.id}/imports/${kind}${query}`;
+      const request = { path, body: file.bytes, timeoutMs: TIMEOUT_MS };
+      setLoaded({ file, preview: await getApiClient().request<ImportPreview>(request) });
+    });
 
   async function loadAsset(asset: DocumentPickerAsset | undefined) {
     if (!asset) return;
@@ -47,7 +42,7 @@ export function useImportPreview(kind: ImportKind) {
   function pickFile(): Promise<void> {
     return getDocumentAsync({ base64: false })
       .then(({ assets }) => loadAsset(assets?.[0]))
-      .catch(showError);
+      .catch((cause: unknown) => setError(describeFileError(cause)));
   }
 
   async function selectSheet(sheetIndex: number) {

@@ -46,7 +46,7 @@ interface AdjustmentFormProps {
 
 function AdjustmentForm({ replaced, products, lines }: AdjustmentFormProps) {
   const { t } = useLingui();
-  const { hasPermission } = useShop();
+  const { canBackdate } = useShop();
   const { defaultDate, dateFieldProps, getDocumentTime } = useDocumentDate(replaced);
   const defaultValues: AdjustmentInputs = {
     kind: replaced?.kind ?? 'loss',
@@ -115,7 +115,7 @@ function AdjustmentForm({ replaced, products, lines }: AdjustmentFormProps) {
           )}
         </Card>
       )}
-      {hasPermission('owner') && (
+      {canBackdate('adjustments') && (
         <Card>
           <FormDateField control={control} name="date" {...dateFieldProps} />
         </Card>

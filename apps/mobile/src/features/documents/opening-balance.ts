@@ -1,3 +1,4 @@
+import type { PartyCollection } from '@books/replica/queries/party-ledger';
 import { t } from '@lingui/core/macro';
 import { string } from 'yup';
 import type { Option } from '@/ui';
@@ -7,10 +8,11 @@ type OpeningSide = 'debt' | 'credit';
 
 export const openingSideInput = string<OpeningSide>().required();
 
-export function listOpeningSideOptions(): Option<OpeningSide>[] {
+export function listOpeningSideOptions(collection: PartyCollection): Option<OpeningSide>[] {
+  const isCustomer = collection === 'customers';
   return [
-    { value: 'debt', label: t`Owes` },
-    { value: 'credit', label: t`In credit` },
+    { value: 'debt', label: isCustomer ? t`Owes` : t`We owe` },
+    { value: 'credit', label: isCustomer ? t`In credit` : t`Advance to supplier` },
   ];
 }
 

@@ -1,0 +1,37 @@
+// What customer adjustments and supplier adjustments have in common.
+
+import { assertPermission } from '../changes/handler.ts';
+import type { PostContext } from '../changes/handler.ts';
+import { normalizeTender } from '../documents/entries.ts';
+import type { Requirement } from '../permissions.ts';
+import type { Stored } from '../records/collections.ts';
+import type { Tender } from '../records/document-collections.ts';
+import { RefusalError } from '../refusal.ts';
+
+type AdjustmentKind = Stored<'customerAdjustments' | 'supplierAdjustments'>['kind'];
+
+/** Returns what posting or voiding this `kind` demands in addition to its change type's requirement. */
+export function getAdjustmentRequirement(kind: AdjustmentKind): Requirement {
+  return kind === 'refund' ? 'member' : 'owner';
+}
+
+export function assertAdjustmentPermission(
+  context: PostContext,
+  { kind }: { kind: AdjustmentKind },
+): void {
+  assertPermission(context, getAdjustmentRequirement(kind));
+}
+
+/** Checks `data` and returns the fields to store. Only a refund moves money, and so has a tender. */
+export function createAdjustmentFields<Kind extends AdjustmentKind>(
+  context: PostContext,
+  data: Partial<Tender> & { kind: Kind; amount: number },
+) {
+  const { kind, amount } = data;
+  // Only an opening balance is signed: a negative one is credit from before the app.
+  if (amount === 0 || (amount < 0 && kind !== 'opening')) {
+    throw new RefusalError('invalid_change', `amount=${amount} is not valid for kind=${kind}`);
+  }
+  assertAdjustmentPermission(context, data);
+  return kind === 'refund' ? { ...normalizeTender(data), kind, amount } : { kind, amount };
+}
