@@ -1,3 +1,4 @@
+import { globSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -8,7 +9,11 @@ import { createTestDatabase, TestServer } from '../../../../test/support/test-se
 
 const readFixture = (fileName) => readFile(path.join(import.meta.dirname, fileName), 'utf8');
 
-describe.each(['format-1'])('a database in %s', (name) => {
+const FIXTURE_NAMES = globSync('*.sql', { cwd: import.meta.dirname }).map(
+  (file) => path.parse(file).name,
+);
+
+describe.each(FIXTURE_NAMES)('a database in %s', (name) => {
   let server, state, owner;
 
   beforeAll(async () => {

@@ -1,6 +1,6 @@
 // Writes a dump of a small shop in the current format, and what its device would remember.
 // Run it once for each release that adds a migration, and never regenerate a released fixture:
-//   node apps/server/test/stored-formats/generate.ts <name>
+//   npm run fixture:server -- format-2
 
 import { execFileSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
