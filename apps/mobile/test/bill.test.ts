@@ -37,6 +37,18 @@ describe('lines', () => {
     expect(pricing.lines.map((line) => line.amount)).toEqual([toFen(80.5), toFen(4), 0]);
   });
 
+  test('a gift comes from the lot that was chosen for its product', () => {
+    const lines = [
+      { ...packLine, batchId: 'unexpired' },
+      { ...packLine, fixedOffer: GIFT_OFFER },
+    ];
+
+    expect(buildBill({}, lines).lines.map((line) => line.batchId)).toEqual([
+      'unexpired',
+      'unexpired',
+    ]);
+  });
+
   test('stepping down from less than one unit removes the line', () => {
     const bill = buildBill({}, [{ ...createLine(product, 'loose'), qty: toQty(0.5) }]);
 
@@ -152,8 +164,13 @@ describe('correction', () => {
     });
   });
 
-  test('the debt of the corrected sale is not counted twice', () => {
-    expect(getPriorBalance({ id: 'farmer', balance: toFen(115) }, sale)).toBe(toFen(100));
+  test.each([
+    ['its customer', 'farmer'],
+    ['the customer that it was merged into', 'mergeTarget'],
+  ])('the debt of the corrected sale is not counted twice for %s', (_, id) => {
+    const customer = { id, balance: toFen(115) };
+
+    expect(getPriorBalance(customer, { sale, customer })).toBe(toFen(100));
   });
 });
 

@@ -10,13 +10,14 @@ export function useDraft<Draft>(key: string, createDraft: () => Draft) {
   const { database } = useShop().replica;
   const [emptyDraft] = useState(createDraft);
   const [draft, setDraft] = useState<Draft>();
+  const [readError, setReadError] = useState<unknown>();
   const latestDraft = useRef(emptyDraft);
 
   useEffect(() => {
-    void database.getSetting<Draft>(key).then((stored = emptyDraft) => {
+    database.getSetting<Draft>(key).then((stored = emptyDraft) => {
       latestDraft.current = stored;
       setDraft(stored);
-    });
+    }, setReadError);
   }, [database, key, emptyDraft]);
 
   function updateDraft(update: (current: Draft) => Draft): void {
@@ -26,5 +27,7 @@ export function useDraft<Draft>(key: string, createDraft: () => Draft) {
     database.putSetting(key, latestDraft.current).catch(noop);
   }
 
+  // As with a failed query, the route's error boundary shows the failure and offers a retry.
+  if (readError) throw readError;
   return { draft, updateDraft };
 }

@@ -28,12 +28,12 @@ export interface ReturnFormOptions {
 }
 
 export function useReturnForm({ customer, source, replaced, product }: ReturnFormOptions) {
-  const { defaultDate, dateFieldProps, getDocumentTime } = useDocumentDate(replaced);
+  const { defaultDate, dateInput, dateFieldProps, getDocumentTime } = useDocumentDate(replaced);
   const replacedCredit = replaced ? replaced.total - replaced.refund : 0;
   const priorBalance = customer && customer.balance + replacedCredit;
 
   const form = useChangeForm<ReturnInputs, typeof returnSchema>({
-    schema: returnSchema,
+    schema: returnSchema.shape({ date: dateInput }),
     defaultValues: {
       lines: product ? [createTypedLineInputs(product)] : listInitialLines(source, replaced),
       refund: replaced && customer ? formatMoneyInput(replaced.refund) : '',

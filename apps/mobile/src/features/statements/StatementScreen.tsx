@@ -1,5 +1,6 @@
 import { getTimeRange } from '@books/ledger';
 import type { DateRange } from '@books/ledger';
+import type { ShopDatabase } from '@books/replica';
 import { getStatement } from '@books/replica/queries/statements';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
@@ -21,20 +22,35 @@ export function StatementScreen() {
   return (
     <Screen title={t`Statement`} toolbar={<PeriodPicker value={period} onChange={setPeriod} />}>
       <HistoryGate>
-        <StatementPreview period={period} />
+        <StatementPreview selectedPeriod={period} />
       </HistoryGate>
     </Screen>
   );
 }
 
-function StatementPreview({ period }: { period: DateRange }) {
+/** Returns `period` too, because the previous result stays on screen while the next one loads. */
+async function loadStatement(
+  database: ShopDatabase,
+  customerId: string | undefined,
+  period: DateRange,
+  utcOffsetMinutes: number,
+) {
+  const statement = await getStatement(
+    database,
+    customerId,
+    getTimeRange(period, utcOffsetMinutes),
+  );
+  return statement && { statement, period };
+}
+
+function StatementPreview({ selectedPeriod }: { selectedPeriod: DateRange }) {
   const { t } = useLingui();
   const { customerId } = useLocalSearchParams<{ customerId?: string }>();
   const context = useSlipContext();
-  const range = getTimeRange(period, context.shop.utcOffsetMinutes);
-  const result = useShopQueryResult(getStatement, customerId, range);
-  const statement = result?.value;
-  if (!statement) return result && <NoCustomers isFiltered />;
+  const { utcOffsetMinutes } = context.shop;
+  const result = useShopQueryResult(loadStatement, customerId, selectedPeriod, utcOffsetMinutes);
+  if (!result?.value) return result && <NoCustomers isFiltered />;
+  const { statement, period } = result.value;
   const slip = buildStatementSlip(statement, period, context);
   const fileName = `${slip.title} ${statement.customer.name} ${period.end}`;
   return (

@@ -4,6 +4,7 @@ import { getPriceList, listLastPrices } from '@books/replica/queries/bills';
 import type { PriceList } from '@books/replica/queries/bills';
 import { getCustomer } from '@books/replica/queries/customers';
 import type { Product } from '@books/replica/queries/products';
+import { getSaleView } from '@books/replica/queries/sales';
 import type { Sale } from '@books/replica/queries/sales';
 import { sumBy } from 'es-toolkit';
 import { createContext, use, useState } from 'react';
@@ -42,6 +43,7 @@ export function useCreateBillEditor({ initialBill, replaced, onChange }: BillEdi
   const date = bill.date ?? defaultDate;
   const priceList = useShopQuery(getPriceList, listProductIds(bill)) ?? EMPTY_PRICE_LIST;
   const customer = useShopQuery(getCustomer, bill.customerId);
+  const replacedView = useShopQuery(getSaleView, replaced?.id);
   const lastPrices = useShopQuery(listLastPrices, customer?.id);
   const pricing = priceBill(bill, priceList, date);
 
@@ -57,7 +59,7 @@ export function useCreateBillEditor({ initialBill, replaced, onChange }: BillEdi
     ...state,
     replaced,
     customer,
-    priorBalance: getPriorBalance(customer, replaced),
+    priorBalance: getPriorBalance(customer, replacedView),
     defaultDate,
     date,
     pricing,

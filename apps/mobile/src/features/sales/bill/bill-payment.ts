@@ -1,5 +1,5 @@
 import type { Customer } from '@books/replica/queries/customers';
-import type { Sale } from '@books/replica/queries/sales';
+import type { SaleView } from '@books/replica/queries/sales';
 import { t } from '@lingui/core/macro';
 import { optionalMoneyInput } from '@/forms/field-schemas';
 import { parseInput } from '@/forms/parse-input';
@@ -52,12 +52,16 @@ export function getCashAmount(bill: Bill, { paid, secondAmount }: BillPayment): 
   return firstCash + (bill.secondPayment?.tender === 'cash' ? secondAmount : 0);
 }
 
-/** Returns the balance that a bill adds to. It excludes the debt of a sale that the bill corrects. */
+/**
+ * Returns the balance that a bill adds to. It excludes the debt of a sale that the bill corrects,
+ * which a merge may have moved to another customer than the sale's `customerId`.
+ */
 export function getPriorBalance(
   customer: Customer | undefined,
-  replaced: Sale | undefined,
+  replaced: Pick<SaleView, 'sale' | 'customer'> | undefined,
 ): number {
   if (!customer) return 0;
-  const replacedDebt = replaced?.customerId === customer.id ? replaced.total - replaced.paid : 0;
+  const replacedDebt =
+    replaced?.customer?.id === customer.id ? replaced.sale.total - replaced.sale.paid : 0;
   return customer.balance - replacedDebt;
 }

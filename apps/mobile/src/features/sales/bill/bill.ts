@@ -63,12 +63,16 @@ export function createLine(
   return { productId: id, perPack, unit, qty: getUnitSize(unit, perPack) };
 }
 
-/** Replaces the line that has the same `key`, or appends one without. A `qty` of 0 removes it. */
+/**
+ * Replaces the line that has the same `key`, or appends one without. A `qty` of 0 removes it.
+ * A lot is chosen for a product, so an appended line takes that of the product's other lines.
+ */
 export function putLine(bill: Bill, line: NewBillLine): Bill {
   const key = line.key ?? Math.max(0, ...bill.lines.map((other) => other.key)) + 1;
+  const { batchId } = bill.lines.find((other) => other.productId === line.productId) ?? line;
   const lines =
     line.key === undefined
-      ? [...bill.lines, { ...line, key }]
+      ? [...bill.lines, { ...line, key, batchId }]
       : bill.lines.map((other) => (other.key === key ? { ...line, key } : other));
   return { ...bill, lines: lines.filter(({ qty }) => qty > 0) };
 }

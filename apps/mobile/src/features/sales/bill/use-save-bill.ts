@@ -2,12 +2,14 @@ import { formatMoney, getTimeOnDate } from '@books/ledger';
 import { getPriceList } from '@books/replica/queries/bills';
 import { getCustomer } from '@books/replica/queries/customers';
 import type { Customer } from '@books/replica/queries/customers';
+import { getSaleView } from '@books/replica/queries/sales';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { useSingleFlight } from '@/forms';
+import { parseInput, useSingleFlight } from '@/forms';
 import { getCurrentTime, useShop } from '@/shop';
 import { confirmAction } from '@/ui';
 import { buildBuyerChanges } from '../../buyer-records/buyer-form';
+import { useDocumentDate } from '../../documents/use-document-date';
 import { confirmExpiredGoods } from '../../expiry/confirm-expired-goods';
 import { listProductIds } from './bill';
 import type { Bill } from './bill';
@@ -27,6 +29,7 @@ export interface SaveBillOptions {
 export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: SaveBillOptions) {
   const { shop, replica } = useShop();
   const { database } = replica;
+  const { dateInput } = useDocumentDate();
   const { replaced, defaultDate, saveChanges, setSaveError } = editor;
 
   // The rendered figures can lag behind the last tap, so the bill is priced again here.
@@ -35,17 +38,19 @@ export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: S
     const date = bill.date ?? defaultDate;
     const pricing = priceBill(bill, priceList, date);
     const payment = parsePayment(bill, pricing.total, settlement);
+    const dateError = bill.date && parseInput(dateInput, bill.date).error;
     const error =
       pricing.lines.length === 0
         ? t`Add a product first.`
-        : (payment.paidError ?? payment.secondAmountError);
+        : (payment.paidError ?? payment.secondAmountError ?? dateError);
     setSaveError(error);
     if (error) return false;
     if (!replaced && !(await confirmExpiredGoods(database, bill.lines, date))) return false;
 
     const customer = await getCustomer(database, bill.customerId);
     const unpaid = pricing.total - payment.paid;
-    const newBalance = getPriorBalance(customer, replaced) + unpaid;
+    const replacedView = await getSaleView(database, replaced?.id);
+    const newBalance = getPriorBalance(customer, replacedView) + unpaid;
     if (customer && unpaid > 0 && !(await confirmNewBalance(customer, newBalance))) return false;
 
     const data = {

@@ -47,7 +47,7 @@ interface AdjustmentFormProps {
 function AdjustmentForm({ replaced, products, lines }: AdjustmentFormProps) {
   const { t } = useLingui();
   const { canBackdate } = useShop();
-  const { defaultDate, dateFieldProps, getDocumentTime } = useDocumentDate(replaced);
+  const { defaultDate, dateInput, dateFieldProps, getDocumentTime } = useDocumentDate(replaced);
   const defaultValues: AdjustmentInputs = {
     kind: replaced?.kind ?? 'loss',
     replaces: replaced?.id,
@@ -56,7 +56,7 @@ function AdjustmentForm({ replaced, products, lines }: AdjustmentFormProps) {
     lines,
   };
   const form = useChangeForm({
-    schema: adjustmentSchema,
+    schema: adjustmentSchema.shape({ date: dateInput }),
     defaultValues,
     buildChanges: ({ date, ...values }, id) => [
       {
