@@ -11,7 +11,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { fillDemoShop } from '../../dev/demo/fill-shop.ts';
 import { generateDemoChanges } from '../../dev/demo/generate-changes.ts';
 import { createDemoShop } from '../support/demo-shop.ts';
-import { runNaiveModel, summarizeRecords } from '../support/naive-model.ts';
+import { runNaiveModel, summarizeRecords } from '../support/naive-model/index.ts';
 import { TestServer } from '../support/test-server.ts';
 
 const getDate = (time) => getShopDate(time, DEFAULT_UTC_OFFSET_MINUTES);

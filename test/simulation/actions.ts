@@ -56,7 +56,7 @@ function toggleNetwork({ random }, phone) {
   phone.isOnline = random.nextBoolean(0.6);
 }
 
-function passTime(simulation) {
+function advanceTime(simulation) {
   const { random, phones } = simulation;
   const duration =
     random.nextInteger(1, 3) * random.pickItem([10 * MINUTE_MS, HOUR_MS, HOUR_MS, DAY_MS]);
@@ -65,7 +65,7 @@ function passTime(simulation) {
   for (const phone of phones.filter(() => random.nextBoolean())) phone.monotonicTime += duration;
 }
 
-function jumpClock({ random }, phone) {
+function shiftDeviceClock({ random }, phone) {
   phone.clockError = generateClockError(random);
   phone.hasClockJumped = true;
 }
@@ -110,8 +110,8 @@ const ACTION_WEIGHTS = [
   [syncPhone, 10],
   [deliverDuplicate, 2],
   [toggleNetwork, 4],
-  [passTime, 5],
-  [jumpClock, 2],
+  [advanceTime, 5],
+  [shiftDeviceClock, 2],
   [killApp, 2],
   [breakStorage, 4],
   [expireSignIn, 1],

@@ -7,7 +7,7 @@ import {
   redactRecord,
 } from '@books/ledger';
 import { compact, keyBy, sortBy } from 'es-toolkit';
-import { runNaiveModel, summarizeRecords } from '../support/naive-model.ts';
+import { runNaiveModel, summarizeRecords } from '../support/naive-model/index.ts';
 import { listPhoneRecords } from './user-inputs.ts';
 
 export function assertEndConditions(simulation) {

@@ -5,10 +5,10 @@ import { Simulation } from './simulation.ts';
 const SEED_COUNT = 200;
 const SEEDS_PER_TEST = 10;
 
-async function runSeeds(seeds, plantFault) {
+async function runSeeds(seeds, injectFault) {
   for (const seed of seeds) {
     const simulation = new Simulation(seed);
-    plantFault?.(simulation);
+    injectFault?.(simulation);
     await simulation.runToEnd().catch((cause) => {
       throw new Error(`seed=${seed} failed: ${cause.message}`, { cause });
     });
@@ -21,7 +21,7 @@ function wrapMethod(target, name, wrapper) {
   target[name] = (...parameters) => wrapper(original, ...parameters);
 }
 
-const runWithFault = (plantFault) => runSeeds(range(SEEDS_PER_TEST), plantFault);
+const runWithFault = (injectFault) => runSeeds(range(SEEDS_PER_TEST), injectFault);
 
 for (const seeds of chunk(range(SEED_COUNT), SEEDS_PER_TEST)) {
   test(`seeds ${seeds[0]} to ${seeds.at(-1)} meet the end conditions`, async () => {
@@ -38,7 +38,7 @@ test('a seed always gives the same books', async () => {
 });
 
 test('a pull that leaves out tombstones is caught', async () => {
-  const plantFault = ({ server }) =>
+  const injectFault = ({ server }) =>
     wrapMethod(server, 'handleRequest', async (handleRequest, request) => {
       const response = await handleRequest(request);
       const { records } = response;
@@ -46,23 +46,23 @@ test('a pull that leaves out tombstones is caught', async () => {
       return response;
     });
 
-  await expect(runWithFault(plantFault)).rejects.toThrow("differ from the server's");
+  await expect(runWithFault(injectFault)).rejects.toThrow("differ from the server's");
 });
 
 test('a server that does not re-cost after a late change is caught', async () => {
-  const withoutHistory = (request) => ({
+  const omitHistory = (request) => ({
     ...request,
     stock: request.stock.map(({ productId }) => ({ productId, since: Infinity })),
   });
-  const plantFault = ({ server }) =>
+  const injectFault = ({ server }) =>
     wrapMethod(server.shopStore, 'runTransaction', (runTransaction, shopId, action) =>
       runTransaction(shopId, (transaction) => {
-        wrapMethod(transaction, 'readRecords', (read, request) => read(withoutHistory(request)));
+        wrapMethod(transaction, 'readRecords', (read, request) => read(omitHistory(request)));
         return action(transaction);
       }),
     );
 
-  await expect(runWithFault(plantFault)).rejects.toThrow('the server differs from the model');
+  await expect(runWithFault(injectFault)).rejects.toThrow('the server differs from the model');
 });
 
 test('a repayment that is posted twice is caught', async () => {
@@ -71,7 +71,7 @@ test('a repayment that is posted twice is caught', async () => {
     id: change.data.id,
     data: { ...change.data, id: change.id },
   });
-  const plantFault = ({ server }) =>
+  const injectFault = ({ server }) =>
     wrapMethod(server, 'handleRequest', async (handleRequest, request) => {
       const repayments = request.body?.changes?.filter(({ type }) => type === 'repayment.post');
       if (repayments)
@@ -79,11 +79,11 @@ test('a repayment that is posted twice is caught', async () => {
       return handleRequest(request);
     });
 
-  await expect(runWithFault(plantFault)).rejects.toThrow('was never confirmed');
+  await expect(runWithFault(injectFault)).rejects.toThrow('was never confirmed');
 });
 
 test('a phone that keeps no applied changes to refill a restore is caught', async () => {
-  function plantFault({ phones }) {
+  function injectFault({ phones }) {
     for (const { storage } of phones) {
       wrapMethod(storage, 'executeScript', (executeScript, sql) =>
         executeScript(
@@ -93,5 +93,5 @@ test('a phone that keeps no applied changes to refill a restore is caught', asyn
     }
   }
 
-  await expect(runWithFault(plantFault)).rejects.toThrow('is lost');
+  await expect(runWithFault(injectFault)).rejects.toThrow('is lost');
 });

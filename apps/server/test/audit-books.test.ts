@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { runAudit } from '../../../test/support/server-process.ts';
 import { TestServer } from '../../../test/support/test-server.ts';
-import { generateHistory } from './random-history.ts';
+import { generateHistory } from '../../../test/support/random-history.ts';
 import { seedEveryCollection } from './sample-shop.ts';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 6);

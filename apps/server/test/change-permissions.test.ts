@@ -70,9 +70,9 @@ const RULES = [
   ['transfer.void', 'manageProducts'],
   ['expense.post', 'owner'],
   ['expense.void', 'owner'],
-].map(([type, needs, fields = {}, refusalCode = 'permission_denied']) => ({
+].map(([type, requirement, fields = {}, refusalCode = 'permission_denied']) => ({
   type,
-  needs,
+  requirement,
   fields,
   refusalCode,
 }));
@@ -134,10 +134,10 @@ async function collectOutcomes(createInputs) {
   return outcomes;
 }
 
-function getExpectedOutcomes(needs, refusalCode) {
-  const allowedNames = needs === 'owner' ? ['owner'] : ['owner', 'all', needs];
+function getExpectedOutcomes(requirement, refusalCode) {
+  const allowedNames = requirement === 'owner' ? ['owner'] : ['owner', 'all', requirement];
   return mapValues(members, (_member, name) =>
-    needs === 'anyone' || allowedNames.includes(name) ? 'accepted' : refusalCode,
+    requirement === 'anyone' || allowedNames.includes(name) ? 'accepted' : refusalCode,
   );
 }
 
@@ -146,11 +146,11 @@ test('the rules cover every change type', () => {
 });
 
 test.each(RULES)(
-  '$type with $fields needs $needs',
-  async ({ type, needs, fields, refusalCode }) => {
+  '$type with $fields needs $requirement',
+  async ({ type, requirement, fields, refusalCode }) => {
     const outcomes = await collectOutcomes(() => prepareInputs(type, fields));
 
-    expect(outcomes).toEqual(getExpectedOutcomes(needs, refusalCode));
+    expect(outcomes).toEqual(getExpectedOutcomes(requirement, refusalCode));
   },
 );
 

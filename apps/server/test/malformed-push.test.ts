@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { buildChange } from '../../../test/support/change-builders.ts';
 import { runAudit } from '../../../test/support/server-process.ts';
 import { TestServer } from '../../../test/support/test-server.ts';
-import { generateHistory } from './random-history.ts';
+import { generateHistory } from '../../../test/support/random-history.ts';
 import { buildPromotion } from './sample-shop.ts';
 
 const SEED = Number(process.env.SEED ?? 1);

@@ -9,7 +9,7 @@ import {
   buildProduct,
   buildSale,
 } from '../../../test/support/change-builders.ts';
-import { runNaiveModel, summarizeRecords } from '../../../test/support/naive-model.ts';
+import { runNaiveModel, summarizeRecords } from '../../../test/support/naive-model/index.ts';
 import { generateCatalog, generateInput } from '../../../test/support/random-changes.ts';
 import { TestServer } from '../../../test/support/test-server.ts';
 import { toFen, toQty } from '../../../test/support/units.ts';

@@ -1,31 +1,16 @@
 import { COLLECTION_NAMES, MINUTE_MS } from '@books/ledger';
 import { chunk, groupBy, keyBy, omit, range, sumBy } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
-import { createSeededRandom } from '../../../dev/seeded-random.ts';
-import { LedgerShop, START_TIME } from '../../../test/support/ledger-shop.ts';
-import { runNaiveModel, summarizeRecords } from '../../../test/support/naive-model.ts';
-import { generateCatalog, generateInput } from '../../../test/support/random-changes.ts';
+import { LedgerShop } from '../../../test/support/ledger-shop.ts';
+import { runNaiveModel, summarizeRecords } from '../../../test/support/naive-model/index.ts';
+import { generateHistory } from '../../../test/support/random-history.ts';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 80);
 const CHANGES_PER_SEED = 70;
 const histories = [];
 
-async function generateHistory(seed) {
-  const random = createSeededRandom(seed);
-  const shop = new LedgerShop();
-  let now = START_TIME;
-  const stampInput = (input) => ({ ...input, id: random.nextUuid(), createdAt: now });
-  const accepted = generateCatalog(random).map(stampInput);
-  await shop.pushChanges(accepted);
-  for (let index = 0; index < CHANGES_PER_SEED; index++) {
-    // Equal timestamps are frequent on purpose, to exercise the tie-breakers.
-    now += random.nextInteger(0, 2) * 10 * MINUTE_MS;
-    const change = stampInput(generateInput(random, shop.listRecords, now));
-    const [refusal] = await shop.pushChanges([change]);
-    if (!refusal) accepted.push(change);
-  }
-  return { label: `seed=${seed}`, random, shop, accepted };
-}
+/** Equal timestamps are frequent on purpose, to exercise the tie-breakers. */
+const getInterval = (random) => random.nextInteger(0, 2) * 10 * MINUTE_MS;
 
 /** Pushes `changes` shuffled and in batches, retrying refused ones while any makes progress. */
 async function pushShuffled(shop, changes, random) {
@@ -68,7 +53,7 @@ function forEachProduct(checkProduct) {
 
 beforeAll(async () => {
   for (const seed of range(SEED_COUNT)) {
-    const history = await generateHistory(seed);
+    const history = await generateHistory(seed, CHANGES_PER_SEED, getInterval);
     const shuffledShop = new LedgerShop(history.shop);
     const shuffledAccepted = await pushShuffled(shuffledShop, history.accepted, history.random);
     histories.push({ ...history, shuffledShop, shuffledAccepted });

@@ -36,8 +36,8 @@ export async function applyPull(write: ReplicaWrite, pull: Pull): Promise<void> 
   if (!pull.isReset) await deleteExpiredEntries(write, serverTime);
 
   const recordSets = pull.pages.map((page) => page.records).filter(hasRecords);
-  const hasNews = recordSets.length > 0 || updated.length > 0 || dismissedIds.size > 0;
-  if (hasNews || pull.isReset || state.isOverlayStale) {
+  const hasUpdates = recordSets.length > 0 || updated.length > 0 || dismissedIds.size > 0;
+  if (hasUpdates || pull.isReset || state.isOverlayStale) {
     const overlaid = await listOverlaidEntries(database, updated);
     const storeRecords = pull.isReset ? replaceRecords : rebuildOverlay;
     await storeRecords(

@@ -13,10 +13,10 @@ const test = base.extend({
     let device = firstDevice;
     const sales = [];
     const phone = {
-      jumpClock: (hours) => (device.clockOffset += hours * HOUR_MS),
+      shiftClock: (hours) => (device.clockOffset += hours * HOUR_MS),
       sleepHours(hours) {
         server.clockOffset += hours * HOUR_MS;
-        phone.jumpClock(hours);
+        phone.shiftClock(hours);
       },
       runHours(hours) {
         phone.sleepHours(hours);
@@ -50,7 +50,7 @@ test('a sale made offline on Monday and synced on Tuesday belongs to Monday', as
 test.for([1, -1, 8 * YEAR_HOURS, -8 * YEAR_HOURS])(
   'a clock that is %d hours out while online is corrected',
   async (hours, { phone }) => {
-    phone.jumpClock(hours);
+    phone.shiftClock(hours);
     await phone.syncSaleTimes();
     await phone.saveSale();
 
@@ -64,7 +64,7 @@ test.for([8, -8, 8 * YEAR_HOURS, -8 * YEAR_HOURS])(
     phone.sleepHours(12);
     await phone.saveSale();
     phone.runHours(1);
-    phone.jumpClock(hours);
+    phone.shiftClock(hours);
     await phone.saveSale();
     phone.sleepHours(24);
     await phone.saveSale();
@@ -79,7 +79,7 @@ test('sales after a flat battery has reset the clock overnight keep their times'
 }) => {
   await phone.saveSale();
   phone.sleepHours(14);
-  phone.jumpClock(-27 * YEAR_HOURS);
+  phone.shiftClock(-27 * YEAR_HOURS);
   await phone.restartApp();
   await phone.saveSale();
   phone.sleepHours(24);
@@ -94,10 +94,10 @@ test('sales keep their times when the clock jumps and is set right again, all of
   phone,
 }) => {
   phone.runHours(1);
-  phone.jumpClock(YEAR_HOURS);
+  phone.shiftClock(YEAR_HOURS);
   await phone.saveSale();
   phone.runHours(1);
-  phone.jumpClock(-YEAR_HOURS);
+  phone.shiftClock(-YEAR_HOURS);
   await phone.saveSale();
   phone.sleepHours(48);
 
@@ -107,7 +107,7 @@ test('sales keep their times when the clock jumps and is set right again, all of
 test('sales stay in order when jumps during sleep hide their times', async ({ phone }) => {
   for (const hours of [5 * YEAR_HOURS, -9 * YEAR_HOURS, 7, -3]) {
     phone.sleepHours(5);
-    phone.jumpClock(hours);
+    phone.shiftClock(hours);
     await phone.saveSale();
   }
   const times = await phone.syncSaleTimes();

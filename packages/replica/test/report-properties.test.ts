@@ -9,10 +9,9 @@ import { getShopBalances } from '@books/replica/queries/shop-balances';
 import { getStockValueReport, listStockReportRows } from '@books/replica/queries/stock-report';
 import { range, sumBy } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createSeededRandom } from '../../../dev/seeded-random.ts';
 import { copyToDatabase } from '../../../test/support/ledger-database.ts';
-import { LedgerShop, START_TIME } from '../../../test/support/ledger-shop.ts';
-import { generateCatalog, generateInput } from '../../../test/support/random-changes.ts';
+import { START_TIME } from '../../../test/support/ledger-shop.ts';
+import { generateHistory } from '../../../test/support/random-history.ts';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 20);
 const CHANGES_PER_SEED = 120;
@@ -24,18 +23,10 @@ const histories = [];
 /** Each history with each of its random periods. */
 const cases = [];
 
-/** Generates about two weeks of trade, with documents at all hours. */
-async function generateHistory(seed) {
-  const random = createSeededRandom(seed);
-  const shop = new LedgerShop();
-  let now = START_TIME;
-  const stampInput = (input) => ({ ...input, id: random.nextUuid(), createdAt: now });
-  await shop.pushChanges(generateCatalog(random).map(stampInput));
-  for (let index = 0; index < CHANGES_PER_SEED; index++) {
-    now += random.nextInteger(0, 6) * HOUR_MS;
-    await shop.pushChanges([stampInput(generateInput(random, shop.listRecords, now))]);
-  }
-  return { label: `seed=${seed}`, random, shop, database: await copyToDatabase(shop) };
+async function generateDeviceHistory(seed) {
+  const getInterval = (random) => random.nextInteger(0, 6) * HOUR_MS;
+  const history = await generateHistory(seed, CHANGES_PER_SEED, getInterval);
+  return { ...history, database: await copyToDatabase(history.shop) };
 }
 
 function generateCase({ label, random, ...history }) {
@@ -77,7 +68,7 @@ async function expectDocumentsToAddUp({ database, timeRange, label }, figure, ex
 
 beforeAll(async () => {
   for (const seed of range(1, SEED_COUNT + 1)) {
-    const history = await generateHistory(seed);
+    const history = await generateDeviceHistory(seed);
     histories.push(history);
     cases.push(...range(PERIODS_PER_SEED).map(() => generateCase(history)));
   }
