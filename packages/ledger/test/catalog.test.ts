@@ -123,6 +123,15 @@ describe('a loose sale', () => {
     expect((await shop.sellLoose(product, 5)).total).toBe(toFen(20));
   });
 
+  test('by staff is not free for having had no price while loose sale was off', async () => {
+    await saveProduct({ loosePrice: 0 });
+    await saveProduct({ looseAllowed: true, loosePrice: toFen(4) });
+
+    await expect(shop.sellLoose(product, 5, 0, shop.addStaff())).rejects.toMatchObject({
+      code: 'price_not_allowed',
+    });
+  });
+
   test('is refused when loose sale has been off for over 30 days', async () => {
     shop.now += 31 * DAY_MS;
 

@@ -47,9 +47,11 @@ function wasPriceOffered(
   { productId, unit, price }: SaleLine,
   at: number,
 ): boolean {
-  if (listProductStates(context, productId).some((state) => getUnitPrice(state, unit) === price)) {
-    return true;
-  }
+  // While loose sale is off, a loosePrice of 0 means that none is set, not that the goods are free.
+  const pricedStates = listProductStates(context, productId).filter(
+    (state) => unit === 'pack' || state.looseAllowed || state.loosePrice > 0,
+  );
+  if (pricedStates.some((state) => getUnitPrice(state, unit) === price)) return true;
   const { books, createdAt } = context;
   const promotions = books
     .list('promotions')
