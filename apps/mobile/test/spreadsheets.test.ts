@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { getShopDate, hasPermission, IMPORT_KINDS } from '@books/ledger';
+import { countOutbox } from '@books/replica';
 import { listAllRecords } from '@books/replica/queries/pages';
 import { previewImport } from '@books/server/imports/preview-import';
 import { omit } from 'es-toolkit';
@@ -75,6 +76,32 @@ async function exportShop(user, language = 'zh') {
     ),
   );
 }
+
+describe('a second device that imports before it has synced', () => {
+  async function countFailures(kind, firstContent, secondContent) {
+    const otherDevice = await TestDevice.openSynced(owner);
+    await importFile(device, kind, firstContent);
+    await importFile(otherDevice, kind, secondContent);
+    await device.syncAll();
+    await otherDevice.syncAll();
+    return (await countOutbox(otherDevice.database)).failedCount;
+  }
+
+  test.each([
+    ['products', PRODUCTS],
+    ['customers', CUSTOMERS],
+    ['suppliers', '名称,欠款\n供应商甲,100'],
+  ])('has no failed change for the same file of %s', async (kind, content) => {
+    expect(await countFailures(kind, content, content)).toBe(0);
+  });
+
+  test.each([
+    ['products', PRODUCTS, PRODUCTS.replace('50', '55')],
+    ['customers', CUSTOMERS, CUSTOMERS.replace('200', '250')],
+  ])('has a failed change for a figure of %s that differs', async (kind, first, second) => {
+    expect(await countFailures(kind, first, second)).toBe(1);
+  });
+});
 
 describe('importing again doubles nothing', () => {
   test('on the same device', async () => {

@@ -15,6 +15,7 @@ import {
 import { assertTotalWithinLimit } from '../documents/amount-checks.ts';
 import type { DocumentType } from '../documents/document-type.ts';
 import { getVerifiedPerPack, setLineFigures } from '../documents/goods.ts';
+import { isSameOpeningStock } from '../documents/openings.ts';
 import { getPackSize } from '../numbers/quantity.ts';
 import { calculateShare } from '../numbers/share.ts';
 import { ADJUSTMENT_KINDS } from '../records/document-collections.ts';
@@ -62,6 +63,8 @@ export const adjustmentType: DocumentType<'adjustments', v.InferOutput<typeof sc
     });
     return { ...header, kind, reason, lines, cost: 0 };
   },
+
+  isRepetition: isSameOpeningStock,
 
   listGoods: ({ kind, lines, at }) =>
     lines.map(

@@ -7,6 +7,7 @@ import {
 } from '../changes/value-schemas.ts';
 import type { DocumentType } from '../documents/document-type.ts';
 import { createCredit, createDebit } from '../documents/entries.ts';
+import { isSameOpeningBalance } from '../documents/openings.ts';
 import { CUSTOMER_ADJUSTMENT_KINDS } from '../records/document-collections.ts';
 import { assertAdjustmentPermission, createAdjustmentFields } from './balance-adjustments.ts';
 
@@ -34,6 +35,8 @@ export const customerAdjustmentType: DocumentType<
     ...createAdjustmentFields(context, data),
     customerId: data.customerId,
   }),
+
+  isRepetition: isSameOpeningBalance,
 
   listEntries(adjustment) {
     const { kind, amount } = adjustment;

@@ -48,6 +48,8 @@ export interface DocumentType<Name extends DocumentCollection, Data extends Docu
   planLoad(plan: LoadPlan, data: Data, at: number): void;
   /** Checks the rules and returns the record, with costs of 0. */
   createDocument(context: PostContext, data: Data, header: DocumentHeader): Stored<Name>;
+  /** True if `data` says again what the `document` with its id says, so that it can be ignored. */
+  isRepetition?(document: Stored<Name>, data: Data): boolean;
   listGoods?(document: Stored<Name>): GoodsFacts[];
   listEntries?(document: Stored<Name>): EntryFacts[];
   /** Copies a stock line's derived figures into the document. */

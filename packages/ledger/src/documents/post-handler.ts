@@ -34,7 +34,9 @@ export function createPostHandler(type: AnyDocumentType): ChangeHandler<Document
 
 function postDocument(context: PostContext, type: AnyDocumentType, data: DocumentData): void {
   const { books } = context;
-  if (books.find(type.collection, data.id)?.changeId === context.changeId) return;
+  const existing = books.find(type.collection, data.id);
+  if (existing?.changeId === context.changeId) return;
+  if (existing && type.isRepetition?.(existing, data)) return;
   assertUnusedId(books, type.collection, data.id);
 
   const replaced = data.replaces
