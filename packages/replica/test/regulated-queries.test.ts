@@ -8,6 +8,7 @@ import {
   buildSale,
   buildSupplier,
 } from '../../../test/support/change-builders.ts';
+import { getRelativeDate } from '../../../test/support/stock-builders.ts';
 import { TestDevice } from '../../../test/support/test-device.ts';
 import { TestServer } from '../../../test/support/test-server.ts';
 import {
@@ -15,6 +16,7 @@ import {
   getSaleBuyerView,
   listSalesMissingBuyer,
 } from '../src/queries/buyers.ts';
+import { getHomeOverview } from '../src/queries/home-overview.ts';
 import { readLedgerPages } from '../src/queries/legal-ledgers.ts';
 import { getRecall, searchLots } from '../src/queries/recall.ts';
 
@@ -84,6 +86,17 @@ describe('sales that lack buyer details', () => {
     await voidDocument('sale', await sellPacks(pesticide, 1));
 
     expect(await countSalesMissingBuyer(device.database)).toBe(1);
+  });
+
+  test.each([
+    [0, 1],
+    [29, 1],
+    [30, 0],
+  ])('%d days after a sale without a buyer, Home counts %d', async (dayCount, expected) => {
+    await sellPacks(pesticide, 1);
+
+    const overview = await getHomeOverview(device.database, getRelativeDate(dayCount), 480);
+    expect(overview.missingBuyerCount).toBe(expected);
   });
 
   test('a correction by staff keeps the ID number that their device never receives', async () => {

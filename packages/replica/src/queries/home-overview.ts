@@ -1,6 +1,8 @@
+import { addDays, getTimeRange } from '@books/ledger';
 import { Q } from '@nozbe/watermelondb';
 import { mapValues } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
+import { countSalesMissingBuyer } from './buyers.ts';
 import { getCustomerTotals } from './customers.ts';
 import { listExpiringBatches } from './expiry.ts';
 
@@ -10,14 +12,23 @@ export type SetupProgress = Record<'products' | 'customers' | 'suppliers' | 'sal
 export type HomeOverview = Awaited<ReturnType<typeof getHomeOverview>>;
 
 const PREVIEW_ROW_COUNT = 3;
+/** Bounds the search for sales without a buyer, which runs after every change. */
+const MISSING_BUYER_DAY_COUNT = 30;
 
 /** Reads all that decides Home's layout in one result, so that no part of it arrives late. */
-export async function getHomeOverview(database: ShopDatabase, today: string) {
+export async function getHomeOverview(
+  database: ShopDatabase,
+  today: string,
+  utcOffsetMinutes: number,
+) {
+  const recentDates = { start: addDays(today, 1 - MISSING_BUYER_DAY_COUNT), end: today };
+  const { from, to } = getTimeRange(recentDates, utcOffsetMinutes);
   const lowStockClauses = [Q.where('isLowStock', true), Q.where('archived', false)];
   return {
     setupProgress: await getSetupProgress(database),
     customerTotals: await getCustomerTotals(database),
     heldChangeCount: await database.count('heldChanges', Q.where('status', 'pending')),
+    missingBuyerCount: await countSalesMissingBuyer(database, from, to),
     expiringBatches: await listExpiringBatches(database, today, PREVIEW_ROW_COUNT),
     lowStockCount: await database.count('products', ...lowStockClauses),
     lowStockProducts: await database.list(

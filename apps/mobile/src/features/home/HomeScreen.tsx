@@ -13,7 +13,7 @@ import { FirstDayGuide } from './FirstDayGuide';
 import { QuickActions } from './QuickActions';
 import { RecentSalesChart } from './RecentSalesChart';
 import { ExpirySection, LowStockSection } from './stock-sections';
-import { DebtRow, HeldChangesRow } from './summary-rows';
+import { DebtRow, HeldChangesRow, MissingBuyersRow } from './summary-rows';
 import { TakingsCard } from './TakingsCard';
 import type { PeriodSelection } from './TakingsCard';
 
@@ -25,7 +25,7 @@ export function HomeScreen() {
   const period =
     typeof selection === 'object' ? selection : getCalendarPeriod(selection, today, today);
   const totals = useShopQuery(getSalesTotals, getTimeRange(period, shop.utcOffsetMinutes));
-  const overview = useShopQuery(getHomeOverview, today);
+  const overview = useShopQuery(getHomeOverview, today, shop.utcOffsetMinutes);
   const { draft: isGuideHidden, updateDraft: setIsGuideHidden } = useDraft(
     'isGuideHidden',
     () => false,
@@ -52,6 +52,7 @@ export function HomeScreen() {
           )}
           <QuickActions />
           <DebtRow {...overview.customerTotals} />
+          <MissingBuyersRow saleCount={overview.missingBuyerCount} />
           <ExpirySection {...overview} />
           <LowStockSection {...overview} />
           <RecentSalesChart />

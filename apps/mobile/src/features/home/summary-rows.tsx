@@ -20,6 +20,22 @@ export function HeldChangesRow({ count }: { count: number }) {
   );
 }
 
+export function MissingBuyersRow({ saleCount }: { saleCount: number }) {
+  const { t } = useLingui();
+  if (saleCount === 0) return null;
+  return (
+    <RowCard>
+      <ListRow
+        icon="account-alert-outline"
+        tone="debt"
+        title={t`Sales without buyer details: ${saleCount}`}
+        subtitle={t`Pesticide and seed, last 30 days`}
+        onPress={() => router.push('/buyer-records')}
+      />
+    </RowCard>
+  );
+}
+
 export function DebtRow({ debt, debtorCount }: { debt: number; debtorCount: number }) {
   const { t } = useLingui();
   return (
