@@ -58,7 +58,7 @@ function addProduct(scenario: Scenario, product: DemoProduct): void {
         manufacturerContact: generatePhone(random),
       }),
       ...(isPesticide && { registrationNumber: `PD2099${random.nextInteger(1000, 9999)}` }),
-      ...(product.kind === 'seed' && { origin: '甘肃' }),
+      ...(product.kind === 'seed' && { origin: '甘肃', seedQuality: '纯度≥96% 发芽率≥85%' }),
     },
   });
 }

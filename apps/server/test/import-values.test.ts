@@ -23,6 +23,10 @@ test.each([
   ['售价', 0.1 + 0.2, { packPrice: 30 }],
   ['售价', buildNumberCell(80.5, '0'), { packPrice: 8050 }],
   ['售价(万元)', 1.2, { packPrice: 1_200_000 }],
+  ['售价', '80元/袋', { packPrice: 8000 }],
+  ['售价/元', 80, { packPrice: 8000 }],
+  ['进价（元／袋）', 50, { packCost: 5000 }],
+  ['拆零价(元/公斤)', 4, { loosePrice: 400 }],
   ['库存', 10, { stock: 250_000 }],
   ['库存', '2.5袋', { stock: 62_500 }],
   ['库存', '1袋20公斤', { stock: 45_000 }],
@@ -90,4 +94,15 @@ test.each([
 
 test('a lot column of 0 and 1 is a flag, and is not used', async () => {
   expect((await readCell('批号', 1)).columns.at(-1).field).toBeNull();
+});
+
+test.each([
+  ['进价(元/吨)', 2000],
+  ['售价', '4元/kg'],
+  ['拆零价(元/斤)', 2],
+])('%s %j is not taken for the price of another unit', async (heading, cell) => {
+  expect(await readCell(heading, cell)).toMatchObject({
+    rows: [],
+    problems: [{ code: 'unknown_unit' }],
+  });
 });

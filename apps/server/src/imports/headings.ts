@@ -10,9 +10,9 @@ const MAX_HEADING_LENGTH = 60;
 
 /** Words for a kind. They name its sheet and its name column, but only in a file of that kind. */
 const KIND_WORDS: Record<ImportKind, string[]> = {
-  products: ['商品', '产品', '货品', 'product', 'item'],
-  customers: ['客户', '农户', '户主', '欠款人', 'customer', 'farmer'],
-  suppliers: ['供应商', '供货商', '供货单位', '厂家', 'supplier', 'vendor'],
+  products: ['商品', '产品', '货品', '货物', '品种', 'product', 'item'],
+  customers: ['客户', '农户', '户主', '欠款人', '欠款户', 'customer', 'client', 'farmer'],
+  suppliers: ['供应商', '供货商', '供货单位', '供货方', '厂家', 'supplier', 'vendor'],
 };
 
 const BALANCE_HEADINGS: Record<ImportKind, string[]> = {
@@ -21,14 +21,42 @@ const BALANCE_HEADINGS: Record<ImportKind, string[]> = {
     '期初应收',
     '应收',
     '应收款',
+    '应收金额',
+    '应收余额',
+    '期末应收',
     '应收账款',
     '应收欠款',
     '赊账',
     '赊账金额',
     'receivable',
   ],
-  suppliers: ['期初应付', '应付', '应付款', '应付账款', '应付欠款', '欠货款', 'payable'],
+  suppliers: [
+    '期初应付',
+    '应付',
+    '应付款',
+    '应付金额',
+    '应付余额',
+    '期末应付',
+    '应付账款',
+    '应付欠款',
+    '欠货款',
+    'payable',
+  ],
 };
+
+/** A stock or debt sheet often has such a figure for the start of a period and for its end. */
+const PERIOD_FIELDS: ImportField[] = ['stock', 'balance'];
+const CLOSING_PATTERN =
+  /^(期末|当前|现|结|剩余|实际|尚欠|下欠|未|current|closing|outstanding)|(欠款|应收|应付)余额$/i;
+const OPENING_PATTERN = /^(期初|opening)/i;
+
+export interface HeadingParts {
+  title: string;
+  /** The first word in brackets, which may be a unit. */
+  remark: string;
+  /** The unit that a price is per: 吨 in `进价(元/吨)`. */
+  priceUnit: string;
+}
 
 export interface HeadingMatch {
   field: ImportField;
@@ -53,15 +81,26 @@ const getHeadingIndex = memoize((kind: ImportKind) => {
     IMPORT_FIELDS[kind].flatMap((field) => {
       const { zh, en } = IMPORT_COLUMNS[field].headings;
       const headings = [...zh, ...en, ...(kindHeadings[field] ?? [])];
-      return headings.map((heading, rank) => [normalizeWord(heading), { field, rank }] as const);
+      return headings.map((heading, index) => {
+        const rank = PERIOD_FIELDS.includes(field) ? getPeriodRank(heading) : index;
+        return [normalizeWord(heading), { field, rank }] as const;
+      });
     }),
   );
 });
 
-/** Splits `库存(kg)` into its title and the remark in brackets, which may be a unit. */
-export function splitHeading(heading: string): { title: string; remark: string } {
+/** The latest figure is the one to open the books with. Headings that do not say which, tie. */
+function getPeriodRank(heading: string): number {
+  if (CLOSING_PATTERN.test(heading)) return 0;
+  return OPENING_PATTERN.test(heading) ? 2 : 1;
+}
+
+/** Splits a heading such as `库存(kg)`. */
+export function splitHeading(heading: string): HeadingParts {
   const [title = '', remark = ''] = heading.split(/[(（[【/]/);
-  return { title: normalizeWord(title), remark: normalizeWord(remark) };
+  const priceUnit =
+    /(?:元|¥|yuan|rmb|cny)\s*[/每]\s*(\p{L}+)/iu.exec(heading.normalize('NFKC'))?.[1] ?? '';
+  return { title: normalizeWord(title), remark: normalizeWord(remark), priceUnit };
 }
 
 export function matchHeading(heading: string, kind: ImportKind): HeadingMatch | undefined {

@@ -7,16 +7,24 @@ import {
 } from '@books/ledger';
 import type { ImportField, ImportValueType, SaleUnit } from '@books/ledger';
 import { normalizeWord } from './headings.ts';
+import type { HeadingParts } from './headings.ts';
 import { CellProblem } from './import-error.ts';
 import { parseDate } from './parse-date.ts';
-import { checkRange, parseAmount, parseMonths, parsePerPack, parseStock } from './parse-numbers.ts';
+import {
+  checkRange,
+  parseAmount,
+  parseMonths,
+  parsePerPack,
+  parsePrice,
+  parseStock,
+} from './parse-numbers.ts';
 import type { ProductUnits } from './parse-numbers.ts';
 import { SPREADSHEET_PRECISION } from './read-workbook.ts';
 import type { Cell } from './table.ts';
 
 /** Undefined means that the cell states no value. */
 type CellResult = string | number | boolean | undefined | CellProblem;
-type CellParser = (cell: Cell, headingRemark: string, product: ProductUnits) => CellResult;
+type CellParser = (cell: Cell, heading: HeadingParts, product: ProductUnits) => CellResult;
 
 const PLACEHOLDER_PATTERN = /^([-—–－/]+|无|暂无|none)$/i;
 /** Control characters other than white space, unpaired surrogates and the replacement character. */
@@ -33,21 +41,23 @@ const PARSERS: Record<ImportValueType, CellParser> = {
   phone: parseDigitString,
   code: parseDigitString,
   id: ({ text }) => (UUID_PATTERN.test(text) ? text : new CellProblem('unknown_value')),
-  money: ({ text }, remark) => checkRange(parseAmount(text, remark), 0, LIMITS.money),
-  signedMoney: ({ text }, remark) =>
+  money: ({ text }, { remark }) => checkRange(parseAmount(text, remark), 0, LIMITS.money),
+  packPrice: ({ text }, heading, product) => parsePrice(text, heading, product.packUnit),
+  loosePrice: ({ text }, heading, product) => parsePrice(text, heading, product.looseUnit),
+  signedMoney: ({ text }, { remark }) =>
     checkRange(parseAmount(text, remark), -LIMITS.money, LIMITS.money),
-  count: ({ text }, _remark, product) => parsePerPack(text, product),
-  months: ({ text }, remark) =>
+  count: ({ text }, _heading, product) => parsePerPack(text, product),
+  months: ({ text }, { remark }) =>
     text === '0' ? undefined : checkRange(parseMonths(text, remark), 1, LIMITS.shelfLifeMonths),
-  stock: ({ text }, remark, product) =>
+  stock: ({ text }, { remark }, product) =>
     checkRange(
       parseStock(text, remark, product, getDefaultUnit(remark)),
       -LIMITS.quantity,
       LIMITS.quantity,
     ),
-  looseStock: ({ text }, remark, product) =>
+  looseStock: ({ text }, { remark }, product) =>
     checkRange(parseStock(text, remark, product, 'loose'), -LIMITS.quantity, LIMITS.quantity),
-  threshold: ({ text }, remark, product) =>
+  threshold: ({ text }, { remark }, product) =>
     checkRange(parseStock(text, remark, product, getDefaultUnit(remark)), 0, LIMITS.quantity),
   boolean: ({ text }) => parseBoolean(text),
   date: ({ text }) => parseDate(text),
@@ -57,7 +67,7 @@ const PARSERS: Record<ImportValueType, CellParser> = {
 export function parseCell(
   field: ImportField,
   cell: Cell,
-  headingRemark: string,
+  heading: HeadingParts,
   product: ProductUnits,
 ): CellResult {
   const { type, maxLength } = IMPORT_COLUMNS[field];
@@ -67,7 +77,7 @@ export function parseCell(
   if (GARBLED_PATTERN.test(cell.text)) return new CellProblem('garbled_text');
   if (type !== 'text' && SCIENTIFIC_PATTERN.test(cell.text)) return new CellProblem('lost_digits');
   if (!FREE_TEXT_TYPES.includes(type) && PLACEHOLDER_PATTERN.test(cell.text)) return undefined;
-  return PARSERS[type](cell, headingRemark, product);
+  return PARSERS[type](cell, heading, product);
 }
 
 /** A bare quantity counts packs, unless its heading says `(拆零单位)`. */

@@ -1,6 +1,7 @@
 import { LIMITS, normalizeDigits, parseDecimal } from '@books/ledger';
 import type { ImportRow, SaleUnit } from '@books/ledger';
 import { normalizeWord } from './headings.ts';
+import type { HeadingParts } from './headings.ts';
 import { CellProblem } from './import-error.ts';
 
 type Parsed = number | CellProblem;
@@ -60,6 +61,22 @@ export function parseAmount(text: string, headingRemark: string): Parsed {
   if (!MONEY_SCALES.has(unit) && !/^(|元|块|yuan|rmb|cny)$/.test(unit))
     return new CellProblem('invalid_number');
   return parseNumber(digits, MONEY_SCALES.get(unit || headingRemark) ?? YUAN_SCALE);
+}
+
+/** Parses the price of one `expectedUnit`. A price per another unit, such as `元/吨`, is a problem. */
+export function parsePrice(
+  text: string,
+  heading: HeadingParts,
+  expectedUnit: string | undefined,
+): Parsed {
+  const [, amountText = text, unit = heading.priceUnit] =
+    /^(.+)[/／]\s*(\p{L}+)$/u.exec(text) ?? [];
+  const amount = checkRange(parseAmount(amountText.trim(), heading.remark), 0, LIMITS.money);
+  if (amount instanceof CellProblem || !unit) return amount;
+  const isExpected = expectedUnit
+    ? isSameUnit(unit, expectedUnit)
+    : !MEASURE_UNITS.has(getUnitSymbol(unit));
+  return isExpected ? amount : new CellProblem('unknown_unit');
 }
 
 export function parsePerPack(text: string, { looseUnit }: ProductUnits): Parsed {

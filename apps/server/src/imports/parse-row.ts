@@ -14,7 +14,7 @@ import { createProblem } from './problems.ts';
 import { hasText } from './table.ts';
 import type { TableRow } from './table.ts';
 
-type RowValues = Partial<ImportRow> & { looseStock?: number };
+type RowValues = Partial<ImportRow> & { looseStock?: number; prepayment?: number };
 type FieldProblems = Map<ImportField, ImportProblemCode>;
 
 /** Quantities are written in these, so they are parsed first and in this order. */
@@ -25,7 +25,7 @@ export function createRowParser(
   columns: ImportColumn[],
 ): (row: TableRow) => ImportRow | ImportProblem[] {
   const usedColumns = columns.flatMap(({ field, heading }, index) =>
-    field ? { field, heading, index, remark: splitHeading(heading).remark } : [],
+    field ? { field, heading, index, headingParts: splitHeading(heading) } : [],
   );
   const [unitColumns, otherColumns] = partition(usedColumns, ({ field }) =>
     UNIT_FIELDS.includes(field),
@@ -38,16 +38,17 @@ export function createRowParser(
   return ({ rowNumber, cells }) => {
     const values: RowValues = {};
     const problems: FieldProblems = new Map();
-    for (const { field, index, remark } of [...unitColumns, ...otherColumns]) {
+    for (const { field, index, headingParts } of [...unitColumns, ...otherColumns]) {
       const cell = cells[index];
-      const result = hasText(cell) ? parseCell(field, cell, remark, values) : undefined;
+      const result = hasText(cell) ? parseCell(field, cell, headingParts, values) : undefined;
       if (result instanceof CellProblem) problems.set(field, result.code);
       else if (result !== undefined) Object.assign(values, { [field]: result });
     }
     for (const field of listRequiredFields(values, hasPriceColumn)) {
       if (values[field] === undefined && !problems.has(field)) problems.set(field, 'missing_value');
     }
-    const { looseStock, ...row } = values;
+    const { looseStock, prepayment, ...row } = values;
+    if (prepayment) row.balance = (row.balance ?? 0) - prepayment;
     if (looseStock) row.stock = (row.stock ?? 0) + looseStock;
     if (!isStockWithinLimits(row)) problems.set('stock', 'out_of_range');
     if (problems.size === 0) return row as ImportRow;

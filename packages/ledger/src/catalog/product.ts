@@ -40,6 +40,7 @@ const schema = v.object({
   manufacturerContact: v.nullish(labelSchema),
   registrationNumber: v.nullish(labelSchema),
   origin: v.nullish(labelSchema),
+  seedQuality: v.nullish(labelSchema),
   shelfLifeMonths: v.nullish(createIntegerSchema(1, LIMITS.shelfLifeMonths)),
   traceKey: v.nullish(createTextSchema(LIMITS.codeLength)),
 });

@@ -42,6 +42,7 @@ export const IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
     'manufacturerContact',
     'registrationNumber',
     'origin',
+    'seedQuality',
     'shelfLifeMonths',
     'lot',
     'producedOn',
@@ -55,6 +56,7 @@ export const IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
     'phone',
     'village',
     'balance',
+    'prepayment',
     'balanceDate',
     'dueDate',
     'creditLimit',
@@ -62,7 +64,7 @@ export const IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
     'archived',
     'id',
   ],
-  suppliers: ['name', 'phone', 'balance', 'balanceDate', 'note', 'archived', 'id'],
+  suppliers: ['name', 'phone', 'balance', 'prepayment', 'balanceDate', 'note', 'archived', 'id'],
 };
 
 type ImportValues = Stored<'products'> &
@@ -73,7 +75,9 @@ type ImportValues = Stored<'products'> &
   };
 
 /** Holds only the values that the file states. `stock` includes the `looseStock` column. */
-export type ImportRow = Partial<Pick<ImportValues, Exclude<ImportField, 'looseStock'>>> & {
+export type ImportRow = Partial<
+  Pick<ImportValues, Exclude<ImportField, 'looseStock' | 'prepayment'>>
+> & {
   name: string;
 };
 

@@ -75,6 +75,8 @@ export const CATALOG_COLLECTIONS = {
     manufacturerContact: optionalText,
     registrationNumber: optionalText,
     origin: optionalText,
+    /** What a seed label states, such as purity and germination rate. */
+    seedQuality: optionalText,
     shelfLifeMonths: optionalInteger,
     /** The part of a label's trace code that all packs of the product share. */
     traceKey: optionalText,

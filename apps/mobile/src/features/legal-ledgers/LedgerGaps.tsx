@@ -25,7 +25,7 @@ export function LedgerGaps({ kind, filter, products, suppliers }: LedgerGapsProp
     useShopQuery(countSalesMissingBuyer, filter.range.from, filter.range.to, soldKinds) ?? 0;
   const productHint =
     kind === 'seed'
-      ? t`Needs manufacturer and origin`
+      ? t`Needs manufacturer, origin and quality`
       : t`Needs spec, registration number, manufacturer and their contact`;
   const records = [
     ...products

@@ -67,8 +67,7 @@ export function listLedgerColumns({
     createColumn(t`Manufacturer`, 'text', ({ product }) => product.manufacturer),
     ...(side === 'purchases' ? listSupplyColumns() : listBuyerColumns()),
     ...(side === 'sales' && kind === 'restrictedPesticide' ? listIdentityColumns(isOwner) : []),
-    // The books hold no test results, so the owner copies the quality from the seed label.
-    kind === 'seed' && createColumn(t`Seed quality`, 'text', () => undefined),
+    kind === 'seed' && createColumn(t`Seed quality`, 'text', ({ product }) => product.seedQuality),
     createColumn(t`Person responsible`, 'text', ({ createdBy }) => getMemberName(createdBy)),
   ];
 }

@@ -18,7 +18,7 @@ export function listProductKinds(kind: ProductKind): ProductKind[] {
 /** Checks the product's fields that the law demands in the ledger of `side`. */
 export function hasLedgerDetails(product: Visible<'products'>, side: LedgerSide): boolean {
   const { kind, spec, manufacturer, manufacturerContact, registrationNumber, origin } = product;
-  if (kind === 'seed') return Boolean(manufacturer && origin);
+  if (kind === 'seed') return Boolean(manufacturer && origin && product.seedQuality);
   if (!isPesticide(kind)) return true;
   return Boolean(
     spec && manufacturer && (side === 'sales' || (registrationNumber && manufacturerContact)),

@@ -8,6 +8,7 @@ const DETAIL_LABELS = {
   manufacturer: msg`Manufacturer`,
   manufacturerContact: msg`Manufacturer’s contact`,
   origin: msg`Origin`,
+  seedQuality: msg`Quality (purity, germination)`,
   shelfLifeMonths: msg`Shelf life (months)`,
 };
 
@@ -28,7 +29,7 @@ const KINDS: Record<ProductKind, { name: MessageDescriptor; details: KindDetail[
   },
   pesticide: { name: msg`Pesticide`, details: PESTICIDE_DETAILS },
   restrictedPesticide: { name: msg`Restricted pesticide`, details: PESTICIDE_DETAILS },
-  seed: { name: msg`Seed`, details: [...PESTICIDE_DETAILS, 'origin'] },
+  seed: { name: msg`Seed`, details: [...PESTICIDE_DETAILS, 'origin', 'seedQuality'] },
   film: { name: msg`Film`, details: ['manufacturer', 'manufacturerContact'] },
 };
 

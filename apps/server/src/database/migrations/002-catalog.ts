@@ -75,6 +75,7 @@ export const CATALOG_SQL = [
      manufacturer_contact text,
      registration_number text,
      origin text,
+     seed_quality text,
      shelf_life_months bigint,
      trace_key text,
      stock bigint not null,

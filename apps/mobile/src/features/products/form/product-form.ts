@@ -44,6 +44,7 @@ export const productSchema = object({
   manufacturerContact: createTextInput(),
   registrationNumber: createTextInput(),
   origin: createTextInput(),
+  seedQuality: createTextInput(),
   shelfLifeMonths: optionalCountInput.max(
     LIMITS.shelfLifeMonths,
     () => t`This number is too large`,
@@ -80,6 +81,7 @@ export function getProductInputs(product: Partial<Product> = {}) {
     manufacturerContact: product.manufacturerContact ?? '',
     registrationNumber: product.registrationNumber ?? '',
     origin: product.origin ?? '',
+    seedQuality: product.seedQuality ?? '',
     shelfLifeMonths: String(product.shelfLifeMonths ?? ''),
     openingStock: getStockInputs(),
     openingCost: '',
@@ -106,6 +108,7 @@ export function buildProductChanges(
     manufacturerContact: values.manufacturerContact || null,
     registrationNumber: values.registrationNumber || null,
     origin: values.origin || null,
+    seedQuality: values.seedQuality || null,
     shelfLifeMonths: values.shelfLifeMonths || null,
   };
   const changes: ChangeInput[] = [

@@ -24,10 +24,12 @@ export interface CatalogSheetOptions {
 }
 
 type CatalogRecord = Visible<'products'> | Visible<'customers'> | Visible<'suppliers'>;
-type ExportRow = ImportRow & { looseStock?: number };
+type ExportRow = ImportRow & { looseStock?: number; prepayment?: number };
 
 const CELL_TYPES: Partial<Record<ImportValueType, CellType>> = {
   money: 'money',
+  packPrice: 'money',
+  loosePrice: 'money',
   signedMoney: 'money',
   count: 'number',
   months: 'number',
@@ -50,7 +52,13 @@ const WORDS = {
 };
 
 /** These describe an opening document, which a record does not hold. */
-const TEMPLATE_ONLY_FIELDS: ImportField[] = ['lot', 'producedOn', 'expiresOn', 'balanceDate'];
+const TEMPLATE_ONLY_FIELDS: ImportField[] = [
+  'lot',
+  'producedOn',
+  'expiresOn',
+  'prepayment',
+  'balanceDate',
+];
 const EXPORT_ONLY_FIELDS: ImportField[] = ['traceKey', 'archived', 'id'];
 const COST_FIELDS: Partial<Record<ImportKind, ImportField>> = {
   products: 'packCost',

@@ -26,9 +26,7 @@ export function describeProblem({ code, field, otherRow = 0 }: ImportProblem): s
     case 'out_of_range':
       return t`The number is too small or too large for this column.`;
     case 'unknown_unit':
-      return field === 'shelfLifeMonths'
-        ? t`Write the shelf life in whole months.`
-        : t`The unit is not one of this product's units.`;
+      return describeUnknownUnit(field);
     case 'lost_digits':
       return t`Excel has cut digits off this number. Format the column as text and type it again.`;
     case 'invalid_date':
@@ -46,6 +44,13 @@ export function describeProblem({ code, field, otherRow = 0 }: ImportProblem): s
     case 'duplicate_barcode':
       return t`Row ${otherRow} has the same barcode.`;
   }
+}
+
+function describeUnknownUnit(field: ImportProblem['field']): string {
+  if (field === 'shelfLifeMonths') return t`Write the shelf life in whole months.`;
+  if (field === 'packPrice' || field === 'packCost')
+    return t`This price is per another unit. Write the price of one pack.`;
+  return t`The unit is not one of this product's units.`;
 }
 
 function describeUnknownValue(field: ImportProblem['field']): string {
