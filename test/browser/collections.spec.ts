@@ -33,7 +33,7 @@ test('the collection list sorts, filters by village and prints', async ({ owner,
 
   await expect(rows).toHaveText([/客户乙/, /客户丙/, /客户甲/]);
   await app.tapOption('东村');
-  await app.expectFigures({ '2 人共欠': '¥400.00' });
+  await app.expectFigures({ '2 户共欠': '¥400.00' });
   await expect(app.getText('欠了 400 天')).toBeVisible();
 
   await app.tapOption('欠得久');

@@ -19,7 +19,7 @@ test('the owner copies debts and prepayments out of a paper book', async ({ owne
   await app.fillFields({ 姓名: '客户乙', 期初金额: 300 });
   await app.tapOption('预存');
   await app.tapButton('保存');
-  await app.expectFigures({ '1 人共欠': '¥1,200.00', 预存合计: '¥300.00' });
+  await app.expectFigures({ '1 户共欠': '¥1,200.00', 预存合计: '¥300.00' });
   await app.tapOption('有欠款');
   await expect(app.getButton(/客户乙/)).toBeHidden();
   await app.tapButton(/客户甲/);
@@ -67,7 +67,7 @@ test('a merge joins two ledgers, and its void parts them', async ({ owner, openA
   await app.tapButton('选择客户');
   await app.tapButton(/老甲/);
   await app.tapButton('合并');
-  await expect(app.getButton(/复合肥 1袋.*\+¥50.00.*余额 ¥250.00/)).toBeVisible();
+  await expect(app.getButton(/\+¥50.00 余额 ¥250.00 复合肥 1袋/)).toBeVisible();
   await app.tapOption('购买记录');
   await expect(app.getButton(/复合肥 1袋.*赊/)).toHaveCount(2);
 
@@ -104,5 +104,7 @@ test('a surcharge and a write-off move the balance, and can be corrected', async
   await app.fillFields({ 金额: 10 });
   await app.expectFigures({ 保存后还欠: '¥210.00' });
   await app.tapButton('保存');
+  await expect(app.getButton('查看更正前的单据')).toBeVisible();
+  await app.tapButton('返回');
   await app.expectFigures({ 欠款: '¥210.00' });
 });

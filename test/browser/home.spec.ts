@@ -82,7 +82,7 @@ test('Home lists what needs attention', async ({ server, owner, openApp }) => {
   await expect(app.getButton(/客户欠款 共 1 户 ¥1,680.00/)).toBeVisible();
   await expect(app.getButton(/复合肥 -1袋/)).toBeVisible();
   await expect(app.getButton(/玉米种 已过期/)).toBeVisible();
-  await app.tapButton(/1 笔单据等你审核/);
+  await app.tapButton(/1 笔单据等您处理/);
   await expect(app.page).toHaveURL(/held-changes/);
 });
 

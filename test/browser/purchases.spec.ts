@@ -213,9 +213,9 @@ test('goods without a purchase on record go back at a typed price', async ({ own
   await app.tapControl('checkbox', '选择商品');
   await app.tapButton(/复合肥/);
   await expect(app.getButton(/复合肥 · 10袋/)).toHaveCount(2);
-  await app.tapButton('没有原单，直接退');
+  await app.tapButton('没有原单，直接退货');
   await app.fillFields({ 数量: 2, 退货单价: 55 });
-  await settleAndSave(app, '全退了');
+  await settleAndSave(app, '全额退钱');
 
   await app.expectFigures({ 收到退款: '¥110.00', 与成本的差额: '+¥10.00' });
 });

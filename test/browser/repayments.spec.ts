@@ -42,7 +42,7 @@ test('a confirmed overpayment and a prepayment can be paid back', async ({ owner
 
   await app.tapButton('退预存');
   await app.tapButton('保存');
-  await expect(app.getButton(/退回预存.*\+¥1,050.00.*余额 ¥0.00/)).toBeVisible();
+  await expect(app.getButton(/退还预存.*\+¥1,050.00.*余额 ¥0.00/)).toBeVisible();
 });
 
 test('a correction moves a repayment to another customer and date', async ({ owner, openApp }) => {
@@ -65,6 +65,5 @@ test('a correction moves a repayment to another customer and date', async ({ own
   await app.expectFigures({ 客户: '客户乙', 实收: '¥150.00' });
   await expect(app.getFigure('时间')).toContainText('2025-03-01');
   await app.tapButton('完成');
-  await app.tapButton('返回');
   await expect(app.getButton(/还款.*已更正.*余额 ¥200.00/)).toBeVisible();
 });

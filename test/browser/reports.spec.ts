@@ -157,7 +157,7 @@ test('the day close shows the money by method, kind and member', async ({
   await test.step('one member', async () => {
     await app.tapOption('店员甲');
     await app.expectFigures({ 净收款: '¥100.00' });
-    await app.tapButton('查看净收款的单据');
+    await app.tapButton('净收款 看单据');
     await app.expectFigures({ 合计: '¥100.00' });
     await app.tapButton('返回');
   });

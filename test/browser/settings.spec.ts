@@ -36,10 +36,10 @@ test('a user in two shops switches between them', async ({ owner, openApp }) => 
 test('a lost device is signed out from another', async ({ server, owner, openApp }) => {
   const lostApp = await openApp(await server.signIn(owner.contact));
   const app = await openApp(owner, { path: '/settings/account' });
-  await app.tapButton('让它退出');
-  await app.tapButton('让它退出');
+  await app.tapButton('退出该设备');
+  await app.tapButton('退出该设备');
 
-  await expect(app.getButton('让它退出')).toBeHidden();
+  await expect(app.getButton('退出该设备')).toBeHidden();
   await lostApp.openPath('/');
   await expect(lostApp.getField('手机号或邮箱')).toBeVisible();
 });

@@ -9,7 +9,7 @@ test('an invited user joins with the permissions chosen for the invite', async (
 }) => {
   const ownerApp = await openApp(owner, { path: '/staff' });
   await ownerApp.tapButton('邀请店员');
-  await ownerApp.tapControl('switch', '改价');
+  await ownerApp.tapControl('switch', /^改价/);
   await ownerApp.tapButton('生成邀请码');
   const code = (await ownerApp.getFigure('邀请码').textContent()).slice(-6);
   await ownerApp.tapButton('返回');
@@ -33,10 +33,10 @@ test("a grant, a revoke and a removal each reach the member's device", async ({
   const staffApp = await openApp(staff);
   const ownerApp = await openApp(owner, { path: `/staff/${staff.userId}` });
 
-  await ownerApp.tapControl('switch', '看毛利');
+  await ownerApp.tapControl('switch', /^看毛利/);
   await staffApp.expectFigures({ 毛利: '¥340.00' });
 
-  await ownerApp.tapControl('switch', '看毛利');
+  await ownerApp.tapControl('switch', /^看毛利/);
   await expect(staffApp.getFigure('毛利')).toBeHidden();
 
   await ownerApp.tapButton('移出本店');

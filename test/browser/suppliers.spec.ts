@@ -8,10 +8,10 @@ test('suppliers are copied from the paper book with their opening balances', asy
   const app = await openApp(owner, { path: '/suppliers' });
 
   await app.tapButton('添加供应商');
-  await app.fillFields({ 供应商名称: '供应商甲', 期初余额: 3000 });
+  await app.fillFields({ 供应商名称: '供应商甲', 期初旧账: 3000 });
   await app.tapButton('保存并继续添加');
   await expect(app.getField('供应商名称')).toHaveValue('');
-  await app.fillFields({ 供应商名称: '供应商乙', 期初余额: 800 });
+  await app.fillFields({ 供应商名称: '供应商乙', 期初旧账: 800 });
   await app.tapOption('预付款');
   await app.tapButton('保存');
 

@@ -58,7 +58,7 @@ test('two such products on credit to a recent customer take at most 6 taps', asy
   await tapInViewport(app, app.getButton('开单'));
   await tapInViewport(app, getGoodsRow(app, '复合肥'));
   await tapInViewport(app, getGoodsRow(app, '尿素'));
-  await tapInViewport(app, app.getButton('选择客户'));
+  await tapInViewport(app, app.getButton(/^选择客户/));
   await tapInViewport(app, app.getButton(/^客户甲/));
   await tapInViewport(app, app.getButton('赊账'));
 
@@ -80,6 +80,17 @@ test('a full repayment takes the customer’s initials and at most 5 taps', asyn
     amount: toFen(180),
   });
   expect(app.tapCount).toBeLessThanOrEqual(5);
+});
+
+test('a recent customer’s full repayment takes 3 taps', async ({ app, owner }) => {
+  await tapInViewport(app, app.getButton('收还款'));
+  await tapInViewport(app, app.getButton(/^客户甲/));
+  await tapInViewport(app, app.getButton('保存'));
+
+  expect(await waitForSyncedDocument(app, owner, 'repayments')).toMatchObject({
+    amount: toFen(180),
+  });
+  expect(app.tapCount).toBe(3);
 });
 
 test('a product’s stock and price take its initials and at most 2 taps', async ({ app }) => {

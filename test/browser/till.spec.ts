@@ -212,7 +212,7 @@ test('a product and a customer are added without leaving the bill', async ({ own
   await app.tapButton('保存');
   await expect(app.getText('库存不足，差 1袋，仍可开单')).toBeVisible();
 
-  await app.tapButton('选择客户');
+  await app.tapButton(/^选择客户/);
   await app.tapButton('添加客户');
   await app.fillFields({ 姓名: '客户丙' });
   await app.tapButton('保存');
@@ -275,7 +275,8 @@ test('correcting a sale leaves the half-entered bill alone', async ({ owner, ope
     paid: 0,
   });
 
-  await app.openPath('/sales/new');
+  await app.tapButton('完成');
+  await app.tapButton('开单');
   await expectBillTotal(app, '¥80.00');
 });
 

@@ -48,7 +48,7 @@ export async function addLooseQuantity(app, quantity) {
 }
 
 export async function chooseCustomer(app, name) {
-  await app.tapButton('选择客户');
+  await app.tapButton(/^选择客户/);
   await app.tapButton(new RegExp(name));
 }
 

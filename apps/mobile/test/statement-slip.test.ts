@@ -55,7 +55,7 @@ test('each document is itemised, with the balance after it', async ({ shop }) =>
     ['加收费用', 12, 160],
     ['减免欠款', -10, 150],
     ['预存 · 现金', -200, -50],
-    ['退回预存 · 现金', 20, -30],
+    ['退还预存 · 现金', 20, -30],
   ];
   expect(items).toMatchObject(
     expected.map(([name, amount, balance]) => ({

@@ -87,7 +87,7 @@ const SEGMENT_COLORS = {
   hero: { track: 'heroSoft', selected: 'onHero', label: 'onHeroMuted', selectedLabel: 'hero' },
 } as const;
 
-/** One of two to five short options, on one line. */
+/** One of two to five short options. They wrap only where large type leaves too little width. */
 export function SegmentedChoice<Value extends string>({
   label,
   options,
@@ -150,7 +150,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   selectedChip: { backgroundColor: colors.accent, borderColor: colors.accent },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
   scrollerContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-  track: { flexDirection: 'row', borderRadius: RADIUS.md },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.md },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

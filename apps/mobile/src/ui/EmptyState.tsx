@@ -16,7 +16,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   return (
     <Column align="center" padding="xl">
       <Monogram icon={icon} size={80} isRound />
-      <Text variant="heading" align="center">
+      <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
       <Text tone="muted" align="center">

@@ -14,7 +14,14 @@ export function Icon({
   tone?: ColorName;
   size?: number;
 }) {
+  // The size is fixed so that the layout does not shift when the icon font has loaded.
   return (
-    <MaterialDesignIcons aria-hidden name={name} size={size} color={useTheme().colors[tone]} />
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={useTheme().colors[tone]}
+      style={{ width: size, height: size }}
+    />
   );
 }

@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Text too long to share a line with `children`. It takes the row's whole width. */
+  description?: string;
   /** Colours the icon and the title. */
   tone?: ColorName;
   icon?: IconName;
@@ -25,6 +27,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  description,
   tone,
   icon,
   leading,
@@ -35,27 +38,34 @@ export function ListRow({
   const styles = useStyles();
   const content = (
     <>
-      {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : leading}
-      <Column gap="none" fill>
-        <Row gap="none" wrap style={{ columnGap: SPACE.sm }}>
-          <Text variant={icon ? 'body' : 'strong'} tone={tone}>
-            {title}
-          </Text>
-          {badges}
-        </Row>
-        {subtitle ? (
-          <Text variant="detail" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      {children ? (
-        <Column gap="none" align="flex-end" style={styles.trailing}>
-          {children}
+      <Row>
+        {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : leading}
+        <Column gap="none" fill>
+          <Row gap="none" wrap style={{ columnGap: SPACE.sm }}>
+            <Text variant={icon ? 'body' : 'strong'} tone={tone}>
+              {title}
+            </Text>
+            {badges}
+          </Row>
+          {subtitle ? (
+            <Text variant="detail" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
         </Column>
-      ) : (
-        onPress && <Icon name="chevron-right" tone="outline" />
-      )}
+        {children ? (
+          <Column gap="none" align="flex-end" style={styles.trailing}>
+            {children}
+          </Column>
+        ) : (
+          onPress && <Icon name="chevron-right" tone="outline" />
+        )}
+      </Row>
+      {description ? (
+        <Text variant="detail" tone="muted">
+          {description}
+        </Text>
+      ) : null}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -101,9 +111,8 @@ export function Stat({
 const useStyles = createStylesHook(({ colors }) => ({
   row: {
     minHeight: 58,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
+    justifyContent: 'center',
+    gap: 2,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     backgroundColor: colors.surface,

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column, Divider } from './layout';
 import { RADIUS, SPACE } from './tokens';
+import { KEYBOARD_DISMISS_MODE } from './use-soft-keyboard';
 
 const PAGE_SIZE = 30;
 
@@ -75,6 +76,7 @@ export function RecordList<Item>({
       contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg }}
       // New search results and new documents appear at the top, and must not be scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -9,6 +9,7 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { MAX_CONTENT_WIDTH, SPACE } from './tokens';
+import { KEYBOARD_DISMISS_MODE, useIsSoftKeyboardOpen } from './use-soft-keyboard';
 
 /** Shown below the header of every screen. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -47,6 +48,8 @@ export function Screen({
   const { t } = useLingui();
   const styles = useStyles();
   const width = !isFullWidth && styles.limitedWidth;
+  // On a tab the keyboard is open for a search, and a small phone needs the room for its results.
+  const isFooterHidden = useIsSoftKeyboardOpen() && isTab;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <SafeAreaView edges={isTab ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
@@ -68,13 +71,14 @@ export function Screen({
         ) : (
           <ScrollView
             tabIndex={0}
+            keyboardDismissMode={KEYBOARD_DISMISS_MODE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, width]}
           >
             {children}
           </ScrollView>
         )}
-        {footer ? (
+        {footer && !isFooterHidden ? (
           <View style={styles.footer}>
             <Column gap="sm" style={[styles.footerContent, width]}>
               {footer}

@@ -6,6 +6,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { useInputStyles } from './input-styles';
 import { useTheme } from './theme';
+import { MAX_SYSTEM_FONT_SCALE } from './tokens';
 
 interface SearchFieldProps extends Pick<
   ComponentProps<typeof TextInput>,
@@ -40,6 +41,7 @@ export function SearchField({ label, accessory, ...props }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="off"
+        maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
         enterKeyHint="search"
         {...props}
         style={styles.input}

@@ -9,6 +9,7 @@ import type { ScreenProps } from './Screen';
 import { Text } from './Text';
 import { createStylesHook, useIsWide } from './theme';
 import { RADIUS, SPACE } from './tokens';
+import { KEYBOARD_DISMISS_MODE } from './use-soft-keyboard';
 
 interface SheetProps extends Pick<ScreenProps, 'title' | 'isList' | 'toolbar' | 'footer'> {
   onClose: () => void;
@@ -61,12 +62,15 @@ export function Sheet({ title, isList, toolbar, footer, onClose, children }: She
             {isList ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <ScrollView
+                keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+                keyboardShouldPersistTaps="handled"
+              >
                 <Column style={styles.section}>{children}</Column>
               </ScrollView>
             )}
             {footer ? (
-              <Column gap="sm" style={styles.section}>
+              <Column gap="sm" style={[styles.section, isList && styles.listFooter]}>
                 {footer}
               </Column>
             ) : null}
@@ -84,6 +88,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   wideFrame: { justifyContent: 'center', paddingBottom: SPACE.xl },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
     backgroundColor: colors.background,
@@ -92,4 +98,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   fill: { flex: 1 },
   header: { minHeight: 60, paddingLeft: SPACE.lg + SPACE.xs, paddingRight: SPACE.xs },
   section: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  listFooter: { paddingTop: SPACE.sm },
 }));

@@ -19,7 +19,6 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled }: SwitchRo
   return (
     <Touchable
       role="switch"
-      label={label}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => void onChange(!value)}

@@ -1,7 +1,7 @@
 import { Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from './theme';
-import type { ColorName, TextVariant } from './tokens';
+import { MAX_SYSTEM_FONT_SCALE, type ColorName, type TextVariant } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,8 +24,7 @@ export function Text({
   const { colors, type } = useTheme();
   return (
     <NativeText
-      // The system's text size multiplies the app's own large type, so it needs a cap.
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       {...props}
       style={[
         type[variant],

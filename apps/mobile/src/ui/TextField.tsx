@@ -6,6 +6,7 @@ import type { FieldProps } from './Field';
 import { useInputStyles } from './input-styles';
 import { Text } from './Text';
 import { useTheme } from './theme';
+import { MAX_SYSTEM_FONT_SCALE } from './tokens';
 
 const INPUT_MODES = {
   text: 'text',
@@ -18,6 +19,8 @@ const INPUT_MODES = {
 export interface TextFieldProps
   extends FieldProps, Omit<ComponentProps<typeof TextInput>, 'style'> {
   kind?: keyof typeof INPUT_MODES;
+  /** Shows the value as a leading figure, for the one amount that a form is about. */
+  isProminent?: boolean;
   /** A unit, shown after the value. */
   suffix?: string;
   /** A control at the end of the box, such as an IconButton. */
@@ -30,6 +33,7 @@ export function TextField({
   error,
   fill,
   kind = 'text',
+  isProminent,
   suffix,
   accessory,
   onBlur,
@@ -43,7 +47,7 @@ export function TextField({
         style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
       >
         {kind === 'money' && (
-          <Text aria-hidden tone="muted">
+          <Text aria-hidden variant={isProminent ? 'title' : 'body'} tone="muted">
             ¥
           </Text>
         )}
@@ -53,9 +57,10 @@ export function TextField({
           selectTextOnFocus={kind !== 'text' && kind !== 'phone'}
           autoCorrect={false}
           autoComplete="off"
+          maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
           placeholderTextColor={useTheme().colors.muted}
           {...props}
-          style={styles.input}
+          style={[styles.input, isProminent && styles.prominentInput]}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);

@@ -37,6 +37,6 @@ export function TileGrid({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
-  third: { width: '33.3%' },
+  third: { width: '33.3%', paddingHorizontal: 2 },
   compact: { flexGrow: 1, paddingHorizontal: 6 },
 });

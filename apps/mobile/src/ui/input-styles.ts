@@ -26,4 +26,9 @@ export const useInputStyles = createStylesHook(({ colors, type }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  prominentInput: {
+    minHeight: 60,
+    fontSize: type.figure.fontSize,
+    fontWeight: type.figure.fontWeight,
+  },
 }));

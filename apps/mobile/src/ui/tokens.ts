@@ -55,6 +55,8 @@ export const TOUCH_SIZE = 48;
 export const WIDE_BREAKPOINT = 900;
 export const MAX_CONTENT_WIDTH = 760;
 export const LARGE_TYPE_SCALE = 1.2;
+/** The system's text size multiplies the app's own large type, so it needs a cap. */
+export const MAX_SYSTEM_FONT_SCALE = 1.3;
 
 export const TYPE_SCALE = {
   display: { fontSize: 38, fontWeight: '700' },

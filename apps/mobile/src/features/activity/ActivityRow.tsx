@@ -26,11 +26,8 @@ export function ActivityRow({ activity, memberName, amount }: ActivityRowProps) 
     <ListRow
       title={memberName}
       badges={<Badge tone={tone} label={t(label)} />}
-      subtitle={joinDetails(
-        getDocumentName(collection),
-        summary?.partyName,
-        kind === 'backdating' && date ? t`Dated ${date}` : describeContents(summary),
-      )}
+      subtitle={joinDetails(getDocumentName(collection), summary?.partyName)}
+      description={kind === 'backdating' && date ? t`Dated ${date}` : describeContents(summary)}
       onPress={() => router.push(getDocumentHref(collection, documentId))}
     >
       {amount !== undefined && <Money fen={amount} />}

@@ -1,13 +1,14 @@
 import { getCurrentSaleBuyerView } from '@books/replica/queries/buyers';
 import type { BuyerRecord, SaleBuyerView } from '@books/replica/queries/buyers';
 import { useLingui } from '@lingui/react/macro';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { getDocumentHref } from '@/features/documents/document-links';
 import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
 import { FormScreen, useChangeForm } from '@/forms';
 import { formatDateTime, joinDetails } from '@/i18n/formats';
 import { useRecord, useShop, useShopQueryResult } from '@/shop';
 import { Card, ListRow, RowCard } from '@/ui';
+import { showSavedDocument } from '../documents/show-saved-document';
 import {
   buildBuyerRecord,
   buyerSchema,
@@ -53,7 +54,7 @@ function BuyerRecordForm({
     buildChanges: (details, id) => [
       buildBuyerRecord({ id, saleId: sale.id, replaces: replaced?.id }, details),
     ],
-    onSaved: replaced && ((id) => router.dismissTo(getDocumentHref('buyerRecords', id))),
+    onSaved: replaced && ((id) => showSavedDocument('buyerRecords', id, true)),
   });
   return (
     <FormScreen title={t`Buyer details`} form={form}>

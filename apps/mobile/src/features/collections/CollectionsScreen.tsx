@@ -124,13 +124,13 @@ function PrintActions({ filter }: { filter: DebtorFilter }) {
         <Button
           fill
           variant="secondary"
-          label={t`Print the list`}
+          label={t`Print list`}
           isBusy={isBusy}
           onPress={() => runExport(printList)}
         />
         <Button
           fill
-          label={t`Print for a village`}
+          label={t`Village slips`}
           onPress={() =>
             router.push({ pathname: '/village-slips', params: { village: filter.village } })
           }

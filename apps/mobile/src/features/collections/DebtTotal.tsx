@@ -9,7 +9,7 @@ export function DebtTotal({ debts }: { debts: VillageDebt[] }) {
   return (
     <Card color="hero">
       <Row>
-        <Stat label={t`Owed by ${debtorCount}`} tone="onHeroMuted">
+        <Stat label={t`Total owed (${debtorCount})`} tone="onHeroMuted">
           <Money fen={sumBy(debts, (village) => village.debt)} variant="figure" tone="onHero" />
         </Stat>
       </Row>

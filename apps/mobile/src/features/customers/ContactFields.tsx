@@ -15,6 +15,8 @@ interface ContactFieldsProps<Inputs extends ContactInputs, Output> {
   control: Control<Inputs, unknown, Output>;
   /** The customer being edited. Undefined for a new one. */
   customerId?: string;
+  /** Focuses the name. */
+  autoFocus?: boolean;
 }
 
 export function ContactFields<Inputs extends ContactInputs, Output>(
@@ -25,7 +27,7 @@ export function ContactFields<Inputs extends ContactInputs, Output>(
   const control = props.control as unknown as Control<ContactInputs>;
   return (
     <>
-      <FormTextField control={control} name="name" label={t`Name`} />
+      <FormTextField autoFocus={props.autoFocus} control={control} name="name" label={t`Name`} />
       <FormTextField control={control} name="village" label={t`Village`} />
       <VillageSuggestions control={control} />
       <NamesakeNotice control={control} customerId={props.customerId} />

@@ -87,7 +87,7 @@ function Shortcuts({ customer: { id, balance } }: { customer: Customer }) {
       {canMakeChange('saleReturn.post') && (
         <Shortcut
           icon="keyboard-return"
-          label={t`Return goods`}
+          label={t`Return`}
           href={`/sale-returns/new?customerId=${id}`}
         />
       )}

@@ -68,7 +68,7 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
       onAddAnother={original ? undefined : addAnother}
     >
       <Card>
-        <ContactFields control={control} customerId={original?.id} />
+        <ContactFields autoFocus={!original} control={control} customerId={original?.id} />
       </Card>
       {!original && hasPermission('owner') && (
         <Section title={t`From the old book`}>

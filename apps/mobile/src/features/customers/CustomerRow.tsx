@@ -6,7 +6,7 @@ import { Badge, ListRow, Money, Monogram, Text } from '@/ui';
 /** Village and phone tail tell apart farmers who share a name. */
 export function describeCustomer({ village, phone }: Customer): string {
   const phoneTail = phone?.replace(/\D/g, '').slice(-4);
-  return joinDetails(village, phoneTail && t`Phone …${phoneTail}`);
+  return joinDetails(village, phoneTail && t`*${phoneTail}`);
 }
 
 export function getBalanceLabel(balance: number): string {

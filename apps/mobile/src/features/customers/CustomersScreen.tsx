@@ -101,7 +101,7 @@ function CustomerTotals() {
   return (
     <Card>
       <Row wrap>
-        <Stat label={t`Owed by ${debtorCount}`}>
+        <Stat label={t`Total owed (${debtorCount})`}>
           <Money fen={debt} variant="heading" tone={debt > 0 ? 'debt' : 'text'} />
         </Stat>
         <Stat label={t`Prepaid in all`}>

@@ -6,6 +6,7 @@ import { object, string } from 'yup';
 import { FormScreen, useChangeForm } from '@/forms';
 import { useRecord } from '@/shop';
 import { Card, DetailRow, Money, Section, Text } from '@/ui';
+import { showSavedDocument } from '../documents/show-saved-document';
 import { CustomerField } from './CustomerField';
 import { CustomerFormLoader } from './CustomerFormLoader';
 import type { CustomerFormProps } from './CustomerFormLoader';
@@ -27,7 +28,10 @@ function MergeForm({ customer, onChangeCustomer, replaced }: CustomerFormProps<'
         data: { id, sourceId, targetId: customer.id, replaces: replaced?.id },
       },
     ],
-    onSaved: () => router.dismissTo(`/customers/${customer.id}`),
+    onSaved: (id) =>
+      replaced
+        ? showSavedDocument('customerMerges', id, true)
+        : router.dismissTo(`/customers/${customer.id}`),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'sourceId' });
   const source = useUnmergedCustomer(field.value);

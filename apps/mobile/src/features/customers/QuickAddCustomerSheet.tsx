@@ -41,7 +41,7 @@ export function QuickAddCustomerSheet({ search, onAdded, onClose }: QuickAddCust
         </>
       }
     >
-      <ContactFields control={control} customerId={id} />
+      <ContactFields autoFocus control={control} customerId={id} />
     </Sheet>
   );
 }

@@ -76,7 +76,7 @@ export function DayCloseSummary({ rows, period, memberId }: DayCloseSummaryProps
         <HeroFigure
           label={t`Net received`}
           fen={net}
-          onPress={() => openEntries(t`Money in and out`, 'money')}
+          onPress={() => openEntries(t`Cash flow`, 'money')}
         />
         <Row wrap>
           <HeroStat label={t`Money in`} text={formatMoney(received)} />

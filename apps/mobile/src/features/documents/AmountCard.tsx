@@ -1,30 +1,35 @@
 import type { DocumentHeader, Tender } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { Card, DetailRow, Money, Stat, Text } from '@/ui';
+import type { ReactNode } from 'react';
+import { Card, Row } from '@/ui';
+import { HeroFigure, HeroStat } from '../reports/HeroFigure';
 import { getTenderName } from './tenders';
 
 interface AmountCardProps {
   label: string;
   /** Undefined when the amount is hidden. */
   fen: number | undefined;
-  document: DocumentHeader & Partial<Tender>;
+  document: DocumentHeader;
+  /** Lesser figures, as HeroStats. */
+  children?: ReactNode;
 }
 
-/** The leading card of a document that has one amount. */
-export function AmountCard({ label, fen, document }: AmountCardProps) {
+/** The leading card of a document. */
+export function AmountCard({ label, fen, document, children }: AmountCardProps) {
   const { t } = useLingui();
   return (
-    <Card>
-      <Stat label={label}>
-        {fen === undefined ? (
-          <Text variant="strong">{t`Amount hidden`}</Text>
-        ) : (
-          <Money fen={fen} variant="display" isStruckOut={document.status === 'void'} />
-        )}
-      </Stat>
-      {document.method && (
-        <DetailRow label={t`Payment method`}>{getTenderName(document)}</DetailRow>
+    <Card color="hero">
+      {fen === undefined ? (
+        <HeroStat label={label} text={t`Amount hidden`} />
+      ) : (
+        <HeroFigure label={label} fen={fen} isStruckOut={document.status === 'void'} />
       )}
+      {children ? <Row wrap>{children}</Row> : null}
     </Card>
   );
+}
+
+export function TenderStat({ tender }: { tender: Partial<Tender> }) {
+  const { t } = useLingui();
+  return <HeroStat label={t`Payment method`} text={getTenderName(tender)} />;
 }

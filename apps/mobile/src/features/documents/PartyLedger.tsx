@@ -46,10 +46,13 @@ function PartyLedgerRow({ row }: { row: LedgerRow }) {
   const date = getShopDate(at, useShop().shop.utcOffsetMinutes);
   const isVoid = status === 'void';
   const balance = formatMoney(row.balance);
+  const contents = document && describeDocumentContents(document, products);
+  const hasGoods = document !== undefined && 'lines' in document;
   return (
     <ListRow
       title={document ? getDocumentKindName(document) : getDocumentName(collection)}
-      subtitle={joinDetails(date, document && describeDocumentContents(document, products))}
+      subtitle={joinDetails(date, !hasGoods && contents)}
+      description={hasGoods ? contents : undefined}
       badges={<VoidBadge document={document ?? row.entry} />}
       onPress={() => router.push(getDocumentHref(collection, documentId))}
     >

@@ -1,7 +1,7 @@
 import type { DocumentCollection } from '@books/ledger';
 import { i18n } from '@lingui/core';
 import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
+import { msg, t } from '@lingui/core/macro';
 import { kebabCase } from 'es-toolkit';
 
 const DOCUMENT_NAMES: Record<DocumentCollection, MessageDescriptor> = {
@@ -22,6 +22,10 @@ const DOCUMENT_NAMES: Record<DocumentCollection, MessageDescriptor> = {
 
 export function getDocumentName(collection: DocumentCollection): string {
   return i18n._(DOCUMENT_NAMES[collection]);
+}
+
+export function getCorrectionTitle(documentName: string): string {
+  return t`Correct: ${documentName}`;
 }
 
 export function getDocumentHref(collection: DocumentCollection, documentId: string): string {

@@ -12,7 +12,7 @@ export function listOpeningSideOptions(collection: PartyCollection): Option<Open
   const isCustomer = collection === 'customers';
   return [
     { value: 'debt', label: isCustomer ? t`Owes` : t`We owe` },
-    { value: 'credit', label: isCustomer ? t`In credit` : t`Advance to supplier` },
+    { value: 'credit', label: isCustomer ? t`In credit` : t`Advance` },
   ];
 }
 

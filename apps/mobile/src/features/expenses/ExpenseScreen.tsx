@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRecord, useVisibility } from '@/shop';
-import { AmountCard } from '../documents/AmountCard';
+import { AmountCard, TenderStat } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { ProfitToggle } from '../settings/ProfitToggle';
@@ -16,7 +16,9 @@ export function ExpenseScreen() {
         label={expense.category}
         fen={isProfitVisible ? expense.amount : undefined}
         document={expense}
-      />
+      >
+        <TenderStat tender={expense} />
+      </AmountCard>
     </DocumentScreen>
   );
 }

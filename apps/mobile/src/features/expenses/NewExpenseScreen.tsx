@@ -41,7 +41,14 @@ function ExpenseForm({ replaced }: { replaced?: Expense }) {
   return (
     <FormScreen title={replaced ? t`Correct expense` : t`Record an expense`} form={form}>
       <Card>
-        <FormTextField control={control} name="amount" kind="money" label={t`Amount`} />
+        <FormTextField
+          isProminent
+          autoFocus={!replaced}
+          control={control}
+          name="amount"
+          kind="money"
+          label={t`Amount`}
+        />
         <Column gap="xs">
           <FormTextField
             control={control}

@@ -4,7 +4,7 @@ import type { ExpiringBatch } from '@books/replica/queries/expiry';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { formatStock, joinDetails } from '@/i18n/formats';
+import { formatStock } from '@/i18n/formats';
 import { useShopQuery, useToday } from '@/shop';
 import {
   Button,
@@ -70,7 +70,8 @@ function ExpiringBatchRow({ batch, children }: { batch: ExpiringBatch; children:
     <>
       <ListRow
         title={product.name}
-        subtitle={joinDetails(product.spec, lot && t`Lot ${lot}`)}
+        subtitle={product.spec}
+        description={lot && t`Lot ${lot}`}
         onPress={() => router.push(`/products/${product.id}`)}
       >
         <Text variant="strong">{formatStock(batch.qtyLeft, product)}</Text>

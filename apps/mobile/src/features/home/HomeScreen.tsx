@@ -1,14 +1,13 @@
 import { getTimeRange } from '@books/ledger';
 import { getHomeOverview } from '@books/replica/queries/home-overview';
 import { getSalesTotals } from '@books/replica/queries/sales-totals';
-import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDraft, useShop, useShopQuery, useToday } from '@/shop';
-import { Button, Screen } from '@/ui';
+import { Screen } from '@/ui';
 import { getCalendarPeriod } from '../periods/periods';
 import { IncompleteNotice } from '../reports/IncompleteNotice';
 import { ProfitToggle } from '../settings/ProfitToggle';
+import { CounterActions } from './CounterActions';
 import { FirstDayGuide } from './FirstDayGuide';
 import { QuickActions } from './QuickActions';
 import { RecentSalesChart } from './RecentSalesChart';
@@ -18,7 +17,6 @@ import { TakingsCard } from './TakingsCard';
 import type { PeriodSelection } from './TakingsCard';
 
 export function HomeScreen() {
-  const { t } = useLingui();
   const { shop } = useShop();
   const today = useToday();
   const [selection, setSelection] = useState<PeriodSelection>('day');
@@ -33,12 +31,7 @@ export function HomeScreen() {
   // Everything that affects a height is awaited, so that no button moves under the user's thumb.
   const isLoaded = overview && totals && isGuideHidden !== undefined;
   return (
-    <Screen
-      isTab
-      title={shop.name}
-      headerActions={<ProfitToggle />}
-      footer={<Button icon="plus" label={t`New sale`} onPress={() => router.push('/sales/new')} />}
-    >
+    <Screen isTab title={shop.name} headerActions={<ProfitToggle />} footer={<CounterActions />}>
       <IncompleteNotice />
       <TakingsCard selection={selection} period={period} totals={totals} onSelect={setSelection} />
       {isLoaded && (

@@ -42,7 +42,7 @@ export function DebtRow({ debt, debtorCount }: { debt: number; debtorCount: numb
     <RowCard>
       <FigureRow
         title={t`Owed by customers`}
-        subtitle={debt > 0 ? t`Customers who owe: ${debtorCount}` : t`Nobody owes you`}
+        subtitle={debt > 0 ? t`Accounts: ${debtorCount}` : t`Nobody owes you`}
         fen={debt}
         variant="heading"
         tone={debt > 0 ? 'debt' : 'text'}

@@ -60,7 +60,7 @@ export function LedgerGaps({ kind, filter, products, suppliers }: LedgerGapsProp
           <ListRow
             icon="account-alert-outline"
             tone="debt"
-            title={t`Sales without buyer details: ${saleCount}`}
+            title={t`Missing buyers: ${saleCount}`}
             onPress={() => router.push('/buyer-records')}
           />
         )}

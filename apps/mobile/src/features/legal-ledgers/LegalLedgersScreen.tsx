@@ -27,8 +27,8 @@ import {
   ListRow,
   RecordList,
   Screen,
+  Section,
   SegmentedChoice,
-  SPACE,
   Text,
   usePageLimit,
 } from '@/ui';
@@ -130,11 +130,7 @@ export function LegalLedgersScreen() {
         header={header}
         getKey={({ line }) => line.id}
         getGroup={({ line }) => getShopDate(line.at, utcOffsetMinutes)}
-        renderGroupHeader={(date) => (
-          <Text variant="strong" style={{ padding: SPACE.xs, paddingTop: SPACE.md }}>
-            {formatDayHeading(date, today)}
-          </Text>
-        )}
+        renderGroupHeader={(date) => <Section title={formatDayHeading(date, today)} />}
         renderItem={(row) => <LedgerRowItem {...row} />}
         onEndReached={onEndReached}
         empty={
@@ -152,15 +148,18 @@ export function LegalLedgersScreen() {
 function LedgerRowItem({ line, product, qty, lots, buyer, supplier }: LegalLedgerRow) {
   const { t } = useLingui();
   const canOpen = useShop().hasPermission(supplier ? 'purchase' : 'member');
+  const partyName = supplier?.name ?? buyer?.name;
   return (
     <ListRow
       title={product.name}
-      subtitle={joinDetails(
-        supplier?.name ?? buyer?.name ?? t`Buyer not recorded`,
-        product.spec,
-        ...lots,
-      )}
-      badges={qty < 0 && <Badge tone="debt" label={t`Goods returned`} />}
+      subtitle={partyName}
+      description={joinDetails(product.spec, ...lots.map((lot) => t`Lot ${lot}`))}
+      badges={
+        <>
+          {qty < 0 && <Badge tone="debt" label={t`Goods returned`} />}
+          {partyName === undefined && <Badge tone="debt" label={t`Buyer not recorded`} />}
+        </>
+      }
       onPress={
         canOpen ? () => router.push(getDocumentHref(line.collection, line.documentId)) : undefined
       }

@@ -16,6 +16,7 @@ const MENU: { title: MessageDescriptor; items: MenuItem[] }[] = [
       ['/purchases', msg`Purchases`, 'truck-outline', 'purchase'],
       ['/suppliers', msg`Suppliers`, 'factory', 'purchase'],
       ['/stock-take', msg`Stock-take`, 'clipboard-check-outline', 'manageProducts'],
+      ['/adjustments', msg`Counts and losses`, 'clipboard-text-clock-outline', 'manageProducts'],
       ['/promotions', msg`Promotions`, 'tag-outline', 'promotions'],
       ['/expiry', msg`Expiry`, 'calendar-alert-outline', 'member'],
     ],
@@ -23,7 +24,8 @@ const MENU: { title: MessageDescriptor; items: MenuItem[] }[] = [
   {
     title: msg`Money`,
     items: [
-      ['/collections', msg`Collect debts`, 'phone-outline', 'member'],
+      ['/collections', msg`Collect debts`, 'bell-ring-outline', 'member'],
+      ['/village-slips', msg`Village slips`, 'printer-outline', 'member'],
       ['/day-close', msg`Day close`, 'cash-register', 'member'],
       ['/reports', msg`Reports`, 'chart-box-outline', 'member'],
       ['/expenses', msg`Expenses`, 'wallet-outline', 'owner'],

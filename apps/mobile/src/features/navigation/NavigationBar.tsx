@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { findKey } from 'es-toolkit';
 import { router, usePathname } from 'expo-router';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -13,6 +14,28 @@ const TABS = [
   { segment: 'more', label: msg`More`, icon: 'view-grid' },
 ] as const;
 
+/** The first path segments of each tab's screens. Every other screen is reached from More. */
+const SEGMENTS_BY_TAB: Record<string, string[]> = {
+  '': [''],
+  products: ['products', 'adjustments', 'transfers', 'stock-take'],
+  customers: [
+    'customers',
+    'repayments',
+    'customer-adjustments',
+    'customer-merges',
+    'collections',
+    'statements',
+    'ious',
+    'village-slips',
+  ],
+  sales: ['sales', 'sale-returns', 'receipts'],
+};
+
+function useCurrentTab(): string {
+  const [, segment = ''] = usePathname().split('/');
+  return findKey(SEGMENTS_BY_TAB, (segments) => segments.includes(segment)) ?? 'more';
+}
+
 function openTab(segment: string): void {
   if (router.canDismiss()) router.dismissTo(`/${segment}`);
   else router.navigate(`/${segment}`);
@@ -22,7 +45,7 @@ function openTab(segment: string): void {
 export function NavigationBar({ isRail }: { isRail?: boolean }) {
   const { t } = useLingui();
   const styles = useStyles();
-  const currentSegment = usePathname().split('/')[1];
+  const currentTab = useCurrentTab();
   return (
     <SafeAreaView
       role="tablist"
@@ -30,7 +53,7 @@ export function NavigationBar({ isRail }: { isRail?: boolean }) {
       style={isRail ? styles.rail : styles.bar}
     >
       {TABS.map(({ segment, label, icon }) => {
-        const isSelected = segment === currentSegment;
+        const isSelected = segment === currentTab;
         const tone = isSelected ? 'accent' : 'muted';
         return (
           <Touchable

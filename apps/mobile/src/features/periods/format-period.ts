@@ -14,7 +14,7 @@ export function formatPeriod(
   today: string,
 ): string {
   if (unit === 'day') return formatDayHeading(period.start, today);
-  if (unit === 'month') return formatDate(period.start, { year: 'numeric', month: 'long' });
+  if (unit === 'month') return formatDate(period.start, { year: 'numeric', month: 'short' });
   if (unit === 'year') return formatDate(period.start, { year: 'numeric' });
   return formatDateRange(period);
 }

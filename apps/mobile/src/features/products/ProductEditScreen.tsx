@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormScreen, useChangeForm } from '@/forms';
 import { useRecord, useShop } from '@/shop';
-import { Card } from '@/ui';
+import { Card, Section } from '@/ui';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { BarcodeField } from './form/BarcodeField';
 import { CategoryField } from './form/CategoryField';
@@ -71,17 +71,23 @@ function ProductForm({ product }: { product: Product | undefined }) {
           <NameFields />
           <PriceFields />
         </Card>
-        <Card>
-          <PackSizeFields isPackSizeLocked={product?.hasDocuments} />
-        </Card>
-        <Card>
-          <StockFields hasOpeningStock={!original?.hasDocuments} />
-        </Card>
-        <Card>
-          <BarcodeField />
-          <CategoryField />
-          <KindFields />
-        </Card>
+        <Section title={t`Pack size and loose sale`}>
+          <Card>
+            <PackSizeFields isPackSizeLocked={product?.hasDocuments} />
+          </Card>
+        </Section>
+        <Section title={t`Stock`}>
+          <Card>
+            <StockFields hasOpeningStock={!original?.hasDocuments} />
+          </Card>
+        </Section>
+        <Section title={t`About this product`}>
+          <Card>
+            <BarcodeField />
+            <CategoryField />
+            <KindFields />
+          </Card>
+        </Section>
       </FormProvider>
     </FormScreen>
   );

@@ -12,6 +12,11 @@ export function ProductHero({ product }: { product: Product }) {
   const { isCostVisible } = useVisibility();
   return (
     <Card color="hero">
+      {product.spec ? (
+        <Text variant="strong" tone="onHero">
+          {product.spec}
+        </Text>
+      ) : null}
       <Row align="flex-start">
         <Stat label={t`Stock`} tone="onHeroMuted">
           <Text variant="display" tone="onHero">

@@ -2,8 +2,8 @@ import { formatMoney, isLowStock } from '@books/ledger';
 import type { Offer } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
-import { formatStock, joinDetails } from '@/i18n/formats';
-import { Badge, ListRow, Money, Text } from '@/ui';
+import { formatStock } from '@/i18n/formats';
+import { Badge, Column, createStylesHook, Money, Row, SPACE, Text, Touchable } from '@/ui';
 
 interface ProductRowProps {
   product: Product;
@@ -20,6 +20,7 @@ export function ProductRow({
   onPress,
 }: ProductRowProps) {
   const { t } = useLingui();
+  const styles = useStyles();
   const stock = formatStock(product.stock, product);
   const isPromoted = Boolean(
     packOffer.promotionId ?? (product.looseAllowed && looseOffer.promotionId),
@@ -33,25 +34,44 @@ export function ProductRow({
     </>
   );
   return (
-    <ListRow
-      title={product.name}
-      subtitle={joinDetails(product.spec, t`Stock ${stock}`)}
-      badges={badges}
-      onPress={onPress}
-    >
-      <Text variant="detail" tone="muted" align="right">
-        <Money
-          fen={packOffer.price}
-          variant="heading"
-          tone={packOffer.promotionId ? 'accent' : 'text'}
-        />
-        /{product.packUnit}
-      </Text>
-      {product.looseAllowed && (
-        <Text variant="detail" tone="muted">
-          {formatMoney(looseOffer.price)}/{product.looseUnit}
-        </Text>
-      )}
-    </ListRow>
+    <Touchable style={styles.row} onPress={onPress}>
+      <Row gap="none" wrap style={styles.heading}>
+        <Text variant="strong">{product.name}</Text>
+        {product.spec ? (
+          <Text variant="detail" tone="muted">
+            {product.spec}
+          </Text>
+        ) : null}
+        {badges}
+      </Row>
+      <Row align="flex-start">
+        <Text fill tone={isLowStock(product) ? 'debt' : 'text'}>{t`Stock ${stock}`}</Text>
+        <Column gap="none" align="flex-end">
+          <Text variant="detail" tone="muted" align="right">
+            <Money
+              fen={packOffer.price}
+              variant="heading"
+              tone={packOffer.promotionId ? 'accent' : 'text'}
+            />
+            /{product.packUnit}
+          </Text>
+          {product.looseAllowed && (
+            <Text variant="detail" tone="muted">
+              {formatMoney(looseOffer.price)}/{product.looseUnit}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Touchable>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    backgroundColor: colors.surface,
+  },
+  heading: { columnGap: SPACE.sm },
+}));

@@ -26,26 +26,26 @@ export function StockOverviewCard() {
   const { productCount, stockValue, purchaseCount, purchaseTotal } = overview;
 
   const purchases = (
-    <Stat label={t`Bought in 30 days`} tone="onHeroMuted">
+    <Stat label={t`Bought in 30 days`}>
       {isCostVisible && purchaseTotal !== null ? (
-        <Money fen={purchaseTotal} variant="heading" tone="onHero" />
+        <Money fen={purchaseTotal} variant="heading" />
       ) : (
-        <Text variant="heading" tone="onHero">
+        <Text variant="heading">
           {plural(purchaseCount, { one: '# purchase', other: '# purchases' })}
         </Text>
       )}
     </Stat>
   );
   return (
-    <Card color="hero">
+    <Card>
       <Row wrap>
         {isCostVisible && stockValue !== null ? (
-          <Stat label={t`Stock value`} tone="onHeroMuted">
-            <Money fen={stockValue} variant="heading" tone="onHero" />
+          <Stat label={t`Stock value`}>
+            <Money fen={stockValue} variant="heading" />
           </Stat>
         ) : (
-          <Stat label={t`On sale`} tone="onHeroMuted">
-            <Text variant="heading" tone="onHero">
+          <Stat label={t`On sale`}>
+            <Text variant="heading">
               {plural(productCount, { one: '# product', other: '# products' })}
             </Text>
           </Stat>
@@ -54,7 +54,7 @@ export function StockOverviewCard() {
           <Touchable onPress={() => router.push('/purchases')}>
             <Row gap="none">
               {purchases}
-              <Icon name="chevron-right" tone="onHeroMuted" />
+              <Icon name="chevron-right" tone="outline" />
             </Row>
           </Touchable>
         ) : (

@@ -99,7 +99,7 @@ function ReturnForm({ sources, supplierId }: { sources: ReturnSources; supplierI
   const linesError = formState.errors.lines?.root ?? formState.errors.lines;
   return (
     <Screen
-      title={t`Return to supplier`}
+      title={replaced ? t`Correct the return` : t`Return to supplier`}
       footer={
         <TotalFooter
           total={total}

@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { formatStock } from '@/i18n/formats';
 import { useShopQueryResult, useVisibility } from '@/shop';
 import { Card, DetailRow, ListRow, Money, RowCard } from '@/ui';
+import { AmountCard } from '../documents/AmountCard';
 import { getDocumentHref } from '../documents/document-links';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { MoneyRow } from '../documents/MoneyRow';
@@ -36,6 +37,9 @@ export function PurchaseReturnScreen() {
         )
       }
     >
+      {isCostVisible && (
+        <AmountCard label={t`Total`} fen={purchaseReturn.total} document={purchaseReturn} />
+      )}
       <SupplierLink supplier={supplier} />
       <RowCard>
         {lines.map(({ productId, qty, amount }, index) => (
@@ -60,7 +64,6 @@ function ReturnTotals({ purchaseReturn }: { purchaseReturn: Visible<'purchaseRet
   if (total === undefined || refund === undefined || cost === undefined) return null;
   return (
     <Card>
-      <MoneyRow label={t`Total`} fen={total} variant="figure" isStruckOut={status === 'void'} />
       {refund > 0 && <MoneyRow label={t`Paid back now`} fen={refund} />}
       {refund > 0 && (
         <DetailRow label={t`Payment method`}>{getTenderName(purchaseReturn)}</DetailRow>

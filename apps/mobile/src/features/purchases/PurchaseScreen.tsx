@@ -8,6 +8,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { formatStock } from '@/i18n/formats';
 import { useShop, useShopQueryResult, useVisibility } from '@/shop';
 import { Card, DetailRow, ListRow, Money, RowCard, Section } from '@/ui';
+import { AmountCard } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { MoneyRow } from '../documents/MoneyRow';
 import { getTenderName } from '../documents/tenders';
@@ -22,6 +23,7 @@ export function PurchaseScreen() {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { canMakeChange } = useShop();
+  const { isCostVisible } = useVisibility();
   const result = useShopQueryResult(getPurchaseView, id);
   if (!result?.value) return result && <NotFoundScreen />;
   const { document: purchase, supplier, products, returns } = result.value;
@@ -41,6 +43,7 @@ export function PurchaseScreen() {
         )
       }
     >
+      {isCostVisible && <AmountCard label={t`Total`} fen={purchase.total} document={purchase} />}
       <SupplierLink supplier={supplier} />
       <RowCard>
         {purchase.lines.map((line, index) => (
@@ -93,12 +96,12 @@ function PurchaseLineRow({ line, product }: { line: PurchaseLine; product: Produ
 function PurchaseTotals({ purchase }: { purchase: Visible<'purchases'> }) {
   const { t } = useLingui();
   const { isCostVisible } = useVisibility();
-  const { total, freight, paid, status } = purchase;
+  const { total, freight, paid } = purchase;
   if (!isCostVisible || total === undefined || paid === undefined) return null;
   return (
     <Card>
       {freight ? <MoneyRow label={t`Freight`} fen={freight} /> : null}
-      <MoneyRow label={t`Total`} fen={total} variant="figure" isStruckOut={status === 'void'} />
+
       <MoneyRow label={t`Paid now`} fen={paid} />
       {paid > 0 && <DetailRow label={t`Payment method`}>{getTenderName(purchase)}</DetailRow>}
       {paid < total && <MoneyRow label={t`Put on account`} fen={total - paid} tone="debt" />}

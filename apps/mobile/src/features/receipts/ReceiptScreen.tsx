@@ -45,7 +45,8 @@ function ReceiptContent({ receipt, memberName }: { receipt: Receipt; memberName:
         <Button
           variant="plain"
           label={t`Document details`}
-          onPress={() => router.push(getDocumentHref(collection, id))}
+          // The receipt closes, or it would remain under a correction of its document.
+          onPress={() => router.dismissTo(getDocumentHref(collection, id))}
         />
       }
       footer={

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRecord, useShop } from '@/shop';
 import { DocumentCustomer } from '../customers/DocumentCustomer';
 import { getBalanceLabel } from '../customers/CustomerRow';
-import { AmountCard } from '../documents/AmountCard';
+import { AmountCard, TenderStat } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { getBalanceChangeName } from '../documents/ledger-descriptions';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
@@ -23,12 +23,14 @@ export function CustomerAdjustmentScreen() {
       title={getBalanceChangeName(kind)}
       isLocked={!hasPermission(getAdjustmentRequirement(kind))}
     >
-      <DocumentCustomer customerId={customerId} />
       <AmountCard
         label={kind === 'opening' ? getBalanceLabel(amount) : t`Amount`}
         fen={Math.abs(amount)}
         document={adjustment}
-      />
+      >
+        {adjustment.method && <TenderStat tender={adjustment} />}
+      </AmountCard>
+      <DocumentCustomer customerId={customerId} />
     </DocumentScreen>
   );
 }

@@ -13,8 +13,10 @@ import {
 } from '../documents/opening-balance';
 import { useBalanceWithout } from '../customers/use-balance-without';
 import { DocumentFields } from '../documents/DocumentFields';
+import { TenderField } from '../documents/TenderField';
+import { getCorrectionTitle } from '../documents/document-links';
 import { getBalanceChangeName } from '../documents/ledger-descriptions';
-import { listTenderOptions } from '../documents/tenders';
+import { showSavedDocument } from '../documents/show-saved-document';
 import { useAmountDocument } from '../documents/use-amount-document';
 import {
   createAdjustmentShape,
@@ -61,13 +63,18 @@ function AdjustmentForm({
       const data = { ...buildData(values, id), customerId: customer.id, kind, amount };
       return [{ type: 'customerAdjustment.post', data }];
     },
-    onSaved: () => router.dismissTo(`/customers/${customer.id}`),
+    onSaved: (id) =>
+      replaced
+        ? showSavedDocument('customerAdjustments', id, true)
+        : router.dismissTo(`/customers/${customer.id}`),
   });
   const { control } = form;
   const amount = signOpeningAmount(parseMoney(form.watch('amount')) ?? 0, form.watch('side'));
 
+  const name = getBalanceChangeName(kind);
+
   return (
-    <FormScreen title={getBalanceChangeName(kind)} form={form}>
+    <FormScreen title={replaced ? getCorrectionTitle(name) : name} form={form}>
       <CustomerField customer={{ ...customer, balance }} onChange={onChangeCustomer} />
       <Card>
         {kind === 'opening' && (
@@ -79,6 +86,7 @@ function AdjustmentForm({
           />
         )}
         <FormTextField
+          isProminent
           control={control}
           name="amount"
           kind="money"
@@ -86,14 +94,7 @@ function AdjustmentForm({
           hint={explainAdjustment(kind)}
         />
         <BalanceAfter balance={balance + getBalanceChange({ kind, amount })} />
-        {kind === 'refund' && (
-          <FormChipChoice
-            control={control}
-            name="tender"
-            label={t`Refund method`}
-            options={listTenderOptions()}
-          />
-        )}
+        {kind === 'refund' && <TenderField isRefund control={control} name="tender" />}
       </Card>
       <DocumentFields control={control} collection="customerAdjustments" />
     </FormScreen>

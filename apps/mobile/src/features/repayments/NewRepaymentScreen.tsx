@@ -1,13 +1,14 @@
 import { formatMoney, formatMoneyInput, parseMoney } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { FormChipChoice, FormScreen, FormTextField } from '@/forms';
-import { Card, Chip, Row } from '@/ui';
+import { FormScreen, FormTextField } from '@/forms';
+import { Card, Chip, Column, Row } from '@/ui';
 import { CustomerField } from '../customers/CustomerField';
 import { CustomerFormLoader } from '../customers/CustomerFormLoader';
 import type { CustomerFormProps } from '../customers/CustomerFormLoader';
 import { DocumentFields } from '../documents/DocumentFields';
-import { listTenderOptions } from '../documents/tenders';
+import { TenderField } from '../documents/TenderField';
+import { getCorrectionTitle } from '../documents/document-links';
 import { BalanceAfter } from './BalanceAfter';
 import { listForgivenessSuggestions } from './forgiveness';
 import { useRepaymentForm } from './use-repayment-form';
@@ -30,6 +31,10 @@ function RepaymentForm(props: CustomerFormProps<'repayments'>) {
       ? listForgivenessSuggestions(debt, amount).filter(canForgive)
       : [];
 
+  const [title, documentName] = isPrepayment
+    ? [t`Take a prepayment`, t`Prepayment`]
+    : [t`Record repayment`, t`Repayment`];
+
   function forgiveAmount(oddAmount: number): void {
     const options = { shouldDirty: true, shouldValidate: true };
     form.setValue('amount', formatMoneyInput(debt - oddAmount), options);
@@ -37,38 +42,32 @@ function RepaymentForm(props: CustomerFormProps<'repayments'>) {
   }
 
   return (
-    <FormScreen title={isPrepayment ? t`Take a prepayment` : t`Record repayment`} form={form}>
+    <FormScreen title={props.replaced ? getCorrectionTitle(documentName) : title} form={form}>
       <CustomerField
         customer={{ ...props.customer, balance: debt }}
         onChange={props.onChangeCustomer}
       />
       <Card>
-        <Row align="flex-start">
-          <FormTextField fill control={control} name="amount" kind="money" label={t`Amount`} />
-          {hasForgivenField && (
-            <FormTextField
-              fill
-              control={control}
-              name="forgiven"
-              kind="money"
-              label={t`Forgiven`}
-            />
-          )}
-        </Row>
-        {suggestions.length > 0 && (
-          <Row gap="sm" wrap>
-            {suggestions.map((fen) => (
-              <ForgiveChip key={fen} fen={fen} onPress={() => forgiveAmount(fen)} />
-            ))}
-          </Row>
+        <FormTextField
+          isProminent
+          autoFocus={!form.formState.defaultValues?.amount}
+          control={control}
+          name="amount"
+          kind="money"
+          label={t`Amount`}
+        />
+        <TenderField control={control} name="tender" />
+        {hasForgivenField && (
+          <Column gap="xs">
+            <FormTextField control={control} name="forgiven" kind="money" label={t`Forgiven`} />
+            <Row gap="sm" wrap>
+              {suggestions.map((fen) => (
+                <ForgiveChip key={fen} fen={fen} onPress={() => forgiveAmount(fen)} />
+              ))}
+            </Row>
+          </Column>
         )}
         <BalanceAfter balance={debt - amount - forgiven} />
-        <FormChipChoice
-          control={control}
-          name="tender"
-          label={t`Payment method`}
-          options={listTenderOptions()}
-        />
       </Card>
       <DocumentFields control={control} collection="repayments" />
     </FormScreen>

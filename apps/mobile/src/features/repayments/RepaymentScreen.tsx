@@ -1,13 +1,14 @@
+import { formatMoney } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRecord } from '@/shop';
-import { Button, Card, DetailRow } from '@/ui';
+import { Button } from '@/ui';
 import { DocumentCustomer } from '../customers/DocumentCustomer';
+import { AmountCard, TenderStat } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { getDocumentKindName } from '../documents/ledger-descriptions';
-import { MoneyRow } from '../documents/MoneyRow';
-import { getTenderName } from '../documents/tenders';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { HeroStat } from '../reports/HeroFigure';
 
 export function RepaymentScreen() {
   const { t } = useLingui();
@@ -21,23 +22,19 @@ export function RepaymentScreen() {
       title={getDocumentKindName({ ...repayment, collection: 'repayments' })}
       footer={
         <Button
-          icon="receipt-text-outline"
+          icon="printer-outline"
           label={t`Receipt`}
           onPress={() => router.push(`/receipts/repayments/${repayment.id}`)}
         />
       }
     >
+      <AmountCard label={t`Amount received`} fen={repayment.amount} document={repayment}>
+        <TenderStat tender={repayment} />
+        {repayment.forgiven > 0 && (
+          <HeroStat label={t`Forgiven`} text={formatMoney(repayment.forgiven)} />
+        )}
+      </AmountCard>
       <DocumentCustomer customerId={repayment.customerId} />
-      <Card>
-        <MoneyRow
-          label={t`Amount received`}
-          fen={repayment.amount}
-          variant="figure"
-          isStruckOut={repayment.status === 'void'}
-        />
-        {repayment.forgiven > 0 && <MoneyRow label={t`Forgiven`} fen={repayment.forgiven} />}
-        <DetailRow label={t`Payment method`}>{getTenderName(repayment)}</DetailRow>
-      </Card>
     </DocumentScreen>
   );
 }

@@ -1,11 +1,11 @@
 import { canWaiveAmount, formatMoney, formatMoneyInput } from '@books/ledger';
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { optionalMoneyInput, useChangeForm } from '@/forms';
 import { useShop } from '@/shop';
 import { confirmAction } from '@/ui';
 import type { CustomerFormProps } from '../customers/CustomerFormLoader';
 import { useBalanceWithout } from '../customers/use-balance-without';
+import { showSavedReceipt } from '../documents/show-saved-document';
 import { useAmountDocument } from '../documents/use-amount-document';
 
 export function useRepaymentForm(
@@ -37,7 +37,7 @@ export function useRepaymentForm(
       };
       return [{ type: 'repayment.post', data }];
     },
-    onSaved: (id) => router.replace(`/receipts/repayments/${id}`),
+    onSaved: (id) => showSavedReceipt('repayments', id, replaced !== undefined),
   });
   return { form, debt, canForgive };
 }

@@ -32,7 +32,7 @@ export function ComparisonScreen() {
 
   return (
     <ReportFrame
-      title={t`Against last year`}
+      title={t`Year on year`}
       period={period}
       onPeriodChange={setPeriod}
       createSheets={createSheets}

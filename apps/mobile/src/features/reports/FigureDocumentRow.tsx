@@ -27,7 +27,8 @@ export function FigureDocumentRow({
     <ListRow
       title={partyName ?? (isSale && summary ? t`Walk-in` : name)}
       badges={partyName !== undefined && !isSale && <Badge tone="muted" label={name} />}
-      subtitle={joinDetails(time, product ? formatStock(qty, product) : describeContents(summary))}
+      subtitle={joinDetails(time, product && formatStock(qty, product))}
+      description={product ? undefined : describeContents(summary)}
       onPress={() => router.push(getDocumentHref(collection, documentId))}
     >
       {isAmountShown && <Money fen={amount} />}

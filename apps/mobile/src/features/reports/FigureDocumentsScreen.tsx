@@ -18,7 +18,8 @@ import { ReportFrame } from './ReportFrame';
 
 /** Lists the documents behind one figure of a report, each with its part of that figure. */
 export function FigureDocumentsScreen() {
-  const { title = '', ...parameters } = useLocalSearchParams<{ title?: string }>();
+  const { t } = useLingui();
+  const { title = t`Document list`, ...parameters } = useLocalSearchParams<{ title?: string }>();
   const figure = parseFigure(parameters);
   return figure ? <FigureDocuments title={title} figure={figure} /> : <NotFoundScreen />;
 }

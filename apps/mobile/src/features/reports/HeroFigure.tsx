@@ -12,12 +12,13 @@ interface HeroFigureProps {
   label: string;
   /** Undefined while loading. */
   fen: number | undefined;
+  isStruckOut?: boolean;
   /** Opens the documents behind the figure. */
   onPress?: () => void;
 }
 
 /** The leading figure of a hero card. */
-export function HeroFigure({ label, fen, onPress }: HeroFigureProps) {
+export function HeroFigure({ label, fen, isStruckOut, onPress }: HeroFigureProps) {
   const { t } = useLingui();
   const { scale, type } = useTheme();
   const text = fen === undefined ? NO_BREAK_SPACE : formatMoney(fen);
@@ -27,6 +28,7 @@ export function HeroFigure({ label, fen, onPress }: HeroFigureProps) {
         <Text
           variant={text.length * scale > MAX_DISPLAY_LENGTH ? 'figure' : 'display'}
           tone="onHero"
+          isStruckOut={isStruckOut}
           style={{ lineHeight: type.display.lineHeight }}
         >
           {text}
@@ -34,7 +36,7 @@ export function HeroFigure({ label, fen, onPress }: HeroFigureProps) {
       </Stat>
       {onPress && (
         <Touchable
-          label={t`Documents of ${label}`}
+          label={t`View bills: ${label}`}
           style={StyleSheet.absoluteFill}
           onPress={onPress}
         >

@@ -44,19 +44,11 @@ export function ReportMenu({ period }: { period: DateRange }) {
       ))}
       <Tile
         icon="compare-horizontal"
-        label={t`Against last year`}
+        label={t`Year on year`}
         onPress={() => openReport('/reports/comparison')}
       />
-      <Tile
-        icon="warehouse"
-        label={t`Stock in and out`}
-        onPress={() => openReport('/reports/stock')}
-      />
-      <Tile
-        icon="cash-register"
-        label={t`Money in and out`}
-        onPress={() => openReport('/day-close')}
-      />
+      <Tile icon="warehouse" label={t`Stock flow`} onPress={() => openReport('/reports/stock')} />
+      <Tile icon="cash-register" label={t`Cash flow`} onPress={() => openReport('/day-close')} />
     </TileGrid>
   );
 }

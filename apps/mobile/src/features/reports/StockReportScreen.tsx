@@ -38,7 +38,7 @@ export function StockReportScreen() {
   return (
     <ReportFrame
       isList
-      title={t`Stock in and out`}
+      title={t`Stock flow`}
       period={period}
       onPeriodChange={setPeriod}
       createSheets={createSheets}

@@ -65,7 +65,7 @@ export function createComparisonSheet(
   isProfitVisible: boolean,
 ): Worksheet {
   return createWorksheet<ComparisonRow>({
-    name: t`Against last year`,
+    name: t`Year on year`,
     rows,
     columns: [
       createColumn(t`Period`, 'text', (row) => formatDateRange(row.period)),

@@ -37,7 +37,7 @@ export function getStockUnit(
 
 export function createStockSheet(rows: StockReportRow[], isCostVisible: boolean): Worksheet {
   return createWorksheet<StockReportRow>({
-    name: t`Stock in and out`,
+    name: t`Stock flow`,
     rows,
     columns: [
       createColumn(t`Product`, 'text', (row) => row.name),

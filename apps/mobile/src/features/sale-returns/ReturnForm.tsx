@@ -3,11 +3,11 @@ import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { FormChipChoice, FormDateField, FormScreen, FormTextField } from '@/forms';
+import { FormDateField, FormScreen, FormTextField } from '@/forms';
 import { useShop } from '@/shop';
 import { Button, Card, Chip, DetailRow, Money, Row, RowCard, Text } from '@/ui';
 import { CustomerRow, getBalanceLabel } from '../customers/CustomerRow';
-import { listTenderOptions } from '../documents/tenders';
+import { TenderField } from '../documents/TenderField';
 import { ProductPicker } from '../products/ProductPicker';
 import { createTypedLineInputs } from './return-form';
 import { ReturnLineCard } from './ReturnLineCard';
@@ -61,7 +61,6 @@ export function ReturnForm(options: ReturnFormOptions) {
       )}
       <RefundCard {...state} />
       <Card>
-        <FormTextField control={control} name="note" label={t`Note`} />
         {canBackdate('saleReturns') && (
           <FormDateField
             {...state.dateFieldProps}
@@ -70,6 +69,7 @@ export function ReturnForm(options: ReturnFormOptions) {
             minimumDate={source && getShopDate(source.sale.at, shop.utcOffsetMinutes)}
           />
         )}
+        <FormTextField control={control} name="note" label={t`Note`} />
       </Card>
       {isPickerOpen && <ProductPicker onPick={addProduct} onClose={() => setIsPickerOpen(false)} />}
     </FormScreen>
@@ -113,14 +113,7 @@ function RefundCard({ form, total, suggestedRefund, refund, newBalance }: Return
           </DetailRow>
         </>
       )}
-      {refund > 0 && (
-        <FormChipChoice
-          control={control}
-          name="tender"
-          label={t`Refund method`}
-          options={listTenderOptions()}
-        />
-      )}
+      {refund > 0 && <TenderField isRefund control={control} name="tender" />}
     </Card>
   );
 }

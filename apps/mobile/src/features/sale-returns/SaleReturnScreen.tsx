@@ -4,7 +4,8 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { formatStock } from '@/i18n/formats';
 import { useShopQueryResult, useVisibility } from '@/shop';
-import { Button, Card, DetailRow, ListRow, Money, RowCard, Stat } from '@/ui';
+import { Button, Card, DetailRow, ListRow, Money, RowCard } from '@/ui';
+import { AmountCard } from '../documents/AmountCard';
 import { getDocumentHref } from '../documents/document-links';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { getTenderName } from '../documents/tenders';
@@ -37,16 +38,7 @@ export function SaleReturnScreen() {
       actions={sourceLink}
       footer={receiptButton}
     >
-      <Card color="hero">
-        <Stat label={t`Value of the return`} tone="onHeroMuted">
-          <Money
-            fen={saleReturn.total}
-            variant="display"
-            tone="onHero"
-            isStruckOut={saleReturn.status === 'void'}
-          />
-        </Stat>
-      </Card>
+      <AmountCard label={t`Value of the return`} fen={saleReturn.total} document={saleReturn} />
       <RowCard>
         <CustomerLink customer={customer} />
         {saleReturn.lines.map(({ productId, qty, amount }, index) => (

@@ -3,9 +3,9 @@ import type { Customer } from '@books/replica/queries/customers';
 import type { Product } from '@books/replica/queries/products';
 import type { SaleReturn } from '@books/replica/queries/sales';
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { optionalMoneyInput, parseInput, useChangeForm } from '@/forms';
 import { describeRefusal } from '@/i18n/refusal-messages';
+import { showSavedReceipt } from '../documents/show-saved-document';
 import { createTender, getTenderChoice } from '../documents/tenders';
 import { useDocumentDate } from '../documents/use-document-date';
 import {
@@ -61,7 +61,7 @@ export function useReturnForm({ customer, source, replaced, product }: ReturnFor
       };
       return [{ type: 'saleReturn.post', data }];
     },
-    onSaved: (id) => router.replace(`/receipts/saleReturns/${id}`),
+    onSaved: (id) => showSavedReceipt('saleReturns', id, replaced !== undefined),
   });
 
   function rejectInput(name: 'root' | 'refund', message: string): undefined {

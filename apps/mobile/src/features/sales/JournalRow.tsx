@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { joinDetails } from '@/i18n/formats';
 import { useShop } from '@/shop';
 import { Badge, ListRow, Money, Text } from '@/ui';
+import { VoidBadge } from '../documents/VoidBadge';
 import { getDocumentHref } from '../documents/document-links';
 import { getTenderName } from '../documents/tenders';
 import { summarizeGoods } from './summarize-goods';
@@ -18,8 +19,8 @@ export function JournalRow({ entry }: { entry: JournalEntry }) {
   const isReturn = collection === 'saleReturns';
   const badges = (
     <>
-      {isReturn && <Badge tone="debt" label={t`Return goods`} />}
-      {isVoid && <Badge tone="muted" label={document.replacedBy ? t`Corrected` : t`Voided`} />}
+      {isReturn && <Badge tone="debt" label={t`Return`} />}
+      <VoidBadge document={document} />
     </>
   );
   return (
@@ -27,8 +28,9 @@ export function JournalRow({ entry }: { entry: JournalEntry }) {
       title={customer?.name ?? t`Walk-in`}
       subtitle={joinDetails(
         getShopTimeOfDay(document.at, shop.utcOffsetMinutes),
-        summarizeGoods(document.lines, products),
+        customer?.village,
       )}
+      description={summarizeGoods(document.lines, products)}
       badges={badges}
       onPress={() => router.push(getDocumentHref(collection, document.id))}
     >

@@ -1,8 +1,10 @@
-import { formatMargin } from '@books/ledger';
+import { formatMargin, formatMoney } from '@books/ledger';
 import type { Sale } from '@books/replica/queries/sales';
 import { useLingui } from '@lingui/react/macro';
 import { useVisibility } from '@/shop';
-import { Card, Money, Row, Stat, Text } from '@/ui';
+import { Text } from '@/ui';
+import { AmountCard } from '../documents/AmountCard';
+import { HeroStat } from '../reports/HeroFigure';
 
 /** A sale's total and, for those who may see them, its cost and profit. */
 export function SaleFigures({ sale }: { sale: Sale }) {
@@ -10,12 +12,9 @@ export function SaleFigures({ sale }: { sale: Sale }) {
   const { isProfitVisible } = useVisibility();
   const isVoid = sale.status === 'void';
   return (
-    <Card color="hero">
-      <Stat label={t`Total`} tone="onHeroMuted">
-        <Money fen={sale.total} variant="display" tone="onHero" isStruckOut={isVoid} />
-      </Stat>
+    <AmountCard label={t`Total`} fen={sale.total} document={sale}>
       {isProfitVisible && !isVoid && <ProfitFigures sale={sale} />}
-    </Card>
+    </AmountCard>
   );
 }
 
@@ -27,19 +26,9 @@ function ProfitFigures({ sale: { total, cost, profit, estimated } }: { sale: Sal
   }
   return (
     <>
-      <Row wrap>
-        <Stat label={t`Cost`} tone="onHeroMuted">
-          <Money fen={cost} variant="heading" tone="onHero" />
-        </Stat>
-        <Stat label={estimated ? t`Estimated profit` : t`Profit`} tone="onHeroMuted">
-          <Money fen={profit} variant="heading" tone="onHero" />
-        </Stat>
-        <Stat label={t`Margin`} tone="onHeroMuted">
-          <Text variant="heading" tone="onHero">
-            {formatMargin(profit, total)}
-          </Text>
-        </Stat>
-      </Row>
+      <HeroStat label={t`Cost`} text={formatMoney(cost)} />
+      <HeroStat label={estimated ? t`Estimated profit` : t`Profit`} text={formatMoney(profit)} />
+      <HeroStat label={t`Margin`} text={formatMargin(profit, total)} />
       {estimated && (
         <Text variant="detail" tone="onHeroMuted">
           {t`Some goods were sold without stock, at their last cost. The next purchase settles the figure.`}

@@ -58,7 +58,7 @@ function SaleActions({ view }: { view: SaleView }) {
         <Button
           fill
           variant="secondary"
-          label={t`Return goods`}
+          label={t`Return`}
           onPress={() => router.push(`/sale-returns/new?saleId=${id}`)}
         />
       )}

@@ -55,7 +55,7 @@ export function SalesScreen() {
       {canMakeChange('saleReturn.post') && (
         <Button
           variant="secondary"
-          label={t`Return goods`}
+          label={t`Return`}
           onPress={() => router.push('/sale-returns/new')}
         />
       )}

@@ -1,10 +1,12 @@
 import type { SaleUnit } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
+import { t } from '@lingui/core/macro';
+import { uniq } from 'es-toolkit';
 import { formatLineQuantity, joinDetails } from '@/i18n/formats';
 
 const SUMMARY_LINE_COUNT = 2;
 
-/** Describes the first lines of a document: `复合肥 12袋 · 尿素 2袋 · …`. */
+/** Describes the first lines of a document: `复合肥 12袋 · 尿素 2袋 等 5 种`. */
 export function summarizeGoods(
   lines: { productId: string; qty: number; unit?: SaleUnit }[],
   products: Record<string, Product>,
@@ -13,5 +15,7 @@ export function summarizeGoods(
     const product = products[productId];
     return product && `${product.name} ${formatLineQuantity({ qty, unit }, product)}`;
   });
-  return joinDetails(...goods, lines.length > SUMMARY_LINE_COUNT && '…');
+  const name = joinDetails(...goods);
+  const productCount = uniq(lines.map((line) => line.productId)).length;
+  return lines.length > SUMMARY_LINE_COUNT ? t`${name} and others, ${productCount} products` : name;
 }

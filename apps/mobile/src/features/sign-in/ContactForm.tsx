@@ -30,6 +30,7 @@ export function ContactForm({ hint, defaultContact, onCodeSent }: ContactFormPro
         name="contact"
         label={t`Mobile number or e-mail`}
         hint={hint}
+        autoFocus
         inputMode="email"
         autoCapitalize="none"
         autoComplete="username"

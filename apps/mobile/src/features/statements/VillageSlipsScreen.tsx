@@ -38,7 +38,7 @@ export function VillageSlipsScreen() {
   const paper = usePreferences((preferences) => preferences.statementPaper);
   const isDownloading = useSyncStore((state) => state.download !== undefined);
   const { runExport, isBusy, error } = useExport();
-  const title = t`Print for a village`;
+  const title = t`Village slips`;
 
   async function loadSlip(customer: Customer): Promise<Slip | undefined> {
     if (kind === 'iou') return buildIouSlip(customer, context);

@@ -12,6 +12,7 @@ import {
   signOpeningAmount,
 } from '../documents/opening-balance';
 import { TenderField } from '../documents/TenderField';
+import { getCorrectionTitle } from '../documents/document-links';
 import { useAmountDocument } from '../documents/use-amount-document';
 import { describeAdjustmentKind } from './adjustment-kinds';
 import type { AdjustmentKind } from './adjustment-kinds';
@@ -61,10 +62,18 @@ function AdjustmentForm({ kind, supplierId, replaced }: AdjustmentFormProps) {
   const { control } = form;
   const { name, hint } = describeAdjustmentKind(kind);
   return (
-    <FormScreen title={name} form={form}>
+    <FormScreen title={replaced ? getCorrectionTitle(name) : name} form={form}>
       <SupplierField control={control} name="supplierId" />
       <Card>
-        <FormTextField control={control} name="amount" kind="money" label={t`Amount`} hint={hint} />
+        <FormTextField
+          isProminent
+          autoFocus={!replaced}
+          control={control}
+          name="amount"
+          kind="money"
+          label={t`Amount`}
+          hint={hint}
+        />
         {kind === 'opening' && (
           <FormChipChoice
             control={control}

@@ -53,6 +53,7 @@ function PaymentForm({ supplierId, replaced }: { supplierId: string; replaced?: 
       <SupplierField control={control} name="supplierId" />
       <Card>
         <FormTextField
+          isProminent
           control={control}
           name="amount"
           kind="money"

@@ -63,21 +63,16 @@ export function SupplierActionsSheet({
           onPress={() => openRoute(`${adjustmentHref}&kind=refund`)}
         />
       </RowCard>
-      <RowCard>
-        <ListRow
-          icon="pencil-outline"
-          title={t`Edit supplier`}
-          onPress={() => openRoute(`/suppliers/edit?id=${id}`)}
-        />
-        {!archived && (
+      {!archived && (
+        <RowCard>
           <ListRow
             icon={hasDocuments ? 'archive-outline' : 'delete-outline'}
             tone="danger"
             title={removal.confirmLabel}
             onPress={removeSupplier}
           />
-        )}
-      </RowCard>
+        </RowCard>
+      )}
       <Notice message={error} />
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useShop, useShopQueryResult, useVisibility } from '@/shop';
-import { AmountCard } from '../documents/AmountCard';
+import { AmountCard, TenderStat } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { describeAdjustmentKind } from './adjustment-kinds';
@@ -34,7 +34,9 @@ export function SupplierAdjustmentScreen() {
         label={kind === 'opening' && amount ? getSupplierBalanceLabel(amount) : t`Amount`}
         fen={amount && Math.abs(amount)}
         document={adjustment}
-      />
+      >
+        {adjustment.method && <TenderStat tender={adjustment} />}
+      </AmountCard>
       <SupplierLink supplier={supplier} />
     </DocumentScreen>
   );

@@ -1,15 +1,14 @@
 import { formatMoney, getShopDate } from '@books/ledger';
-import { listProductIds } from '@books/replica/queries/documents';
 import type { SupplierDocumentView } from '@books/replica/queries/supplier-documents';
 import { t } from '@lingui/core/macro';
-import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
-import { formatDayHeading, formatStock, joinDetails } from '@/i18n/formats';
+import { formatDayHeading, joinDetails } from '@/i18n/formats';
 import { useShop, useVisibility } from '@/shop';
 import { ListRow, Money, Text } from '@/ui';
-import { getDocumentHref } from '../documents/document-links';
+import { getDocumentHref, getDocumentName } from '../documents/document-links';
 import { getTenderName } from '../documents/tenders';
 import { VoidBadge } from '../documents/VoidBadge';
+import { summarizeGoods } from '../sales/summarize-goods';
 
 interface SupplierDocumentRowProps {
   view: SupplierDocumentView;
@@ -33,8 +32,9 @@ export function SupplierDocumentRow({
   const paid = 'paid' in document && !isVoid ? document.paid : undefined;
   return (
     <ListRow
-      title={isSupplierOmitted ? date : (supplier?.name ?? '')}
-      subtitle={isSupplierOmitted ? summarizeContent(view) : `${date}\n${summarizeContent(view)}`}
+      title={isSupplierOmitted ? getDocumentName(collection) : (supplier?.name ?? '')}
+      subtitle={date}
+      description={summarizeContent(view)}
       badges={<VoidBadge document={document} />}
       onPress={onPress ?? (() => router.push(getDocumentHref(collection, document.id)))}
     >
@@ -58,12 +58,7 @@ function PaymentStatus({ unpaid }: { unpaid: number }) {
 }
 
 function summarizeContent({ document, products }: SupplierDocumentView): string {
-  if (!('lines' in document)) return joinDetails(getTenderName(document), document.note);
-  const [firstLine] = document.lines;
-  const product = products[firstLine?.productId ?? ''];
-  const name = product?.name ?? '';
-  if (firstLine && document.lines.length === 1)
-    return joinDetails(name, formatStock(firstLine.qty, product));
-  const productCount = uniq(listProductIds(document)).length;
-  return productCount === 1 ? name : t`${name} and others, ${productCount} products`;
+  return 'lines' in document
+    ? summarizeGoods(document.lines, products)
+    : joinDetails(getTenderName(document), document.note);
 }

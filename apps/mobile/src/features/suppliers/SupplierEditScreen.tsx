@@ -82,7 +82,12 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
       onAddAnother={original ? undefined : addAnother}
     >
       <Card>
-        <FormTextField control={control} name="name" label={t`Supplier name`} />
+        <FormTextField
+          autoFocus={!original}
+          control={control}
+          name="name"
+          label={t`Supplier name`}
+        />
         <FormTextField control={control} name="phone" kind="phone" label={t`Phone`} />
         <FormTextField
           control={control}

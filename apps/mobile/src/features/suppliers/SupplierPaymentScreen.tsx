@@ -2,7 +2,7 @@ import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useShopQueryResult, useVisibility } from '@/shop';
-import { AmountCard } from '../documents/AmountCard';
+import { AmountCard, TenderStat } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { SupplierLink } from './SupplierRow';
@@ -24,7 +24,9 @@ export function SupplierPaymentScreen() {
         label={t`Amount`}
         fen={isCostVisible ? payment.amount : undefined}
         document={payment}
-      />
+      >
+        <TenderStat tender={payment} />
+      </AmountCard>
       <SupplierLink supplier={supplier} />
     </DocumentScreen>
   );

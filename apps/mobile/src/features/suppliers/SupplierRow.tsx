@@ -5,7 +5,7 @@ import { useVisibility } from '@/shop';
 import { Badge, ListRow, Money, Monogram, RowCard, Text } from '@/ui';
 
 export function getSupplierBalanceLabel(balance: number): string {
-  return balance < 0 ? t`Advance to supplier` : t`We owe`;
+  return balance < 0 ? t`Advance` : t`We owe`;
 }
 
 export function openSupplier({ id }: Supplier): void {

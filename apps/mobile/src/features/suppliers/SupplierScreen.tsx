@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   Column,
+  IconButton,
   Money,
   Notice,
   Row,
@@ -39,7 +40,14 @@ export function SupplierScreen() {
       title={supplier.name}
       headerActions={
         canPurchase && (
-          <Button variant="plain" label={t`More`} onPress={() => setIsMenuOpen(true)} />
+          <>
+            <IconButton
+              icon="pencil-outline"
+              label={t`Edit supplier`}
+              onPress={() => router.push(`/suppliers/edit?id=${id}`)}
+            />
+            <Button variant="plain" label={t`More`} onPress={() => setIsMenuOpen(true)} />
+          </>
         )
       }
       footer={

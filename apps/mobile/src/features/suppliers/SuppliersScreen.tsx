@@ -1,11 +1,10 @@
-import { formatMoney } from '@books/ledger';
 import { getSupplierTotals } from '@books/replica/queries/suppliers';
 import type { SupplierTotals } from '@books/replica/queries/suppliers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useShopQuery, useVisibility } from '@/shop';
-import { Button, Card, Chip, Column, Money, Row, Screen, SearchField, Stat, Text } from '@/ui';
+import { Button, Card, Chip, Column, Money, Row, Screen, SearchField, Stat } from '@/ui';
 import { ProfitToggle } from '../settings/ProfitToggle';
 import { SupplierList } from './SupplierList';
 import { openSupplier } from './SupplierRow';
@@ -55,15 +54,16 @@ export function SuppliersScreen() {
 
 function TotalsCard({ totals }: { totals: SupplierTotals }) {
   const { t } = useLingui();
-  const amount = formatMoney(totals.prepaid);
   return (
-    <Card color="hero" gap="xs">
-      <Stat label={t`Owed to suppliers`} tone="onHeroMuted">
-        <Money fen={totals.owed} variant="figure" tone="onHero" />
-      </Stat>
-      {totals.prepaid > 0 && (
-        <Text variant="detail" tone="onHeroMuted">{t`Also paid in advance: ${amount}`}</Text>
-      )}
+    <Card>
+      <Row wrap>
+        <Stat label={t`Owed to suppliers`}>
+          <Money fen={totals.owed} variant="heading" tone={totals.owed > 0 ? 'debt' : 'text'} />
+        </Stat>
+        <Stat label={t`Prepaid to suppliers`}>
+          <Money fen={totals.prepaid} variant="heading" />
+        </Stat>
+      </Row>
     </Card>
   );
 }

@@ -101,7 +101,7 @@ function BillOptions() {
       )}
       {canEditPrice && <Chip label={t`Add a gift`} onPress={() => openSheet({ name: 'gift' })} />}
       <Chip
-        label={t`Work out change`}
+        label={t`Give change`}
         isSelected={isChangeShown}
         onPress={() => setBillFields({ cashText: isChangeShown ? undefined : '' })}
       />

@@ -44,14 +44,10 @@ function CustomerButton() {
       )
     : t`Walk-in`;
   return (
-    <Touchable
-      label={customer ? undefined : t`Choose a customer`}
-      style={styles.customer}
-      onPress={() => openSheet({ name: 'customer' })}
-    >
+    <Touchable style={styles.customer} onPress={() => openSheet({ name: 'customer' })}>
       <Row gap="none">
-        <Text variant="heading" tone={customer ? 'text' : 'accent'} numberOfLines={2}>
-          {customer?.name ?? t`Choose a customer`}
+        <Text variant="heading" tone={customer ? 'text' : 'accent'}>
+          {customer?.name ?? t({ message: 'Customer', context: 'choose' })}
         </Text>
         <Icon name="chevron-right" tone="accent" />
       </Row>

@@ -66,7 +66,8 @@ export function GoodsRow({ product, isHighlighted, hasWarnings, onAddPack }: Goo
           <LineStepper line={line} product={product} />
         </Row>
       ))}
-      {hasWarnings && lines.length > 0 && <StockWarnings product={product} />}
+      {/* The key resets the warnings' state when the list recycles this row. */}
+      {hasWarnings && lines.length > 0 && <StockWarnings key={product.id} product={product} />}
     </View>
   );
 }

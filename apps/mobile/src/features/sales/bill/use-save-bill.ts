@@ -4,11 +4,11 @@ import { getCustomer } from '@books/replica/queries/customers';
 import type { Customer } from '@books/replica/queries/customers';
 import { getSaleView } from '@books/replica/queries/sales';
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { parseInput, useSingleFlight } from '@/forms';
 import { getCurrentTime, useShop } from '@/shop';
 import { confirmAction } from '@/ui';
 import { buildBuyerChanges } from '../../buyer-records/buyer-form';
+import { showSavedReceipt } from '../../documents/show-saved-document';
 import { useDocumentDate } from '../../documents/use-document-date';
 import { confirmExpiredGoods } from '../../expiry/confirm-expired-goods';
 import { listProductIds } from './bill';
@@ -70,7 +70,7 @@ export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: S
     );
     if (!isSaved) return editor.unlockBill();
     onSaved?.();
-    router.replace(`/receipts/sales/${bill.id}`);
+    showSavedReceipt('sales', bill.id, editor.replaced !== undefined);
   });
 }
 

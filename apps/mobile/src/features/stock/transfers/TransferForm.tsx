@@ -7,6 +7,7 @@ import { FormScreen, FormTextField, noteInput, useChangeForm } from '@/forms';
 import { joinDetails } from '@/i18n/formats';
 import { Card, Text } from '@/ui';
 import { showSavedDocument } from '../../documents/show-saved-document';
+import { getCorrectionTitle } from '../../documents/document-links';
 import { formatPackSize } from '../stock-formats';
 import { calculateStockQty, getStockInputs, positiveStockInput } from '../stock-input';
 import { StockField } from '../StockField';
@@ -55,7 +56,10 @@ export function TransferForm({ source, target: initialTarget, replaced }: Transf
   });
   const { control } = form;
   return (
-    <FormScreen title={t`Stock transfer`} form={form}>
+    <FormScreen
+      title={replaced ? getCorrectionTitle(t`Stock transfer`) : t`Stock transfer`}
+      form={form}
+    >
       <Card>
         <Text variant="heading">{joinDetails(source.name, formatPackSize(source))}</Text>
         <StockField control={control} name="sourceQuantity" label={t`Moved out`} units={source} />
