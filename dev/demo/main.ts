@@ -70,6 +70,7 @@ await runCommand(async () => {
       config,
       database,
       shopStore,
+      pool,
       rateLimiter: createRateLimiter(pool, config),
       codeSender: loggingCodeSender,
       getTime: Date.now,

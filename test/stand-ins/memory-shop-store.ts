@@ -53,7 +53,10 @@ export class MemoryShopStore {
           writeCommit: async (commit) => commits.push(JSON.parse(JSON.stringify(commit))),
         },
       );
-      for (const commit of commits) this.applyCommit(shopId, commit);
+      for (const commit of commits) {
+        this.applyCommit(shopId, commit);
+        this.commits.emit(shopId, commit);
+      }
       return result;
     });
   }
@@ -103,7 +106,6 @@ export class MemoryShopStore {
         shop.rows.set(`${collection}/${record.id}`, row);
       }
     }
-    this.commits.emit(shopId);
   }
 
   runExclusively(action) {

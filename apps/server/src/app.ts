@@ -29,6 +29,8 @@ export interface AppOptions extends Services {
 
 /** Routes that take larger bodies set their own limit. */
 const DEFAULT_BODY_BYTES = 64 * 1024;
+/** Below this size, handing a response to the thread pool costs more than compressing it. */
+const INLINE_COMPRESSION_BYTES = 32 * 1024;
 
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const { config, database, allowedOrigins } = options;
@@ -41,7 +43,11 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   });
   app.setErrorHandler(handleError);
   await registerSecurityHeaders(app);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: INLINE_COMPRESSION_BYTES,
+  });
   if (allowedOrigins) await app.register(cors, { origin: allowedOrigins, methods: '*' });
 
   app.get('/health', { logLevel: 'warn' }, async () => {

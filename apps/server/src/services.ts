@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { RateLimiter } from './auth/rate-limits.ts';
 import type { Config } from './config.ts';
 import type { Database } from './database/tables.ts';
@@ -8,6 +9,8 @@ import type { ShopStore } from './sync/shop-store.ts';
 export interface Services {
   config: Config;
   database: Database;
+  /** The pool behind `database`, for prepared statements, which Kysely does not support. */
+  pool: Pool;
   shopStore: ShopStore;
   codeSender: CodeSender;
   rateLimiter: RateLimiter;

@@ -7,7 +7,10 @@ import { migrateDatabase } from './database/migrate.ts';
 import { createPostgresShopStore } from './postgres/shop-store.ts';
 import { StartupError } from './startup-error.ts';
 
-export type ServerOptions = Omit<AppOptions, 'database' | 'rateLimiter' | 'shopStore' | 'getTime'> &
+export type ServerOptions = Omit<
+  AppOptions,
+  'database' | 'pool' | 'rateLimiter' | 'shopStore' | 'getTime'
+> &
   Partial<Pick<AppOptions, 'shopStore' | 'getTime'>>;
 
 /** Connects, migrates and listens. Closing the returned server releases everything. */
@@ -18,7 +21,14 @@ export async function startServer(options: ServerOptions): Promise<FastifyInstan
   const shopStore = options.shopStore ?? (await createPostgresShopStore(pool));
   const rateLimiter = createRateLimiter(pool, options.config);
 
-  const app = await createApp({ getTime: Date.now, ...options, database, rateLimiter, shopStore });
+  const app = await createApp({
+    getTime: Date.now,
+    ...options,
+    database,
+    pool,
+    rateLimiter,
+    shopStore,
+  });
   app.addHook('onClose', async () => {
     await shopStore.close();
     await database.destroy();

@@ -180,6 +180,32 @@ describe.each([
     expect((await waiting).records.sales).toHaveLength(1);
   });
 
+  test('a waiting pull answers exactly as a later pull from the same cursor', async () => {
+    const staff = await server.createStaff(owner, { viewProfit: true });
+    const since = (await staff.pullBooks()).cursor;
+    const waiting = staff.pullPage({ since, wait: 50 });
+    await staff.pullBooks();
+    await staff.saveInputs(buildSale(product, 22));
+
+    expect(await waiting).toEqual({
+      ...(await staff.pullPage({ since })),
+      serverTime: expect.any(Number),
+    });
+  });
+
+  test('a waiting pull does not deliver the commit that removes its member', async () => {
+    const staff = await server.createStaff(owner);
+    const since = (await staff.pullBooks()).cursor;
+    const waiting = staff.pullPage({ since, wait: 50 }).catch((error) => error);
+    await staff.pullBooks();
+    await owner.saveInputs(
+      buildInput('member.remove', { userId: staff.userId }),
+      buildSale(product, 1),
+    );
+
+    expect(await waiting).toMatchObject({ status: 403, code: 'member_removed' });
+  });
+
   test('a waiting pull returns empty after its timeout', async () => {
     const { cursor } = await owner.pullBooks();
 

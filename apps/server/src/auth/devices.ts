@@ -33,14 +33,8 @@ export async function signOutDevice(
 }
 
 /** For a long-running request, whose device can be signed out after its token was checked. */
-export async function assertDeviceSignedIn(
-  { database }: Services,
-  deviceId: string,
-): Promise<void> {
-  const device = await database
-    .selectFrom('devices')
-    .select('id')
-    .where('id', '=', deviceId)
-    .executeTakeFirst();
-  if (!device) throw new HttpError(401, 'unauthorized', 'the device was signed out');
+export async function assertDeviceSignedIn({ pool }: Services, deviceId: string): Promise<void> {
+  const text = 'select from devices where id = $1';
+  const { rowCount } = await pool.query({ name: 'find_device', text, values: [deviceId] });
+  if (rowCount === 0) throw new HttpError(401, 'unauthorized', 'the device was signed out');
 }

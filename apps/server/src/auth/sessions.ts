@@ -16,6 +16,8 @@ const LAST_SEEN_PRECISION_MS = 5 * MINUTE_MS;
 /** Bounds the rows that repeated refreshes with one token can create. */
 const MAX_UNUSED_PAIRS = 20;
 
+type TokenKind = 'session' | 'refresh';
+
 export interface SignedInDevice {
   userId: string;
   deviceId: string;
@@ -43,22 +45,30 @@ export async function refreshSession(services: Services, refreshToken: string): 
 
 export async function authenticateToken(
   services: Services,
-  kind: 'session' | 'refresh',
+  kind: TokenKind,
   token: string,
 ): Promise<SignedInDevice> {
-  const pair = await services.database
-    .selectFrom('tokenPairs')
-    .innerJoin('devices', 'devices.id', 'tokenPairs.deviceId')
-    .select(['sessionHash', 'devices.userId', 'deviceId', 'isUsed', 'lastSeenAt'])
-    .where(`${kind}Hash`, '=', hashSecret(services.config, token))
-    .where(`${kind}ExpiresAt`, '>', services.getTime())
-    .executeTakeFirst();
+  const pair = await findTokenPair(services, kind, token);
   if (!pair) throw new HttpError(401, 'unauthorized', `the ${kind} token is invalid or expired`);
   const isLastSeenStale = services.getTime() - pair.lastSeenAt > LAST_SEEN_PRECISION_MS;
   if (!pair.isUsed) await activateTokenPair(services, pair.deviceId, pair.sessionHash);
   else if (isLastSeenStale)
     await updateLastSeen(services.database, pair.deviceId, services.getTime());
   return pair;
+}
+
+async function findTokenPair({ pool, config, getTime }: Services, kind: TokenKind, token: string) {
+  const { rows } = await pool.query<
+    SignedInDevice & { sessionHash: string; isUsed: boolean; lastSeenAt: number }
+  >({
+    name: `find_${kind}_token`,
+    text: `select session_hash as "sessionHash", devices.user_id as "userId", device_id as "deviceId",
+        is_used as "isUsed", last_seen_at as "lastSeenAt"
+      from token_pairs join devices on devices.id = device_id
+      where ${kind}_hash = $1 and ${kind}_expires_at > $2`,
+    values: [hashSecret(config, token), getTime()],
+  });
+  return rows[0];
 }
 
 async function issueTokenPair(

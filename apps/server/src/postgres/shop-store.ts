@@ -1,7 +1,13 @@
 import type { ShopSummary, Stored } from '@books/ledger';
 import { escapeLiteral } from 'pg';
 import type { Pool, PoolClient } from 'pg';
-import type { ShopHead, ShopSnapshot, ShopStore, ShopTransaction } from '../sync/shop-store.ts';
+import type {
+  Commit,
+  ShopHead,
+  ShopSnapshot,
+  ShopStore,
+  ShopTransaction,
+} from '../sync/shop-store.ts';
 import { buildRecordJson } from './columns.ts';
 import { startCommitListener } from './commit-listener.ts';
 import { createPageReader } from './read-page.ts';
@@ -21,8 +27,10 @@ type SnapshotRow = ShopHead & {
 
 export async function createPostgresShopStore(pool: Pool): Promise<ShopStore> {
   const runScoped = await createScopedTransactionRunner(pool);
+  const { subscribe, close, createPayload, publishCommit } = startCommitListener(pool.options);
   return {
-    ...startCommitListener(pool.options),
+    subscribe,
+    close,
 
     async createShop(shopId) {
       await pool.query('insert into shop_heads (shop_id) values ($1) on conflict do nothing', [
@@ -42,10 +50,26 @@ export async function createPostgresShopStore(pool: Pool): Promise<ShopStore> {
     runTransaction(shopId, action) {
       const firstQuery = `select ${HEAD_COLUMNS} from shop_heads
         where shop_id = ${escapeLiteral(shopId)} for update`;
-      return runScoped(
+      let written: Commit | undefined;
+      const result = runScoped(
         { mode: 'read write', setting: ['app.shop_id', shopId], firstQuery },
-        (client, [head]: ShopHead[]) => action(head && createTransaction(client, shopId, head)),
+        (client, [head]: ShopHead[]) =>
+          action(
+            head && {
+              ...createTransactionReads(client, shopId, head),
+              writeCommit(commit) {
+                written = commit;
+                return writeCommit(client, shopId, commit, createPayload(shopId));
+              },
+            },
+          ),
       );
+      // A failed COMMIT may still have taken effect, so subscribers then read for themselves.
+      result.then(
+        () => written && publishCommit(shopId, written),
+        () => written && publishCommit(shopId),
+      );
+      return result;
     },
 
     readSnapshot(shopId, userId, action) {
@@ -63,11 +87,14 @@ export async function createPostgresShopStore(pool: Pool): Promise<ShopStore> {
   };
 }
 
-function createTransaction(client: PoolClient, shopId: string, head: ShopHead): ShopTransaction {
+function createTransactionReads(
+  client: PoolClient,
+  shopId: string,
+  head: ShopHead,
+): Omit<ShopTransaction, 'writeCommit'> {
   return {
     head,
     readRecords: (request) => readRecords(client, shopId, request),
-    writeCommit: (commit) => writeCommit(client, shopId, commit),
     findAcceptedIds: (ids) =>
       selectIds(
         client,

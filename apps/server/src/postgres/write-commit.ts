@@ -32,6 +32,7 @@ export async function writeCommit(
   client: PoolClient,
   shopId: string,
   commit: Commit,
+  notifyPayload: string,
 ): Promise<void> {
   const parameters = new Parameters();
   const shop = parameters.bind(shopId, 'uuid');
@@ -62,7 +63,7 @@ export async function writeCommit(
   const withClause = steps.map((step, index) => `step_${index} as (${step})`).join(', ');
   await runStatement(
     client,
-    `with ${withClause} select pg_notify('${COMMIT_CHANNEL}', ${shop}::text)`,
+    `with ${withClause} select pg_notify('${COMMIT_CHANNEL}', ${parameters.bind(notifyPayload, 'text')})`,
     parameters.values,
   );
 }

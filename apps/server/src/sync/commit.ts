@@ -24,6 +24,7 @@ export function createCommit(
   const changes = assignVersions(loggedChanges);
   return {
     time: now,
+    previousToken: head.token,
     head: { ...head, version, token: randomBytes(9).toString('base64url') },
     records,
     changes,

@@ -1,7 +1,9 @@
 import type { PullResponse } from '@books/ledger';
 import type { Services } from '../services.ts';
-import { pullChanges } from './pull.ts';
+import { createCommitSnapshot } from './commit-snapshot.ts';
+import { readPull } from './pull.ts';
 import type { PullRequest } from './pull.ts';
+import type { Commit } from './shop-store.ts';
 
 /** Pulls, and holds an empty response until the shop changes or `signal` aborts. */
 export async function waitForChanges(
@@ -9,24 +11,44 @@ export async function waitForChanges(
   request: PullRequest,
   signal: AbortSignal,
 ): Promise<PullResponse> {
-  let notification = Promise.withResolvers<undefined>();
-  const resolveNotification = () => notification.resolve(undefined);
-  // Subscribing before the first read leaves no gap in which a commit goes unnoticed.
-  const unsubscribe = services.shopStore.subscribe(request.shopId, resolveNotification);
-  signal.addEventListener('abort', resolveNotification);
+  let response = await pullOrWaitOnce(services, request, signal);
+  while (isEmpty(response) && !signal.aborted) {
+    response = await pullOrWaitOnce(services, { ...request, since: response.cursor }, signal);
+  }
+  // Devices set their clock by `serverTime`, so it must not date from before the wait.
+  return { ...response, serverTime: services.getTime() };
+}
+
+async function pullOrWaitOnce(
+  { shopStore, getTime }: Services,
+  request: PullRequest,
+  signal: AbortSignal,
+): Promise<PullResponse> {
+  const notification = Promise.withResolvers<Commit | undefined>();
+  const stopWaiting = () => notification.resolve(undefined);
+  // Subscribing before the read leaves no gap in which a commit goes unnoticed.
+  const unsubscribe = shopStore.subscribe(request.shopId, notification.resolve);
+  signal.addEventListener('abort', stopWaiting);
   try {
-    let response = await pullChanges(services, request);
-    while (isEmpty(response)) {
-      if (!signal.aborted) await notification.promise;
-      // Devices set their clock by `serverTime`, so it must not date from before the wait.
-      if (signal.aborted) return { ...response, serverTime: services.getTime() };
-      notification = Promise.withResolvers();
-      response = await pullChanges(services, { ...request, since: response.cursor });
-    }
-    return response;
+    const { snapshot, response } = await shopStore.readSnapshot(
+      request.shopId,
+      request.userId,
+      async (snapshot) => ({
+        snapshot,
+        response: await readPull(snapshot, request, getTime),
+      }),
+    );
+    if (!isEmpty(response) || signal.aborted) return response;
+
+    // A commit of this process is answered from memory. Otherwise the caller reads again.
+    const commit = await notification.promise;
+    const nextSnapshot = snapshot && commit && createCommitSnapshot(snapshot, commit);
+    return nextSnapshot
+      ? await readPull(nextSnapshot, { ...request, since: response.cursor }, getTime)
+      : response;
   } finally {
     unsubscribe();
-    signal.removeEventListener('abort', resolveNotification);
+    signal.removeEventListener('abort', stopWaiting);
   }
 }
 

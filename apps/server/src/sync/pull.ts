@@ -27,27 +27,35 @@ export function pullChanges(
   { shopStore, getTime }: Pick<Services, 'shopStore' | 'getTime'>,
   request: PullRequest,
 ): Promise<PullResponse> {
+  return shopStore.readSnapshot(request.shopId, request.userId, (snapshot) =>
+    readPull(snapshot, request, getTime),
+  );
+}
+
+export async function readPull(
+  snapshot: ShopSnapshot | undefined,
+  request: PullRequest,
+  getTime: () => number,
+): Promise<PullResponse> {
   const { shopId, userId, since, pageSize, skipApplied = false } = request;
-  return shopStore.readSnapshot(shopId, userId, async (snapshot) => {
-    assertActiveMember(snapshot, request);
-    const accessLevel = getAccessLevel(snapshot.member);
-    const previous = decodeCursor(since);
-    const isRestored = previous !== undefined && !(await hasCursorCommit(snapshot, previous));
-    const resumed = !isRestored && previous?.accessLevel === accessLevel ? previous : undefined;
-    const start = resumed ?? createFirstCursor(snapshot, accessLevel, skipApplied);
-    const { rows, applied, cursor } = await readNextPage(snapshot, userId, start, pageSize);
-    return {
-      records: collectVisibleRecords(rows, shopId, accessLevel),
-      applied,
-      dismissed: findDismissedIds(rows, userId),
-      cursor: encodeCursor(cursor),
-      more: cursor.appliedPosition < snapshot.head.version || cursor.download !== undefined,
-      reset: since !== '' && !resumed,
-      restored: isRestored || undefined,
-      serverTime: getTime(),
-      download: cursor.download && getProgress(cursor.download),
-    };
-  });
+  assertActiveMember(snapshot, request);
+  const accessLevel = getAccessLevel(snapshot.member);
+  const previous = decodeCursor(since);
+  const isRestored = previous !== undefined && !(await hasCursorCommit(snapshot, previous));
+  const resumed = !isRestored && previous?.accessLevel === accessLevel ? previous : undefined;
+  const start = resumed ?? createFirstCursor(snapshot, accessLevel, skipApplied);
+  const { rows, applied, cursor } = await readNextPage(snapshot, userId, start, pageSize);
+  return {
+    records: collectVisibleRecords(rows, shopId, accessLevel),
+    applied,
+    dismissed: findDismissedIds(rows, userId),
+    cursor: encodeCursor(cursor),
+    more: cursor.appliedPosition < snapshot.head.version || cursor.download !== undefined,
+    reset: since !== '' && !resumed,
+    restored: isRestored || undefined,
+    serverTime: getTime(),
+    download: cursor.download && getProgress(cursor.download),
+  };
 }
 
 async function hasCursorCommit(snapshot: ShopSnapshot, { commit }: Cursor): Promise<boolean> {

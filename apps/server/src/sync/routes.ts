@@ -54,7 +54,8 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
 
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), Math.min(wait, MAX_WAIT_SECONDS) * 1000);
-    reply.raw.once('close', () => controller.abort());
+    // Without a reason, every response would pay for a DOMException and its stack trace.
+    reply.raw.once('close', () => controller.abort('closed'));
     waitingPulls.add(controller);
     try {
       const response = await waitForChanges(services, pull, controller.signal);

@@ -27,6 +27,7 @@ export interface LoggedChange {
 
 export interface Commit {
   head: ShopHead;
+  previousToken: string;
   time: number;
   records: (VersionedRows<AnyRecord> & { collection: Collection })[];
   changes: VersionedRows<LoggedChange>;
@@ -83,7 +84,10 @@ export interface ShopStore {
     userId: string,
     action: (snapshot: ShopSnapshot | undefined) => Promise<Result>,
   ): Promise<Result>;
-  /** Calls `listener` when the shop may have a new commit. Returns a function that unsubscribes. */
-  subscribe(shopId: string, listener: () => void): () => void;
+  /**
+   * Calls `listener` when the shop may have a new commit, with the commit if this process made it.
+   * Returns a function that unsubscribes.
+   */
+  subscribe(shopId: string, listener: (commit?: Commit) => void): () => void;
   close(): Promise<void>;
 }
