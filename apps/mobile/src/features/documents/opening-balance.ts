@@ -4,9 +4,11 @@ import { string } from 'yup';
 import type { Option } from '@/ui';
 
 /** Users pick a side instead of typing a minus sign, which a decimal keypad lacks. */
-type OpeningSide = 'debt' | 'credit';
+const OPENING_SIDES = ['debt', 'credit'] as const;
 
-export const openingSideInput = string<OpeningSide>().required();
+type OpeningSide = (typeof OPENING_SIDES)[number];
+
+export const openingSideInput = string().oneOf(OPENING_SIDES).required();
 
 export function listOpeningSideOptions(collection: PartyCollection): Option<OpeningSide>[] {
   const isCustomer = collection === 'customers';

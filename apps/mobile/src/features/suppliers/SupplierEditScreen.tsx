@@ -53,7 +53,7 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
       phone: original?.phone ?? '',
       note: original?.note ?? '',
       openingAmount: '',
-      side: 'owed',
+      side: 'debt',
       date: defaultDate,
     },
     buildChanges({ name, phone, note, openingAmount, side, date }, newId) {
