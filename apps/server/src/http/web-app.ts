@@ -10,6 +10,7 @@ export async function registerWebApp(app: FastifyInstance, webDirectory?: string
     await app.register(fastifyStatic, {
       root: webDirectory,
       cacheControl: false,
+      preCompressed: true,
       setHeaders(reply, filePath) {
         const isImmutable = HASHED_FILE_PATTERN.test(filePath);
         reply.header('cache-control', isImmutable ? 'max-age=31536000, immutable' : 'no-cache');
