@@ -52,7 +52,9 @@ export class SimulatedPhone {
       saveSession: async (session) => (this.session = session),
       getTime: this.getTime,
     });
-    this.synchronizer = new Synchronizer(this.replica, api, this.maxBufferedRecords);
+    this.synchronizer = new Synchronizer(this.replica, api, {
+      maxBufferedRecords: this.maxBufferedRecords,
+    });
   }
 
   async sendRequest(request) {

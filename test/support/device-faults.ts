@@ -26,7 +26,7 @@ const getSqliteWorker = (app) => app.page.workers()[0];
 export async function freezeBeforeCommit(app) {
   const frozen = app.page.waitForEvent('console', (message) => message.text() === 'frozen');
   await getSqliteWorker(app).evaluate(() => {
-    const LARGE_JOURNAL_BYTES = 16 * 4096;
+    const LARGE_JOURNAL_BYTES = 16 * 16_384;
     const { truncate } = FileSystemSyncAccessHandle.prototype;
     FileSystemSyncAccessHandle.prototype.truncate = function (size) {
       if (this.getSize() < LARGE_JOURNAL_BYTES) return truncate.call(this, size);
@@ -57,7 +57,7 @@ export async function fillDisk(app) {
 /** Makes one write throw, after the next large commit has overwritten some of the database's pages. */
 export function failNextCommit(app) {
   return getSqliteWorker(app).evaluate(() => {
-    const MIN_DATABASE_BYTES = 64 * 4096;
+    const MIN_DATABASE_BYTES = 64 * 16_384;
     const { write } = FileSystemSyncAccessHandle.prototype;
     let remainingPageCount = 12;
     FileSystemSyncAccessHandle.prototype.write = function (...parameters) {

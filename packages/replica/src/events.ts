@@ -1,9 +1,12 @@
 import { LIMITS } from '@books/ledger';
 import type { ProductEvent } from '@books/ledger';
-import { noop } from 'es-toolkit';
+import { debounce, noop } from 'es-toolkit';
 import type { ApiClient } from './api/api-client.ts';
 import type { Device } from './save-changes.ts';
 import type { ShopDatabase } from './storage/shop-database.ts';
+
+/** A device that is online sends an event sooner than this, and so never stores it. */
+const STORE_DELAY_MS = 2000;
 
 /** Product monitoring. Neither method ever rejects: an event that cannot be kept is dropped. */
 export interface Events {
@@ -11,25 +14,42 @@ export interface Events {
   sendEvents(): Promise<void>;
 }
 
-/** Appends events to a bounded local log, and sends the log when the device syncs. */
-export function createEventLog(database: ShopDatabase, api: ApiClient, device: Device): Events {
-  const appendEvent = (name: ProductEvent['name']) =>
+/**
+ * Keeps events in a bounded log, and sends the log when the device syncs. Events wait in memory
+ * first, because a commit right after a sale would delay its receipt.
+ */
+export function createEventLog(
+  database: ShopDatabase,
+  api: ApiClient,
+  device: Device,
+): Events & { flushEvents(): void } {
+  const unstored: ProductEvent[] = [];
+
+  const storeEvents = () =>
     database.write(async (batch) => {
-      if ((await database.count('events')) >= LIMITS.eventsPerRequest) return;
-      batch.put('events', { id: device.createId(), name, at: device.getTime() });
+      const freeCount = LIMITS.eventsPerRequest - (await database.count('events'));
+      for (const event of unstored.splice(0).slice(0, freeCount))
+        batch.put('events', { id: device.createId(), ...event });
     });
+  const storeEventsSoon = debounce(() => void storeEvents().catch(noop), STORE_DELAY_MS);
 
   async function sendLog(): Promise<void> {
-    const events = await database.write(async (batch) => {
+    const stored = await database.write(async (batch) => {
       const logged = await database.list('events');
       if (logged.length > 0) batch.clear('events');
       return logged.map(({ name, at }) => ({ name, at }));
     });
+    storeEventsSoon.cancel();
+    const events = [...stored, ...unstored.splice(0)].slice(0, LIMITS.eventsPerRequest);
     if (events.length > 0) await api.request({ path: '/events', body: { events } });
   }
 
   return {
-    recordEvent: (name) => appendEvent(name).catch(noop),
+    async recordEvent(name) {
+      unstored.push({ name, at: device.getTime() });
+      storeEventsSoon();
+    },
     sendEvents: () => sendLog().catch(noop),
+    flushEvents: storeEventsSoon.flush,
   };
 }

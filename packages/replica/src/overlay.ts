@@ -111,9 +111,13 @@ async function postLocally(
   changes: Change[],
 ): Promise<Overlay> {
   const originals: RecordTables = {};
+  const requestedKeys = new Set<string>();
   const readFilledRecords: RecordReader = async (request) => {
     const records = await readRecords(request);
     storeRecords(originals, records);
+    for (const [collection, ids] of listGroups(request.ids)) {
+      for (const id of ids) requestedKeys.add(getRecordKey(collection, id));
+    }
     return fillRecords(records);
   };
   const books = await loadBooks(readFilledRecords, author, changes);
@@ -125,7 +129,10 @@ async function postLocally(
 
   const writes = books.getWrites();
   // The ledger overwrites some records without reading them, such as the entries of a void.
-  storeRecords(originals, await readRecords(requestUnreadRecords(writes, originals)));
+  storeRecords(
+    originals,
+    await readRecords(requestUnreadRecords(writes, originals, requestedKeys)),
+  );
 
   const member = books.find('members', author.userId);
   const accessLevel = member ? getAccessLevel(member) : 'member';
@@ -136,7 +143,7 @@ async function postLocally(
       if (!visible) continue;
       addRecord(overlay.records, collection, visible);
       overlay.beforeImages.push({
-        id: `${collection}/${record.id}`,
+        id: getRecordKey(collection, record.id),
         collection,
         record: original ?? { id: record.id, deleted: true },
       });
@@ -145,10 +152,22 @@ async function postLocally(
   return overlay;
 }
 
-function requestUnreadRecords(writes: RecordSet, originals: RecordTables): ReadRequest {
+function getRecordKey(collection: Collection, id: string): string {
+  return `${collection}/${id}`;
+}
+
+function requestUnreadRecords(
+  writes: RecordSet,
+  originals: RecordTables,
+  requestedKeys: ReadonlySet<string>,
+): ReadRequest {
   const ids: ReadRequest['ids'] = {};
   for (const [collection, group] of listGroups(writes)) {
-    ids[collection] = group.map(({ id }) => id).filter((id) => !originals[collection]?.has(id));
+    ids[collection] = group
+      .map(({ id }) => id)
+      .filter(
+        (id) => !originals[collection]?.has(id) && !requestedKeys.has(getRecordKey(collection, id)),
+      );
   }
   return { ids, stock: [], shortfallProductIds: [], includesPromotions: false };
 }

@@ -183,6 +183,14 @@ test('product events reach the server without personal data', async ({
   ]);
 });
 
+test('product events that are not sent at once are stored', async ({ owner, product }) => {
+  const device = await TestDevice.openSynced(owner, { createEvents: createEventLog });
+  await device.saveInputs(buildSale(product, 1));
+  device.replica.events.flushEvents();
+
+  await expect.poll(() => device.database.count('events')).toBe(1);
+});
+
 test('product events that cannot be sent are dropped silently', async ({ owner, product }) => {
   const device = await TestDevice.openSynced(owner, { createEvents: createEventLog });
   await device.saveInputs(buildSale(product, 1));

@@ -73,7 +73,7 @@ test('a full store rejects a save whole, and saves once there is room', async ({
   device,
   product,
 }) => {
-  const sales = range(20).map(() => buildSale(product, 1));
+  const sales = range(80).map(() => buildSale(product, 1));
   await device.driver.executeScript('pragma max_page_count = 1');
   await expect(device.saveInputs(...sales)).rejects.toThrow('full');
   expect(await device.countOutbox()).toEqual(EMPTY_OUTBOX);

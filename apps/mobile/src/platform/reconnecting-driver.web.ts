@@ -6,6 +6,7 @@ import { CONNECTION_SETTINGS } from '@books/replica';
 import type { SqlDriver } from '@books/replica';
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SQLiteDatabase } from 'expo-sqlite';
+import { executePrepared } from './prepared-statements';
 
 /** Each abandoned connection leaks WebAssembly memory and stack until the page is reloaded. */
 const MAX_FAILURE_COUNT = 200;
@@ -39,7 +40,7 @@ export function createReconnectingDriver(name: string): SqlDriver {
         sql === 'commit' ? commitTransaction(database) : database.execAsync(sql),
       ),
     executeQuery: (sql, parameters) =>
-      runStatement((database) => database.getAllAsync(sql, parameters)),
+      runStatement((database) => executePrepared(database, sql, parameters)),
     close: async () => connection?.closeAsync(),
   };
 }

@@ -10,14 +10,15 @@ import {
   startSync,
 } from '@books/replica';
 import type { Table } from '@books/replica';
-import { QueryClient } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 import { getApiClient } from '@/account/api';
 import { openSqlDriver } from '@/platform/sql-driver';
+import { createQueryClient, refreshQueries } from './query-client';
 import { useSyncStore } from './sync-store';
+import { waitUntilUserIsIdle } from './user-activity';
 
 /** While history downloads, pages commit several times a second. */
 const DOWNLOAD_REFRESH_INTERVAL_MS = 2000;
@@ -36,26 +37,19 @@ export async function openShop(author: Author) {
   const api = getApiClient();
   const database = await ShopDatabase.open(await openSqlDriver(author));
   const device = { getTime: Date.now, createId: randomUUID };
-  const replica = new Replica({
-    database,
-    author,
-    device,
-    events: createEventLog(database, api, device),
-  });
+  const events = createEventLog(database, api, device);
+  const replica = new Replica({ database, author, device, events });
   const identityStore = createStore<ShopIdentity>(() => ({}));
   const queryClient = createQueryClient();
 
-  async function publishStatus(): Promise<void> {
+  /** Reads only what a commit to `tables` can have changed. */
+  async function publishStatus(tables: ReadonlySet<Table>): Promise<void> {
     const state = await getSyncState(database);
-    const identity = hasEssentials(state) ? await readIdentity(replica) : {};
     const { download, lastSyncAt, clockOffset, latestStamp } = state;
-    useSyncStore.setState({
-      download,
-      lastSyncAt,
-      clockOffset,
-      latestStamp,
-      ...(await countOutbox(database)),
-    });
+    useSyncStore.setState({ download, lastSyncAt, clockOffset, latestStamp });
+    if (tables.has('outbox')) useSyncStore.setState(await countOutbox(database));
+    if (identityStore.getState().shop && !tables.has('shops') && !tables.has('members')) return;
+    const identity = hasEssentials(state) ? await readIdentity(replica) : {};
     if (!isJsonEqual(identity, identityStore.getState())) identityStore.setState(identity, true);
   }
 
@@ -67,13 +61,18 @@ export async function openShop(author: Author) {
     if (useSyncStore.getState().download && !tables.has('outbox')) refreshQueriesSoon();
     else if ([...tables].some((table) => !UNQUERIED_TABLES.includes(table)))
       void refreshQueries(queryClient);
-    publishStatus().catch(() => useSyncStore.setState({ connection: 'storageError' }));
+    publishStatus(tables).catch(() => useSyncStore.setState({ connection: 'storageError' }));
   }
 
   useSyncStore.setState(useSyncStore.getInitialState(), true);
-  await publishStatus();
+  await publishStatus(new Set(['outbox']));
   const commits = database.commits.subscribe(handleCommit);
-  const sync = startSync(replica, api, (connection) => useSyncStore.setState({ connection }));
+  const sync = startSync(
+    replica,
+    api,
+    (connection) => useSyncStore.setState({ connection }),
+    waitUntilUserIsIdle,
+  );
   const appState = AppState.addEventListener(
     'change',
     (state) => state === 'active' && sync.syncNow(),
@@ -84,30 +83,10 @@ export async function openShop(author: Author) {
     commits.unsubscribe();
     refreshQueriesSoon.cancel();
     await sync.stop();
+    events.flushEvents();
     await database.close();
   }
   return { replica, identityStore, queryClient, syncNow: sync.syncNow, close };
-}
-
-/** Queries read the local database, so they run offline and go stale only when it commits. */
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        staleTime: Infinity,
-        gcTime: 0,
-        retry: false,
-        throwOnError: true,
-      },
-    },
-  });
-}
-
-async function refreshQueries(queryClient: QueryClient): Promise<void> {
-  // Invalidation alone would keep the result of a first fetch that began before the commit.
-  await queryClient.cancelQueries();
-  await queryClient.invalidateQueries();
 }
 
 async function readIdentity({ database, author }: Replica): Promise<ShopIdentity> {

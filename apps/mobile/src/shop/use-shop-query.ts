@@ -1,8 +1,10 @@
 import type { Collection } from '@books/ledger';
 import type { ShopDatabase } from '@books/replica';
 import { findRecord } from '@books/replica/queries/records';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+import { refetchStaleQueries } from './query-client';
 import { useShop } from './shop-context';
 
 const queryIds = new Map<unknown, number>();
@@ -18,19 +20,42 @@ type ShopQuery<Args extends unknown[], Result> = (
   ...args: Args
 ) => Promise<Result>;
 
+function useFocusedQuery<Args extends unknown[], Result>(
+  query: ShopQuery<Args, Result>,
+  args: Args,
+) {
+  const { database } = useShop().replica;
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  // A covered screen catches up when it is shown again, and so never slows the visible one.
+  useEffect(
+    () => navigation.addListener('focus', () => void refetchStaleQueries(queryClient)),
+    [navigation, queryClient],
+  );
+  return useQuery({
+    queryKey: [getQueryId(query), ...args],
+    queryFn: async () => ({ value: await query(database, ...args) }),
+    placeholderData: keepPreviousData,
+    // useIsFocused would render a whole screen again just as another one opens over it.
+    enabled: () => navigation.isFocused(),
+  });
+}
+
 /** Like useShopQuery, but tells "not loaded" (undefined) from a loaded `value` of undefined. */
 export function useShopQueryResult<Args extends unknown[], Result>(
   query: ShopQuery<Args, Result>,
   ...args: Args
 ): { value: Result } | undefined {
-  const { database } = useShop().replica;
-  return useQuery({
-    queryKey: [getQueryId(query), ...args],
-    queryFn: async () => ({ value: await query(database, ...args) }),
-    placeholderData: keepPreviousData,
-    // A covered screen catches up when it is shown again, and so never slows the visible one.
-    enabled: useIsFocused(),
-  }).data;
+  return useFocusedQuery(query, args).data;
+}
+
+/** Like useShopQuery, for a RecordList whose `args` change with every keystroke. */
+export function useShopSearch<Args extends unknown[], Item>(
+  query: ShopQuery<Args, Item[]>,
+  ...args: Args
+): { items: Item[] | undefined; isSearching: boolean } {
+  const { data, isPlaceholderData } = useFocusedQuery(query, args);
+  return { items: data?.value, isSearching: isPlaceholderData };
 }
 
 /**

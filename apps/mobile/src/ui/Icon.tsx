@@ -1,11 +1,12 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
 
 export type IconName = MaterialDesignIconsIconName;
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   tone = 'text',
   size = 24,
@@ -24,4 +25,4 @@ export function Icon({
       style={{ width: size, height: size }}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListProps } from '@shopify/flash-list';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column, Divider } from './layout';
@@ -8,6 +8,10 @@ import { RADIUS, SPACE } from './tokens';
 import { KEYBOARD_DISMISS_MODE } from './use-soft-keyboard';
 
 const PAGE_SIZE = 30;
+/** In points. Every row that is drawn beyond the viewport adds to the cost of a keystroke. */
+const DRAW_DISTANCE = 125;
+/** FlashList otherwise fills a new list two rows at a time, with a layout pass for each step. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
 
 /** The row limit of a list's query, which grows as the user scrolls. */
 export function usePageLimit(): { limit: number; onEndReached: (itemCount: number) => void } {
@@ -18,6 +22,8 @@ export function usePageLimit(): { limit: number; onEndReached: (itemCount: numbe
 interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'extraData'> {
   /** Undefined while loading. */
   items: readonly Item[] | undefined;
+  /** True while `items` are the results of the previous search. */
+  isSearching?: boolean;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   /** Consecutive items of one group share a card, under `renderGroupHeader`. */
@@ -29,8 +35,7 @@ interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'extraData'> 
   onEndReached?: (itemCount: number) => void;
 }
 
-/** A virtualized list of rows, drawn as cards. It fills its parent and scrolls by itself. */
-export function RecordList<Item>({
+function UnmemoizedRecordList<Item>({
   items,
   getKey,
   renderItem,
@@ -66,6 +71,8 @@ export function RecordList<Item>({
     <FlashList
       data={items}
       extraData={extraData}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       keyExtractor={getKey}
       renderItem={renderRow}
       ListHeaderComponent={header}
@@ -81,6 +88,15 @@ export function RecordList<Item>({
     />
   );
 }
+
+/**
+ * A virtualized list of rows, drawn as cards. It fills its parent and scrolls by itself.
+ * It does not render while `isSearching`, because its rows are about to be replaced.
+ */
+export const RecordList = memo(
+  UnmemoizedRecordList,
+  (_, { isSearching = false }) => isSearching,
+) as typeof UnmemoizedRecordList;
 
 const TOP_CORNERS = { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg };
 const BOTTOM_CORNERS = { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg };

@@ -1,7 +1,9 @@
-import { Text as NativeText } from 'react-native';
+import { mapValues } from 'es-toolkit';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
-import { useTheme } from './theme';
-import { MAX_SYSTEM_FONT_SCALE, type ColorName, type TextVariant } from './tokens';
+import { createStylesHook } from './theme';
+import { MAX_SYSTEM_FONT_SCALE } from './tokens';
+import type { ColorName, TextVariant } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,18 +23,33 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors, type } = useTheme();
+  const variantStyles = useVariantStyles();
+  const toneStyles = useToneStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       {...props}
       style={[
-        type[variant],
-        { color: colors[tone], textAlign: align, flexShrink: 1, fontVariant: ['tabular-nums'] },
-        fill && { flex: 1 },
-        isStruckOut && { textDecorationLine: 'line-through' },
+        styles.text,
+        variantStyles[variant],
+        toneStyles[tone],
+        align && styles[align],
+        fill && styles.fill,
+        isStruckOut && styles.struckOut,
         style,
       ]}
     />
   );
 }
+
+// In the browser, registered styles become cached class names, and inline ones are compiled on every render.
+const useVariantStyles = createStylesHook(({ type }) => mapValues(type, (style) => ({ ...style })));
+const useToneStyles = createStylesHook(({ colors }) => mapValues(colors, (color) => ({ color })));
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  fill: { flex: 1 },
+  struckOut: { textDecorationLine: 'line-through' },
+});

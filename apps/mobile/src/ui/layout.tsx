@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import type { ViewProps, ViewStyle } from 'react-native';
 import { useTheme } from './theme';
@@ -12,24 +13,35 @@ export interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({ gap = 'md', padding, align, justify, fill, style, ...props }: StackProps) {
-  const layout = {
-    // In a browser, an inline gap of 0 would override a `columnGap` from a style sheet.
+/** Registers each distinct layout once, because a browser compiles an inline style on every render. */
+const getLayoutStyle = memoize((layout: ViewStyle) => StyleSheet.create({ layout }).layout, {
+  getCacheKey: (layout) => JSON.stringify(layout),
+});
+
+function renderStack(
+  { gap = 'md', padding, align, justify, fill, style, ...props }: StackProps,
+  direction?: ViewStyle,
+) {
+  const layoutStyle = getLayoutStyle({
+    ...direction,
+    // In a browser, a gap of 0 would override a `columnGap` from a style sheet.
     gap: gap === 'none' ? undefined : SPACE[gap],
     padding: padding && SPACE[padding],
     alignItems: align,
     justifyContent: justify,
-  };
-  return <View {...props} style={[layout, fill && { flex: 1 }, style]} />;
+    flex: fill ? 1 : undefined,
+  });
+  return <View {...props} style={[layoutStyle, style]} />;
 }
 
-export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return (
-    <Column
-      align="center"
-      {...props}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
+export function Column(props: StackProps) {
+  return renderStack(props);
+}
+
+export function Row({ wrap, ...props }: StackProps & { wrap?: boolean }) {
+  return renderStack(
+    { align: 'center', ...props },
+    { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' },
   );
 }
 

@@ -1,4 +1,4 @@
-import { getBuyerRequirement, KINDS_REQUIRING_BUYER } from '@books/ledger';
+import { DAY_MS, getBuyerRequirement, KINDS_REQUIRING_BUYER } from '@books/ledger';
 import type { BuyerRequirement, Visible } from '@books/ledger';
 import { groupBy, intersection } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
@@ -109,14 +109,28 @@ const INCOMPLETE_SALE_IDS_SQL = `
       where saleId = coalesce(json_extract(sale.original, '$.id'), sale.id) and status = 'posted'
     ) is not 1`;
 
+const SEARCH_PERIOD_DAYS = [7, 60, 365, Infinity];
+
 /** Lists the posted sales whose buyer details are incomplete, newest first. */
 export async function listSalesMissingBuyer(
   database: ShopDatabase,
   { limit }: { limit: number },
 ): Promise<SaleBuyerView[]> {
   const sql = `select * from sales where id in (${INCOMPLETE_SALE_IDS_SQL}) order by at desc limit ?`;
-  const parameters = [ALL_TIME.from, ALL_TIME.to, JSON.stringify(KINDS_REQUIRING_BUYER), limit];
-  return createViews(database, await database.listBySql('sales', sql, parameters));
+  const [newest] = await database.selectRows<{ at: number | null }>(
+    'select max(at) as at from sales',
+  );
+  const sales: Sale[] = [];
+  let { to } = ALL_TIME;
+  // The query reads its whole period, so older periods are read only if the page is not full yet.
+  for (const dayCount of SEARCH_PERIOD_DAYS) {
+    const from = Math.max((newest?.at ?? 0) - dayCount * DAY_MS, ALL_TIME.from);
+    const parameters = [from, to, JSON.stringify(KINDS_REQUIRING_BUYER), limit - sales.length];
+    sales.push(...(await database.listBySql('sales', sql, parameters)));
+    if (sales.length === limit) break;
+    to = from;
+  }
+  return createViews(database, sales);
 }
 
 /** Counts such sales of `productKinds` between the times `from` and `to`. */

@@ -46,6 +46,13 @@ export async function findExpiredGoods(
   lines: OutgoingLine[],
   date: string,
 ) {
+  const datedBatches = await database.listBySql(
+    'batches',
+    `select * from batches
+     where productId in (select value from json_each(?)) and qtyLeft > 0 and +expiresOn is not null`,
+    [JSON.stringify(lines.map((line) => line.productId))],
+  );
+  if (!datedBatches.some((batch) => isBatchExpired(batch, date))) return undefined;
   for (const { productId, batchId } of uniqBy(lines, (line) => line.productId)) {
     const qty = sumBy(lines, (line) => (line.productId === productId ? line.qty : 0));
     const batches = (await listOpenBatches(database, productId)).filter(

@@ -8,7 +8,7 @@ import type { Customer } from './customers.ts';
 import { indexLineProducts } from './documents.ts';
 import { listPartyIds, PARTY_IDS_SQL } from './parties.ts';
 import type { Product } from './products.ts';
-import { searchRecords } from './search.ts';
+import { searchRecordIds } from './search.ts';
 import type { SearchOptions } from './search.ts';
 
 export type Sale = Visible<'sales'>;
@@ -31,16 +31,19 @@ export async function listSalesJournal(
   { search = '', range = ALL_TIME, limit }: JournalFilter,
 ): Promise<JournalEntry[]> {
   const text = normalizeSearchText(search).trim();
-  const customerIds = text ? await findCustomerIds(database, text) : [];
+  const customerIds = text
+    ? await searchRecordIds(database, 'customers', { search, limit: MAX_MATCHED_CUSTOMERS })
+    : [];
 
   function listDocuments<Name extends 'sales' | 'saleReturns'>(table: Name) {
     // The unary plus keeps each half of the search on its own covering index.
+    // Text without a digit is no receipt number, and skips the scan of all of them.
     const condition = text
       ? `rowid in (select rowid from (
            select rowid, at from ${table}
            where customerId in (${PARTY_IDS_SQL}) and +at >= ?3 and +at < ?4
            union select rowid, at from ${table}
-           where instr(receiptNumber, ?2) and +at >= ?3 and +at < ?4
+           where ?2 glob '*[0-9]*' and instr(receiptNumber, ?2) and +at >= ?3 and +at < ?4
            order by at desc limit ?5))`
       : 'at >= ?3 and at < ?4';
     const sql = `select * from ${table} where ${condition} order by at desc limit ?5`;
@@ -71,24 +74,6 @@ export async function listSalesJournal(
     customer: customers[entry.document.customerId ?? ''],
     products,
   }));
-}
-
-async function findCustomerIds(database: ShopDatabase, search: string): Promise<string[]> {
-  const options = { search, limit: MAX_MATCHED_CUSTOMERS };
-  const customers = await searchRecords(database, 'customers', options, { conditions: [] });
-  return customers.map((customer) => customer.id);
-}
-
-/** Lists a customer's newest sales, paid or not, including those of the records merged into it. */
-export async function listCustomerSales(database: ShopDatabase, customerId: string, limit: number) {
-  const sales = await database.listBySql(
-    'sales',
-    `select * from sales indexed by "sales(customerId, at)"
-     where customerId in (select value from json_each(?)) order by at desc limit ?`,
-    [JSON.stringify(await listPartyIds(database, customerId)), limit],
-  );
-  const products = await indexLineProducts(database, sales);
-  return sales.map((sale) => ({ sale, products }));
 }
 
 export interface SaleView {

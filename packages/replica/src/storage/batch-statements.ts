@@ -38,8 +38,11 @@ function encodeUpsert(schema: AppSchema, table: string, rows: SqlRow[]): Stateme
   const columns = ['id', ...Object.keys(schema.tables[table]?.columns ?? {})];
   const names = columns.map((column) => `"${column}"`).join(', ');
   const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
+  // Unless each row is materialized as JSONB, SQLite converts it to text again for every column.
   return [
-    `insert or replace into "${table}" (${names}) select ${values} from json_each(?)`,
+    `insert or replace into "${table}" (${names})
+     with source as materialized (select jsonb(value) as value from json_each(?))
+     select ${values} from source`,
     [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
   ];
 }

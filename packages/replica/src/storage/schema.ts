@@ -74,7 +74,7 @@ const STOCK_LINE_FIGURES = 'status, kind, line, amount, cost, delta, shortQty';
 const INDEXES: Partial<Record<Table, string[]>> = {
   outbox: ['sequence', 'status, sequence', 'appliedAt'],
   products: ['searchKey', 'barcode', 'traceKey', 'isLowStock, archived'],
-  customers: ['searchKey', 'balance', 'mergedIntoId', 'village, name'],
+  customers: ['searchKey', 'balance, village', 'mergedIntoId', 'village, name'],
   sales: ['customerId, at', 'receiptNumber, at'],
   purchases: ['supplierId, at'],
   buyerRecords: ['saleId'],

@@ -11,7 +11,9 @@ import type { BatchOperation } from '@nozbe/watermelondb/adapters/type.js';
 
 // A commit must survive power loss, and erased figures must not linger in free pages.
 // Keeping the only connection's lock saves several file operations on every statement.
+// In the browser a write costs about the same whatever its size, so pages are larger than usual.
 export const CONNECTION_SETTINGS = `
+  pragma page_size = 16384;
   pragma locking_mode = exclusive;
   pragma journal_mode = truncate;
   pragma synchronous = full;
@@ -69,7 +71,7 @@ export class ShopDatabase {
     table: Name,
     ids: readonly (string | undefined)[],
   ): Promise<TableRecords[Name][]> {
-    if (ids.length === 0) return [];
+    if (ids.every((id) => id === undefined)) return [];
     const sql = `select * from "${table}" where id in (select value from json_each(?))`;
     return this.listBySql(table, sql, [JSON.stringify(ids)]);
   }

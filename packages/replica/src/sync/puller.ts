@@ -1,5 +1,5 @@
 import type { PullResponse } from '@books/ledger';
-import { sumBy } from 'es-toolkit';
+import { noop, sumBy } from 'es-toolkit';
 import { ApiError } from '../api/transport.ts';
 import { hasRecords } from '../apply-pull.ts';
 import type { Pull } from '../apply-pull.ts';
@@ -7,12 +7,19 @@ import type { Replica } from '../replica.ts';
 import { getSyncState, hasEssentials } from '../sync-state.ts';
 import type { SyncState } from '../sync-state.ts';
 import { PageSizer } from './page-sizer.ts';
-import type { ShopApi } from './shop-api.ts';
+import type { PullQuery, ShopApi } from './shop-api.ts';
 
 /** The buffer grows with the overlay, so that a large one is rebuilt only a few times. */
 const BUFFERED_RECORDS_PER_CHANGE = 10;
 
-export interface PullerOptions {
+export interface DownloadOptions {
+  /** Fetches a download's next page while the current one is being stored. */
+  isPrefetchEnabled?: boolean;
+  /** Awaited before a page of history is stored, because that write blocks every read. */
+  waitUntilIdle?: () => Promise<void>;
+}
+
+interface PullerOptions extends DownloadOptions {
   maxBufferedRecords: number;
   onRecordsStored: () => void;
 }
@@ -24,6 +31,7 @@ export class Puller {
   private readonly options: PullerOptions;
   private readonly pageSizer = new PageSizer();
   private buffered: Pull | undefined;
+  private prefetched: { since: string; page: PullResponse } | undefined;
   private hasErasedRecords = false;
 
   constructor(replica: Replica, api: ShopApi, options: PullerOptions) {
@@ -52,8 +60,7 @@ export class Puller {
     const state = await getSyncState(this.replica.database);
     await this.updateTillNumber(state, signal);
     const previous = this.buffered ?? (await this.createEmptyPull(state));
-    // A download's last page can be empty, and the server would hold it like any empty response.
-    const page = await this.fetchPage(state, state.download ? 0 : waitSeconds, signal);
+    const page = await this.getNextPage(state, waitSeconds, signal);
     const pull = appendPage(previous, page);
 
     const isAtHead = !page.more || page.download?.phase === 'history';
@@ -63,9 +70,46 @@ export class Puller {
       return true;
     }
     this.buffered = undefined;
-    await this.replica.applyPull(page.more ? { ...pull, expectedIds: [] } : pull);
-    if (pull.pages.some(({ records }) => hasRecords(records))) this.options.onRecordsStored();
+    const prefetching = this.prefetchPage(page, signal);
+    await this.storePull(state, pull, page).finally(() => prefetching);
     return page.more;
+  }
+
+  private async storePull(
+    state: SyncState,
+    pull: Pull,
+    { download, more }: PullResponse,
+  ): Promise<void> {
+    if (download && hasEssentials(state) && !pull.isReset) await this.options.waitUntilIdle?.();
+    await this.replica.applyPull(more ? { ...pull, expectedIds: [] } : pull);
+    if (pull.pages.some((page) => hasRecords(page.records))) this.options.onRecordsStored();
+  }
+
+  private async getNextPage(
+    state: SyncState,
+    waitSeconds: number,
+    signal?: AbortSignal,
+  ): Promise<PullResponse> {
+    const since = this.buffered?.pages.at(-1)?.cursor ?? state.cursor;
+    const { prefetched } = this;
+    this.prefetched = undefined;
+    if (prefetched?.since === since) return prefetched.page;
+    // A download's last page can be empty, and the server would hold it like any empty response.
+    const wait = state.download ? 0 : waitSeconds;
+    // A new device has no use for the ids of every change that its user has ever made.
+    const skipApplied = since === '' && state.sequence === 0;
+    return this.fetchPage({ since, wait, skipApplied }, signal);
+  }
+
+  /** Never rejects: the next step repeats a failed request, and reports its error. */
+  private async prefetchPage(
+    { cursor: since, download }: PullResponse,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    if (!download || !this.options.isPrefetchEnabled) return;
+    const page = await this.fetchPage({ since, wait: 0, skipApplied: false }, signal).catch(noop);
+    // A reset or a last page is checked against `expectedIds`, which must be read before the request.
+    if (page?.download && !page.reset) this.prefetched = { since, page };
   }
 
   private async updateTillNumber(
@@ -85,21 +129,14 @@ export class Puller {
   }
 
   private async fetchPage(
-    state: SyncState,
-    wait: number,
+    query: Omit<PullQuery, 'limit'>,
     signal?: AbortSignal,
   ): Promise<PullResponse> {
     const { pageSize: limit, timeoutMs } = this.pageSizer;
-    const since = this.buffered?.pages.at(-1)?.cursor ?? state.cursor;
-    // A new device has no use for the ids of every change that its user has ever made.
-    const skipApplied = since === '' && state.sequence === 0;
     const startTime = this.replica.readClock().runTime;
     const getDuration = () => this.replica.readClock().runTime - startTime;
     try {
-      const page = await this.api.pullChanges(
-        { since, wait, limit, skipApplied },
-        { timeoutMs, signal },
-      );
+      const page = await this.api.pullChanges({ ...query, limit }, { timeoutMs, signal });
       this.pageSizer.recordSuccess(getDuration());
       return page;
     } catch (error) {

@@ -8,7 +8,7 @@ import type { Replica } from '../replica.ts';
 
 type RequestOptions = Pick<ApiRequest, 'signal' | 'timeoutMs'>;
 
-interface PullQuery {
+export interface PullQuery {
   since: string;
   wait: number;
   limit: number;

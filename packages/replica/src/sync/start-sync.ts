@@ -1,6 +1,7 @@
 import type { ApiClient } from '../api/api-client.ts';
 import { ApiError } from '../api/transport.ts';
 import type { Replica } from '../replica.ts';
+import type { DownloadOptions } from './puller.ts';
 import { startRetryLoop } from './retry-loop.ts';
 import { Synchronizer } from './synchronizer.ts';
 
@@ -23,8 +24,9 @@ export function startSync(
   replica: Replica,
   api: ApiClient,
   onConnectionChange: (connection: Connection) => void,
+  waitUntilIdle?: DownloadOptions['waitUntilIdle'],
 ): SyncHandle {
-  const synchronizer = new Synchronizer(replica, api);
+  const synchronizer = new Synchronizer(replica, api, { isPrefetchEnabled: true, waitUntilIdle });
   const connections: LoopConnections = { push: 'online', pull: 'connecting' };
 
   function setConnection(loop: keyof LoopConnections, connection: Connection): void {

@@ -2,11 +2,16 @@ import type { ApiClient } from '../api/api-client.ts';
 import { hasBacklog } from '../outbox.ts';
 import type { Replica } from '../replica.ts';
 import { Puller } from './puller.ts';
+import type { DownloadOptions } from './puller.ts';
 import { Pusher } from './pusher.ts';
 import { ShopApi } from './shop-api.ts';
 
 /** Bounds the memory that pulled pages take before they are stored. */
 const MAX_BUFFERED_RECORDS = 40_000;
+
+interface SynchronizerOptions extends DownloadOptions {
+  maxBufferedRecords?: number;
+}
 
 /** The single steps of syncing. It has no timers, so a simulation can interleave the steps. */
 export class Synchronizer {
@@ -14,11 +19,16 @@ export class Synchronizer {
   private readonly pusher: Pusher;
   private readonly puller: Puller;
 
-  constructor(replica: Replica, client: ApiClient, maxBufferedRecords = MAX_BUFFERED_RECORDS) {
+  constructor(
+    replica: Replica,
+    client: ApiClient,
+    { maxBufferedRecords = MAX_BUFFERED_RECORDS, ...downloadOptions }: SynchronizerOptions = {},
+  ) {
     const api = new ShopApi(replica, client);
     this.replica = replica;
     this.pusher = new Pusher(replica, api);
     this.puller = new Puller(replica, api, {
+      ...downloadOptions,
       maxBufferedRecords,
       onRecordsStored: () => this.pusher.scheduleRetryPass(),
     });

@@ -2,7 +2,7 @@ import { listCustomersForBill } from '@books/replica/queries/customers';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { HAS_HARDWARE_KEYBOARD } from '@/platform/shortcuts';
-import { useShop, useShopQuery } from '@/shop';
+import { useShop, useShopSearch } from '@/shop';
 import { Button, RecordList, SearchField, Sheet, usePageLimit } from '@/ui';
 import { CustomerRow } from './CustomerRow';
 import { NoCustomers } from './NoCustomers';
@@ -23,7 +23,7 @@ export function CustomerPicker({ excludedId, onPick, onPickWalkIn, onClose }: Cu
   const [isAdding, setIsAdding] = useState(false);
   const { canMakeChange, replica } = useShop();
   const { limit, onEndReached } = usePageLimit();
-  const customers = useShopQuery(listCustomersForBill, { search, limit });
+  const { items: customers, isSearching } = useShopSearch(listCustomersForBill, { search, limit });
 
   // A fast typist presses Enter before `customers` has loaded, so the search is run again.
   async function pickOnlyMatch(): Promise<void> {
@@ -59,6 +59,7 @@ export function CustomerPicker({ excludedId, onPick, onPickWalkIn, onClose }: Cu
     >
       <RecordList
         items={customers?.filter(({ id }) => id !== excludedId)}
+        isSearching={isSearching}
         getKey={(customer) => customer.id}
         renderItem={(customer) => (
           <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />

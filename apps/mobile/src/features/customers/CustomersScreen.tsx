@@ -2,7 +2,7 @@ import { getCustomerTotals, listCustomers } from '@books/replica/queries/custome
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useShop, useShopQuery } from '@/shop';
+import { useShop, useShopQuery, useShopSearch } from '@/shop';
 import {
   Button,
   Card,
@@ -32,7 +32,7 @@ export function CustomersScreen() {
   const group = groups.find(({ value }) => value === filter)?.value ?? 'active';
   const [search, setSearch] = useState('');
   const { limit, onEndReached } = usePageLimit();
-  const customers = useShopQuery(listCustomers, { search, group, limit });
+  const { items: customers, isSearching } = useShopSearch(listCustomers, { search, group, limit });
   return (
     <Screen
       isTab
@@ -78,6 +78,7 @@ export function CustomersScreen() {
     >
       <RecordList
         items={customers}
+        isSearching={isSearching}
         getKey={(customer) => customer.id}
         renderItem={(customer) => (
           <CustomerRow

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useSessionStore, useShopsStore } from '@/account/account-store';
+import { observeTouch } from '@/shop/user-activity';
 import { Column, Row, ScreenBannerContext, useIsWide, useTheme } from '@/ui';
 import { ShopProvider } from '../sync/ShopProvider';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -18,7 +19,7 @@ export function ShopLayout() {
       <ScreenBannerContext value={BANNER}>
         <Row gap="none" align="stretch" fill>
           {isWide && <NavigationBar isRail />}
-          <Column role="main" fill>
+          <Column role="main" fill onStartShouldSetResponderCapture={observeTouch}>
             <Stack
               screenOptions={{
                 headerShown: false,

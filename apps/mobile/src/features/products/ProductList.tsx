@@ -8,6 +8,7 @@ import { ProductRow } from './ProductRow';
 
 interface ProductListProps {
   products: Product[] | undefined;
+  isSearching: boolean;
   header?: ReactElement;
   empty: ReactElement;
   onPress: (product: Product) => void;

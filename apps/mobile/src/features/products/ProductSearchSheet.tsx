@@ -3,7 +3,7 @@ import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { useShopQuery } from '@/shop';
+import { useShopSearch } from '@/shop';
 import { SearchField, Sheet, usePageLimit } from '@/ui';
 import { NoProducts } from './NoProducts';
 import { ProductList } from './ProductList';
@@ -31,7 +31,7 @@ export function ProductSearchSheet({
   const { t } = useLingui();
   const [search, setSearch] = useState('');
   const { limit, onEndReached } = usePageLimit();
-  const products = useShopQuery(listProductsForBill, { search, limit });
+  const { items: products, isSearching } = useShopSearch(listProductsForBill, { search, limit });
   return (
     <Sheet
       isList
@@ -49,6 +49,7 @@ export function ProductSearchSheet({
     >
       <ProductList
         products={products}
+        isSearching={isSearching}
         empty={<NoProducts isFiltered={search !== ''} />}
         onPress={onPick}
         onEndReached={onEndReached}

@@ -4,7 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { union } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useShop, useShopQuery } from '@/shop';
+import { useShop, useShopQuery, useShopSearch } from '@/shop';
 import { Button, Chip, ChipScroller, Screen, SearchField, usePageLimit } from '@/ui';
 import { ScanButton } from '../scanner/ScanButton';
 import { useProductScan } from '../scanner/use-product-scan';
@@ -26,7 +26,7 @@ export function ProductsScreen() {
   const [category, setCategory] = useState<string>();
   const { limit, onEndReached } = usePageLimit();
   const { handleScan, scanSheet } = useProductScan(openProduct);
-  const products = useShopQuery(listProducts, {
+  const { items: products, isSearching } = useShopSearch(listProducts, {
     search,
     category,
     isLowStock: filter === 'lowStock',
@@ -74,6 +74,7 @@ export function ProductsScreen() {
     >
       <ProductList
         products={products}
+        isSearching={isSearching}
         header={isFiltered ? undefined : <StockOverviewCard />}
         empty={<NoProducts isFiltered={isFiltered} />}
         onPress={openProduct}

@@ -7,7 +7,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { formatDayHeading, joinDetails } from '@/i18n/formats';
-import { useShop, useShopQuery, useToday } from '@/shop';
+import { useShop, useShopQuery, useShopSearch, useToday } from '@/shop';
 import {
   Button,
   EmptyState,
@@ -30,7 +30,7 @@ export function SalesScreen() {
   const [period, setPeriod] = useState<DateRange>();
   const { limit, onEndReached } = usePageLimit();
   const range = period && getTimeRange(period, shop.utcOffsetMinutes);
-  const entries = useShopQuery(listSalesJournal, { search, range, limit });
+  const { items: entries, isSearching } = useShopSearch(listSalesJournal, { search, range, limit });
 
   // Totals cover every sale, so they would mislead beside the matches of a search.
   const renderTotals = (dates: DateRange) =>
@@ -73,6 +73,7 @@ export function SalesScreen() {
     >
       <RecordList
         items={entries}
+        isSearching={isSearching}
         getKey={({ document }) => document.id}
         getGroup={({ document }) => getShopDate(document.at, shop.utcOffsetMinutes)}
         renderGroupHeader={(date) => (

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useRef, useState } from 'react';
 import type { ComponentRef, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { HAS_HARDWARE_KEYBOARD } from '@/platform/shortcuts';
 import { Card, Column, Divider, Row, Screen, Sheet, SPACE, useIsWide } from '@/ui';
 import { BuyerPrompt } from '../../buyer-records/BuyerPrompt';
@@ -32,7 +33,11 @@ export function BillScreen({ title, headerActions, ...options }: BillScreenProps
   const Layout = useIsWide() ? WideLayout : PhoneLayout;
   return (
     <BillEditorContext value={editor}>
-      <Layout title={title} headerActions={!editor.isLocked && headerActions} onSave={saveBill} />
+      <Layout
+        title={title}
+        headerActions={<HiddenWhileLocked>{headerActions}</HiddenWhileLocked>}
+        onSave={saveBill}
+      />
     </BillEditorContext>
   );
 }
@@ -139,3 +144,7 @@ const styles = StyleSheet.create({
   },
   billContent: { gap: SPACE.sm },
 });
+
+function HiddenWhileLocked({ children }: { children: ReactNode }) {
+  return useStore(useBillEditor().store, (state) => state.isLocked) ? null : children;
+}

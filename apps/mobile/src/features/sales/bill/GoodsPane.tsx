@@ -73,6 +73,7 @@ export function GoodsPane() {
         // A new first product resets the scroll position, so that it is seen.
         key={goods.firstProductId}
         items={goods.products}
+        isSearching={goods.isSearching}
         getKey={(product) => product.id}
         renderItem={(product) => (
           <GoodsRow

@@ -31,7 +31,9 @@ export function useBillState(initialBill: Bill, onChange: (bill: Bill) => void) 
   }
 
   return {
-    ...useStore(store),
+    // Locking must not render the whole till again, so only the parts that need it read the store.
+    store,
+    bill: useStore(store, (state) => state.bill),
     updateBill,
     setBillFields: (fields: Partial<Bill>) => updateBill((bill) => ({ ...bill, ...fields })),
     trackEdit,

@@ -3,7 +3,7 @@ import { listTillProducts } from '@books/replica/queries/bills';
 import type { Product } from '@books/replica/queries/products';
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
-import { useShop, useShopQuery } from '@/shop';
+import { useShop, useShopSearch } from '@/shop';
 import { usePageLimit } from '@/ui';
 import { addLine, createLine, listProductIds } from './bill';
 import { useBillEditor } from './bill-editor';
@@ -20,7 +20,7 @@ export function useGoodsSearch() {
   const { limit, onEndReached } = usePageLimit();
   const { search, packCount } = parseGoodsEntry(text);
   const filter = { search, limit, pinnedIds: search ? [] : pinnedIds };
-  const products = useShopQuery(listTillProducts, filter);
+  const { items: products, isSearching } = useShopSearch(listTillProducts, filter);
 
   function changeText(newText: string): void {
     setText(newText);
@@ -51,6 +51,7 @@ export function useGoodsSearch() {
     text,
     search,
     products,
+    isSearching,
     firstProductId: products?.[0]?.id,
     highlightedId: search ? products?.[highlightedIndex]?.id : undefined,
     onEndReached,

@@ -1,0 +1,38 @@
+import { QueryClient } from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
+import { recordUserActivity } from './user-activity';
+
+/** Queries read the local database, so they run offline and go stale only when it commits. */
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        gcTime: 0,
+        retry: false,
+        throwOnError: true,
+      },
+    },
+  });
+  // A new query means that the user has opened a screen or typed, possibly without a touch.
+  queryClient.getQueryCache().subscribe(({ type }) => type === 'added' && recordUserActivity());
+  return queryClient;
+}
+
+/** Marks every query as stale, and runs those of the visible screen again. */
+export async function refreshQueries(queryClient: QueryClient): Promise<void> {
+  // Invalidation alone would keep the result of a first fetch that began before the commit.
+  await queryClient.cancelQueries();
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  // A form closes as soon as it has saved, and its queries would only delay the next screen's.
+  await delay(0);
+  await refetchStaleQueries(queryClient);
+}
+
+export function refetchStaleQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.isInvalidated || state.status === 'pending' },
+    { cancelRefetch: false },
+  );
+}
