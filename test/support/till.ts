@@ -53,7 +53,7 @@ export async function chooseCustomer(app, name) {
 }
 
 /** Waits for the receipt that follows a save, and returns its document's id. */
-async function waitForReceipt(app) {
+export async function waitForReceipt(app) {
   await expect(app.page).toHaveURL(/\/receipts\//);
   return new URL(app.page.url()).pathname.split('/').at(-1);
 }
