@@ -74,11 +74,17 @@ test('of eight users who submit one code at once, one joins', async () => {
   expect((await owner.pullBooks()).members).toHaveLength(2);
 });
 
-test('the owner who tries the code stays the owner and does not use it up', async () => {
+test('the owner who tries the code stays the owner', async () => {
   const code = await owner.createInvite();
 
   await expect(owner.joinShop(code)).rejects.toMatchObject({ status: 409, code: 'already_member' });
   expect((await getMember(owner)).role).toBe('owner');
+});
+
+test('the owner who tries the code does not use it up', async () => {
+  const code = await owner.createInvite();
+  await expect(owner.joinShop(code)).rejects.toMatchObject({ code: 'already_member' });
+
   expect((await joinAsNewUser(code)).shopId).toBe(owner.shopId);
 });
 

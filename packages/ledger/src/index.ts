@@ -30,6 +30,7 @@ export * from './contracts/import-preview.ts';
 export { getAdjustmentRequirement } from './document-types/balance-adjustments.ts';
 export { getBackdatingRequirement } from './document-types/index.ts';
 export { getReturnedQty } from './document-types/returns.ts';
+export { listSalePayments } from './document-types/sale-payments.ts';
 export { priceReturnLines } from './document-types/sale-return-amounts.ts';
 export { applyLine } from './fifo/apply-line.ts';
 export * from './fifo/book-order.ts';

@@ -24,6 +24,7 @@ import { calculateLineAmount, getUnitPrice } from '../goods/pricing.ts';
 import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
 import { assertSaleLineAllowed } from './sale-line-checks.ts';
+import { listSalePayments } from './sale-payments.ts';
 
 const schema = v.object({
   ...documentShape,
@@ -94,15 +95,11 @@ export const saleType: DocumentType<'sales', SaleData> = {
       batchId,
     })),
 
-  listEntries(sale) {
-    const secondAmount = sale.secondPayment?.amount ?? 0;
-    return [
-      createCredit('sales', sale.total),
-      createDebit('money', sale.paid - secondAmount, sale),
-      createDebit('money', secondAmount, sale.secondPayment),
-      createDebit('receivable', sale.total - sale.paid),
-    ];
-  },
+  listEntries: (sale) => [
+    createCredit('sales', sale.total),
+    ...listSalePayments(sale).map((payment) => createDebit('money', payment.amount, payment)),
+    createDebit('receivable', sale.total - sale.paid),
+  ],
 
   applyLineCost(sale, { line, cost, shortQty }) {
     const costed = setLineFigures(sale, line, { cost, estimated: shortQty > 0 });

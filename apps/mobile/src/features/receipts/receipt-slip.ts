@@ -1,4 +1,4 @@
-import { formatMoney } from '@books/ledger';
+import { formatMoney, listSalePayments } from '@books/ledger';
 import type { Visible } from '@books/ledger';
 import type { Receipt } from '@books/replica/queries/receipts';
 import { t } from '@lingui/core/macro';
@@ -97,9 +97,8 @@ function listSaleTotals(sale: Visible<'sales'>, balanceAfter: number | undefined
 }
 
 function describePayment(sale: Visible<'sales'>): string {
-  const { secondPayment } = sale;
-  if (!secondPayment) return getTenderName(sale);
-  return [{ ...sale, amount: sale.paid - secondPayment.amount }, secondPayment]
+  if (!sale.secondPayment) return getTenderName(sale);
+  return listSalePayments(sale)
     .map((payment) => `${getTenderName(payment)} ${formatMoney(payment.amount)}`)
     .join(' + ');
 }

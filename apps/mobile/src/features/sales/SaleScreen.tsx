@@ -1,4 +1,4 @@
-import { formatMoney, negateInteger } from '@books/ledger';
+import { formatMoney, listSalePayments, negateInteger } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { getSaleView } from '@books/replica/queries/sales';
 import type { Sale, SaleView } from '@books/replica/queries/sales';
@@ -100,9 +100,8 @@ function SaleLineRow({ sale, line, product }: SaleLineRowProps) {
 
 function SalePayments({ sale }: { sale: Sale }) {
   const { t } = useLingui();
-  const { discount, total, paid, secondPayment, collectedBy } = sale;
-  const firstPayment = { ...sale, amount: paid - (secondPayment?.amount ?? 0) };
-  const payments = secondPayment ? [firstPayment, secondPayment] : [firstPayment];
+  const { discount, total, paid, collectedBy } = sale;
+  const payments = listSalePayments(sale);
   return (
     <Card>
       {discount > 0 && (
