@@ -32,6 +32,8 @@ test('a back-dated purchase by the tonne, with freight and a lot, is partly paid
   await app.fillFields({ 批号: 'A1', 生产日期: '2025-03-31' });
   await app.tapButton('完成');
   await app.tapControl('checkbox', '昨天');
+  await app.tapControl('checkbox', '选几点');
+  await app.tapOption('09:00');
   await app.expectFigures({ 合计: '¥2,900.00' });
   await app.tapButton('下一步');
   await app.tapOption('付一部分');
@@ -40,7 +42,7 @@ test('a back-dated purchase by the tonne, with freight and a lot, is partly paid
   await app.tapButton('保存');
 
   const yesterday = addDays(getShopDate(Date.now(), DEFAULT_UTC_OFFSET_MINUTES), -1);
-  await expect(app.getFigure('时间')).toContainText(yesterday);
+  await expect(app.getFigure('时间')).toContainText(`${yesterday} 09:00`);
   await app.expectFigures({ 本次付款: '¥900.00', 本单欠款: '¥2,000.00' });
   await expect(app.getButton(/复合肥/)).toContainText(/20袋 × ¥142.50.*¥145.00.*A1.*2027-03-31/s);
   await app.tapButton('返回');

@@ -67,8 +67,20 @@ export function listDates(range: DateRange): string[] {
   return Array.from({ length: countDays(range) }, (_, index) => addDays(range.start, index));
 }
 
-/** Returns the instant on `date` that has the time of day of `now`. Used for back-dating. */
-export function getTimeOnDate(date: string, now: number, utcOffsetMinutes: number): number {
+/** Splits `YYYY-MM-DD HH:mm`, whose time is optional. */
+export function splitDateTime(dateTime: string): { date: string; time?: string } {
+  const [date = '', time] = dateTime.split(' ');
+  return { date, time };
+}
+
+export function joinDateTime(date: string, time: string | undefined): string {
+  return time ? `${date} ${time}` : date;
+}
+
+/** Returns the instant of a picked `dateTime`. Without a time, it takes the time of day of `now`. */
+export function getTimeOnDate(dateTime: string, now: number, utcOffsetMinutes: number): number {
+  const { date, time } = splitDateTime(dateTime);
+  if (time) return Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS;
   const today = getShopDate(now, utcOffsetMinutes);
   return now + getDayStart(date, 0) - getDayStart(today, 0);
 }

@@ -1,4 +1,4 @@
-import { addDays, getShopDate, getTimeOnDate } from '@books/ledger';
+import { addDays, getShopDate, getTimeOnDate, splitDateTime } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { string } from 'yup';
@@ -16,12 +16,13 @@ export function useDocumentDate(replaced?: { at: number }) {
     /** A browser's date field accepts typed dates outside its bounds. */
     dateInput: string()
       .required()
-      .test('range', t`Pick a date from 2000 to today`, (date) =>
-        isSelectableDate(date, getToday()),
+      .test('range', t`Pick a date from 2000 to today`, (dateTime) =>
+        isSelectableDate(splitDateTime(dateTime).date, getToday()),
       ),
     dateFieldProps: {
       label: t`Date`,
       maximumDate: today,
+      canSetTime: true,
       presets: [
         { label: t`Today`, value: today },
         { label: t`Yesterday`, value: addDays(today, -1) },
