@@ -174,6 +174,39 @@ test('a refused save keeps the bill on screen with the reason', async ({ owner, 
   expect((await waitForSyncedDocument(app, owner)).lines).toMatchObject([{ qty: toQty(50) }]);
 });
 
+test('an open bill outlasts a deleted customer and product and a revoked editPrice', async ({
+  owner,
+  server,
+  openApp,
+}) => {
+  const { product, customer } = await owner.seedStock();
+  const [film] = await owner.saveInputs(buildProduct({ name: '地膜' }));
+  const staff = await server.createStaff(owner, { editPrice: true });
+  const app = await openApp(staff, TILL_OPTIONS);
+  await tapGoods(app, '地膜');
+  await tapGoods(app, '复合肥');
+  await editLine(app, '复合肥', { 单价: 70 });
+  await chooseCustomer(app, '客户甲');
+  await owner.saveInputs(
+    buildInput('member.save', { userId: staff.userId, perms: { editPrice: false } }),
+    buildInput('customer.remove', { id: customer.id }),
+    buildInput('product.remove', { id: film.id }),
+  );
+  await expectBillTotal(app, '¥70.00');
+
+  await app.tapButton('赊账');
+  await expect(app.getControl('alert')).toContainText('客户已被删除');
+  await chooseCustomer(app, '改为散客');
+  await editLine(app, '复合肥', {});
+  await app.tapButton('收款');
+  await app.tapButton('去掉它，保存');
+
+  expect(await waitForSyncedDocument(app, owner)).toMatchObject({
+    lines: [{ productId: product.id }],
+    paid: toFen(80),
+  });
+});
+
 test('a customer’s bill shows their last price, and asks past their credit limit', async ({
   owner,
   openApp,

@@ -25,7 +25,8 @@ interface CheckoutBarProps {
 /** The customer, the total, the payment method and the save buttons. */
 export function CheckoutBar({ onSave, onOpenBill }: CheckoutBarProps) {
   const { t } = useLingui();
-  const { bill, date, saveError, updateBill } = useBillEditor();
+  const { bill, saveError, updateBill } = useBillEditor();
+  const { date } = bill;
   // Above a soft keyboard the whole bar would leave no room for what is being typed.
   const isCompact = useIsSoftKeyboardOpen();
   return (
@@ -33,7 +34,7 @@ export function CheckoutBar({ onSave, onOpenBill }: CheckoutBarProps) {
       <Notice message={saveError} />
       {!isCompact && (
         <Column gap="xs">
-          {bill.date ? (
+          {date ? (
             <Text variant="detail" tone="debt">{t`This sale will be dated ${date}`}</Text>
           ) : null}
           <StoreCreditWarning />

@@ -36,11 +36,13 @@ const schema = object({
 export function LineSheet({ product, line }: { product: Product; line: NewBillLine }) {
   const { t } = useLingui();
   const canEditPrice = useShop().hasPermission('editPrice');
-  const { promotions, date, findLastPrice, updateBill, closeSheet } = useBillEditor();
+  const { replaced, promotions, date, findLastPrice, updateBill, closeSheet } = useBillEditor();
   const { id: productId, perPack } = product;
   const getDayPrice = (unit: SaleUnit) => getBestOffer(product, unit, promotions, date).price;
+  // A price that was typed before editPrice was revoked would be refused, and could not be retyped.
+  const canKeepPrice = canEditPrice || replaced !== undefined;
   const getInitialPrice = (unit: SaleUnit) =>
-    (unit === line.unit ? line.fixedOffer?.price : undefined) ?? getDayPrice(unit);
+    (canKeepPrice && unit === line.unit ? line.fixedOffer?.price : undefined) ?? getDayPrice(unit);
   const { control, handleSubmit, setValue, watch } = useValidatedForm(schema, {
     unit: line.unit,
     quantity: line.key === undefined ? '' : formatQuantityInput(line.qty, line.unit, line.perPack),

@@ -9,7 +9,7 @@ import { useBillEditor } from './bill-editor';
 export function NotesSheet() {
   const { t } = useLingui();
   const { canBackdate } = useShop();
-  const { bill, date, defaultDate, setBillFields, closeSheet } = useBillEditor();
+  const { bill, defaultDate, setBillFields, closeSheet } = useBillEditor();
   const { dateFieldProps } = useDocumentDate();
   return (
     <Sheet
@@ -33,7 +33,7 @@ export function NotesSheet() {
       {canBackdate('sales') && (
         <DateField
           {...dateFieldProps}
-          value={date}
+          value={bill.date ?? defaultDate}
           onChange={(picked) =>
             setBillFields({ date: picked === defaultDate ? undefined : picked })
           }

@@ -4,7 +4,7 @@ import { t } from '@lingui/core/macro';
 import { useShopQuery, useToday } from '@/shop';
 import { Column, confirmAction, IconButton, ListRow, Money, Row, RowCard, Sheet } from '@/ui';
 import { summarizeGoods } from '../summarize-goods';
-import { listProductIds } from './bill';
+import { getBillDate, listProductIds } from './bill';
 import type { Bill } from './bill';
 import { priceBill } from './bill-pricing';
 
@@ -52,7 +52,10 @@ function ParkedBillRow({ bill, onResume, onDelete }: ParkedBillActions & { bill:
           subtitle={summarizeGoods(bill.lines, priceList.products)}
           onPress={() => onResume(bill)}
         >
-          <Money variant="heading" fen={priceBill(bill, priceList, bill.date ?? today).total} />
+          <Money
+            variant="heading"
+            fen={priceBill(bill, priceList, getBillDate(bill, today)).total}
+          />
         </ListRow>
       </Column>
       <IconButton

@@ -9,7 +9,7 @@ import type { Sale } from '@books/replica/queries/sales';
 import { sumBy } from 'es-toolkit';
 import { createContext, use, useState } from 'react';
 import { useSaveChanges, useShop, useShopQuery, useToday } from '@/shop';
-import { listProductIds } from './bill';
+import { getBillDate, listProductIds } from './bill';
 import type { Bill, NewBillLine } from './bill';
 import { getPriorBalance, parsePayment } from './bill-payment';
 import { listRoundOffs, priceBill } from './bill-pricing';
@@ -40,7 +40,7 @@ export function useCreateBillEditor({ initialBill, replaced, onChange }: BillEdi
   const { bill } = state;
   const today = useToday();
   const defaultDate = replaced ? getShopDate(replaced.at, shop.utcOffsetMinutes) : today;
-  const date = bill.date ?? defaultDate;
+  const date = getBillDate(bill, defaultDate);
   const priceList = useShopQuery(getPriceList, listProductIds(bill)) ?? EMPTY_PRICE_LIST;
   const customer = useShopQuery(getCustomer, bill.customerId);
   const replacedView = useShopQuery(getSaleView, replaced?.id);

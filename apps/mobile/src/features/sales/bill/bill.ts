@@ -1,4 +1,4 @@
-import { getUnitSize } from '@books/ledger';
+import { getUnitSize, splitDateTime } from '@books/ledger';
 import type { Offer, SaleUnit } from '@books/ledger';
 import { uniq } from 'es-toolkit';
 import type { BuyerDetails } from '../../buyer-records/buyer-form';
@@ -37,7 +37,7 @@ export interface Bill {
   note?: string;
   collectedBy?: string;
   buyer?: BuyerDetails;
-  /** Absent unless the user picked a date other than the default. */
+  /** Absent unless the user picked a time, or a date other than the default. */
   date?: string;
 }
 
@@ -45,6 +45,10 @@ export const GIFT_OFFER: Offer = { price: 0 };
 
 export function createBill(id: string, customerId?: string): Bill {
   return { id, customerId, lines: [], tender: 'cash' };
+}
+
+export function getBillDate(bill: Bill, defaultDate: string): string {
+  return splitDateTime(bill.date ?? defaultDate).date;
 }
 
 export function listProductIds(bill: Bill): string[] {

@@ -11,7 +11,7 @@ import { buildBuyerChanges } from '../../buyer-records/buyer-form';
 import { showSavedReceipt } from '../../documents/show-saved-document';
 import { useDocumentDate } from '../../documents/use-document-date';
 import { confirmExpiredGoods } from '../../expiry/confirm-expired-goods';
-import { listProductIds } from './bill';
+import { getBillDate, listProductIds } from './bill';
 import type { Bill } from './bill';
 import { convertBillToSale } from './bill-conversion';
 import type { BillEditor } from './bill-editor';
@@ -35,19 +35,24 @@ export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: S
   // The rendered figures can lag behind the last tap, so the bill is priced again here.
   async function postBill(bill: Bill, settlement: Settlement): Promise<boolean> {
     const priceList = await getPriceList(database, listProductIds(bill));
-    const date = bill.date ?? defaultDate;
+    const date = getBillDate(bill, defaultDate);
     const pricing = priceBill(bill, priceList, date);
     const payment = parsePayment(bill, pricing.total, settlement);
     const dateError = bill.date && parseInput(dateInput, bill.date).error;
+    const customer = await getCustomer(database, bill.customerId);
+    const customerError =
+      bill.customerId && !customer
+        ? t`This bill’s customer has been deleted. Choose the customer again.`
+        : undefined;
     const error =
       pricing.lines.length === 0
         ? t`Add a product first.`
-        : (payment.paidError ?? payment.secondAmountError ?? dateError);
+        : (customerError ?? payment.paidError ?? payment.secondAmountError ?? dateError);
     setSaveError(error);
     if (error) return false;
+    if (pricing.lines.length < bill.lines.length && !(await confirmDeletedGoods())) return false;
     if (!replaced && !(await confirmExpiredGoods(database, bill.lines, date))) return false;
 
-    const customer = await getCustomer(database, bill.customerId);
     const unpaid = pricing.total - payment.paid;
     const replacedView = await getSaleView(database, replaced?.id);
     const newBalance = getPriorBalance(customer, replacedView) + unpaid;
@@ -71,6 +76,14 @@ export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: S
     if (!isSaved) return editor.unlockBill();
     onSaved?.();
     showSavedReceipt('sales', bill.id, editor.replaced !== undefined);
+  });
+}
+
+function confirmDeletedGoods(): Promise<boolean> {
+  return confirmAction({
+    title: t`A product on this bill has been deleted`,
+    message: t`It is not in the total. If the customer takes it, cancel and add it again.`,
+    confirmLabel: t`Save without it`,
   });
 }
 
