@@ -1,9 +1,9 @@
 import type { ChangeInput } from '@books/ledger';
 import { t } from '@lingui/core/macro';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { AnyObjectSchema, InferType } from 'yup';
+import { createId } from '@/platform/create-id';
 import { useSaveChanges } from '@/shop';
 import { goBack, showToast } from '@/ui';
 import { useDiscardGuard } from './use-discard-guard';
@@ -35,7 +35,7 @@ export function useChangeForm<Inputs extends FieldValues, Schema extends AnyObje
   const form = useValidatedForm(schema, defaultValues);
   const { saveChanges, error } = useSaveChanges();
   const liftGuard = useDiscardGuard(form.formState.isDirty);
-  const [newId, setNewId] = useState(randomUUID);
+  const [newId, setNewId] = useState(createId);
 
   const saveForm = useSingleFlight((afterSave: () => void) =>
     form.handleSubmit(async (values) => {
@@ -53,7 +53,7 @@ export function useChangeForm<Inputs extends FieldValues, Schema extends AnyObje
   /** Saves, then empties the form except for `keptValues`. */
   const submitAndAddAnother = (keptValues: Partial<Inputs> = {}) =>
     saveForm(() => {
-      setNewId(randomUUID());
+      setNewId(createId());
       form.reset({ ...defaultValues, ...keptValues });
       showToast(t`Saved`);
     });

@@ -11,10 +11,10 @@ import {
 } from '@books/replica';
 import type { Table } from '@books/replica';
 import { throttle } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 import { getApiClient } from '@/account/api';
+import { createId } from '@/platform/create-id';
 import { openSqlDriver } from '@/platform/sql-driver';
 import { createQueryClient, refreshQueries } from './query-client';
 import { useSyncStore } from './sync-store';
@@ -36,7 +36,7 @@ export interface ShopIdentity {
 export async function openShop(author: Author) {
   const api = getApiClient();
   const database = await ShopDatabase.open(await openSqlDriver(author));
-  const device = { getTime: Date.now, createId: randomUUID };
+  const device = { getTime: Date.now, createId };
   const events = createEventLog(database, api, device);
   const replica = new Replica({ database, author, device, events });
   const identityStore = createStore<ShopIdentity>(() => ({}));

@@ -7,10 +7,10 @@ import {
 import type { ChangeInput, ProductKind, Requirement } from '@books/ledger';
 import { t } from '@lingui/core/macro';
 import { pickBy } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 import { object } from 'yup';
 import type { InferType } from 'yup';
 import { createRequiredTextInput, createTextInput, phoneInput } from '@/forms';
+import { createId } from '@/platform/create-id';
 
 /** Only the name is required: a sale with incomplete details is kept, and listed for later. */
 export const buyerSchema = object({
@@ -61,7 +61,7 @@ export function buildBuyerChanges(
   const { name, phone } = details;
   return [
     buildBuyerRecord(
-      { id: randomUUID(), saleId },
+      { id: createId(), saleId },
       requirement === 'identity' ? details : { name, phone },
     ),
   ];

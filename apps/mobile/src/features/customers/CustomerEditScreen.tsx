@@ -1,7 +1,6 @@
 import type { ChangeInput } from '@books/ledger';
 import type { Customer } from '@books/replica/queries/customers';
 import { useLingui } from '@lingui/react/macro';
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { InferType } from 'yup';
@@ -13,6 +12,7 @@ import {
   pickChangedFields,
   useChangeForm,
 } from '@/forms';
+import { createId } from '@/platform/create-id';
 import { useRecord, useShop } from '@/shop';
 import { Card, Section } from '@/ui';
 import { useDocumentDate } from '../documents/use-document-date';
@@ -45,7 +45,7 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
     if (!values.openingAmount) return [customerChange];
     const amount = signOpeningAmount(values.openingAmount, values.openingSide);
     const at = getDocumentTime(values.openingDate);
-    const data = { id: randomUUID(), customerId, kind: 'opening', amount, at } as const;
+    const data = { id: createId(), customerId, kind: 'opening', amount, at } as const;
     return [customerChange, { type: 'customerAdjustment.post', data }];
   }
 

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useSingleFlight, useValidatedForm } from '@/forms';
+import { createId } from '@/platform/create-id';
 import { useSaveChanges } from '@/shop';
 import { Button, Notice, Sheet } from '@/ui';
 import { ContactFields } from './ContactFields';
@@ -17,7 +17,7 @@ interface QuickAddCustomerSheetProps {
 export function QuickAddCustomerSheet({ search, onAdded, onClose }: QuickAddCustomerSheetProps) {
   const { t } = useLingui();
   const { saveChanges, error } = useSaveChanges();
-  const [id] = useState(randomUUID);
+  const [id] = useState(createId);
   const isPhone = /^\d+$/.test(search);
   const { control, handleSubmit } = useValidatedForm(contactSchema, {
     name: isPhone ? '' : search,

@@ -1,9 +1,9 @@
 import type { OpenBatch, Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { findRecord } from '@books/replica/queries/records';
-import { randomUUID } from 'expo-crypto';
 import { useSingleFlight } from '@/forms';
 import { formatStock } from '@/i18n/formats';
+import { createId } from '@/platform/create-id';
 import { useSaveChanges, useShop } from '@/shop';
 import { confirmAction, showToast } from '@/ui';
 
@@ -30,7 +30,7 @@ export function useWriteOff() {
     const isSaved = await saveChanges([
       {
         type: 'adjustment.post',
-        data: { id: randomUUID(), kind: 'loss', reason: t`Past its expiry`, lines },
+        data: { id: createId(), kind: 'loss', reason: t`Past its expiry`, lines },
       },
     ]);
     if (isSaved) showToast(t`Loss recorded`);

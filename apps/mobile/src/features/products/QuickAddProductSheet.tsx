@@ -2,11 +2,11 @@ import type { ProductLabel } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { findRecord } from '@books/replica/queries/records';
 import { useLingui } from '@lingui/react/macro';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { confirmDiscard, useSingleFlight, useValidatedForm } from '@/forms';
+import { createId } from '@/platform/create-id';
 import { useSaveChanges, useShop } from '@/shop';
 import { Button, Card, Notice, Sheet } from '@/ui';
 import { KindFields } from './form/KindFields';
@@ -36,7 +36,7 @@ export function QuickAddProductSheet({
   const { t } = useLingui();
   const { database } = useShop().replica;
   const { saveChanges, error } = useSaveChanges();
-  const [productId] = useState(randomUUID);
+  const [productId] = useState(createId);
   const form = useValidatedForm(productSchema, getProductInputs({ name, ...label }));
   const { isDirty } = form.formState;
 

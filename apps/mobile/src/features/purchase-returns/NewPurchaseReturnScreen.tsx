@@ -6,11 +6,11 @@ import { findRecord } from '@books/replica/queries/records';
 import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
 import { useLingui } from '@lingui/react/macro';
 import { sumBy } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useDiscardGuard, useValidatedForm } from '@/forms';
+import { createId } from '@/platform/create-id';
 import { useSaveChanges, useShopQueryResult } from '@/shop';
 import { Button, ListRow, RowCard, Screen } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
@@ -61,7 +61,7 @@ function ReturnForm({ sources, supplierId }: { sources: ReturnSources; supplierI
   const replaced = sources.replaced?.document;
   const { saveChanges, error } = useSaveChanges();
   const { defaultDate, dateInput, getDocumentTime } = useDocumentDate(replaced);
-  const [id] = useState(randomUUID);
+  const [id] = useState(createId);
   const [validValues, setValidValues] = useState<ReturnValues>();
   const [settlement, setSettlement] = useState(() =>
     createSettlementInputs(replaced?.refund, replaced),

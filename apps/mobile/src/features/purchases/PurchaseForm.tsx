@@ -1,9 +1,9 @@
 import { formatMoney } from '@books/ledger';
 import type { Tender, Visible } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { FormTextField, useInputsListener, useValidatedForm } from '@/forms';
+import { createId } from '@/platform/create-id';
 import { useRecord, useSaveChanges, useVisibility } from '@/shop';
 import { Button, Card, confirmAction, Notice, Screen } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
@@ -35,7 +35,7 @@ export function PurchaseForm({
   const { t } = useLingui();
   const { saveChanges, error } = useSaveChanges();
   const { dateInput, getDocumentTime } = useDocumentDate(replaced);
-  const [id] = useState(randomUUID);
+  const [id] = useState(createId);
   const [isRestored, setIsRestored] = useState(restoredInputs !== undefined);
   const [validValues, setValidValues] = useState<PurchaseValues>();
   const form = useValidatedForm(createPurchaseSchema(dateInput), restoredInputs ?? initialInputs);

@@ -2,7 +2,6 @@ import type { ChangeInput } from '@books/ledger';
 import { hasOpeningBalance } from '@books/replica/queries/suppliers';
 import type { Supplier } from '@books/replica/queries/suppliers';
 import { useLingui } from '@lingui/react/macro';
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { object } from 'yup';
@@ -18,6 +17,7 @@ import {
   pickChangedFields,
   useChangeForm,
 } from '@/forms';
+import { createId } from '@/platform/create-id';
 import { useRecord, useShop, useShopQuery } from '@/shop';
 import { Card } from '@/ui';
 import {
@@ -67,7 +67,7 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
         const at = getDocumentTime(date);
         changes.push({
           type: 'supplierAdjustment.post',
-          data: { id: randomUUID(), kind: 'opening', supplierId, amount, at },
+          data: { id: createId(), kind: 'opening', supplierId, amount, at },
         });
       }
       return changes;

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { object } from 'yup';
 import {
@@ -9,6 +8,7 @@ import {
   useSingleFlight,
   useValidatedForm,
 } from '@/forms';
+import { createId } from '@/platform/create-id';
 import { useSaveChanges } from '@/shop';
 import { Button, Notice, SearchField, Sheet } from '@/ui';
 import { SupplierList } from './SupplierList';
@@ -56,7 +56,7 @@ function QuickAddSheet({
 }: SupplierPickerProps & { defaultName: string }) {
   const { t } = useLingui();
   const { saveChanges, error } = useSaveChanges();
-  const [id] = useState(randomUUID);
+  const [id] = useState(createId);
   const { control, handleSubmit } = useValidatedForm(quickAddSchema, {
     name: defaultName,
     phone: '',

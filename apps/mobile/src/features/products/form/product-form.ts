@@ -2,7 +2,6 @@ import { formatMoneyInput, LIMITS, parseLabel, PRODUCT_KINDS } from '@books/ledg
 import type { ChangeInput } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { t } from '@lingui/core/macro';
-import { randomUUID } from 'expo-crypto';
 import { useFormContext } from 'react-hook-form';
 import { boolean, object, string } from 'yup';
 import type { InferType } from 'yup';
@@ -15,6 +14,7 @@ import {
   pickChangedFields,
   positiveCountInput,
 } from '@/forms';
+import { createId } from '@/platform/create-id';
 import {
   calculateStockQty,
   getStockInputs,
@@ -119,7 +119,7 @@ export function buildProductChanges(
     const lines = [{ productId, qty, perPack, packCost: openingCost }];
     changes.push({
       type: 'adjustment.post',
-      data: { id: randomUUID(), kind: 'opening', reason: '', lines },
+      data: { id: createId(), kind: 'opening', reason: '', lines },
     });
   }
   return changes;

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { createId } from '@/platform/create-id';
 import { useDraft } from '@/shop';
 import { Button, IconButton, showToast } from '@/ui';
 import { createBill } from './bill';
@@ -14,7 +14,7 @@ import { confirmBillDeletion, ParkedBillsSheet } from './ParkedBillsSheet';
 const DRAFT_KEY = 'openBills';
 
 function createOpenBills(parked: Bill[] = []): OpenBills {
-  return { current: createBill(randomUUID()), parked };
+  return { current: createBill(createId()), parked };
 }
 
 /** The current bill and the parked ones, all of which survive a restart. */
@@ -25,7 +25,7 @@ export function Till({ customerId }: { customerId?: string }) {
   const isLoaded = draft !== undefined;
 
   const startCustomerBill = useEffectEvent((id: string) => {
-    updateDraft((bills) => switchToCustomer(bills, id, randomUUID()));
+    updateDraft((bills) => switchToCustomer(bills, id, createId()));
     // Otherwise a reload of the page would apply the parameter again.
     router.setParams({ customerId: undefined });
   });
@@ -38,7 +38,7 @@ export function Till({ customerId }: { customerId?: string }) {
   const parkedCount = parked.length;
 
   function parkBill(): void {
-    updateDraft((bills) => switchToBill(bills, createBill(randomUUID())));
+    updateDraft((bills) => switchToBill(bills, createBill(createId())));
     showToast(t`Bill parked`);
   }
 

@@ -2,9 +2,9 @@ import type { Product } from '@books/replica/queries/products';
 import { buildStockTakeChanges, reconcileCounts } from '@books/replica/queries/stock-take';
 import type { StockCount } from '@books/replica/queries/stock-take';
 import { useLingui } from '@lingui/react/macro';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useSingleFlight } from '@/forms';
+import { createId } from '@/platform/create-id';
 import { getCurrentTime, useDraft, useSaveChanges, useShop, useShopQuery } from '@/shop';
 import { confirmAction, showToast } from '@/ui';
 
@@ -37,7 +37,7 @@ export function useStockTake() {
     if (!isConfirmed) return;
     // Sales can arrive while the dialog is open.
     const latestCounts = await reconcileCounts(database, draft ?? []);
-    const changes = buildStockTakeChanges(latestCounts, t`Stock-take`, randomUUID);
+    const changes = buildStockTakeChanges(latestCounts, t`Stock-take`, createId);
     if (!(await saveChanges(changes, { [DRAFT_KEY]: undefined }))) return;
     showToast(t`Saved`);
     router.replace(changes.length === 1 ? `/adjustments/${changes[0]?.data.id}` : '/adjustments');

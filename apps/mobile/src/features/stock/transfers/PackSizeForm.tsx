@@ -1,9 +1,9 @@
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { FormScreen, FormTextField, parseInput, positiveCountInput, useChangeForm } from '@/forms';
 import { formatStock } from '@/i18n/formats';
+import { createId } from '@/platform/create-id';
 import { Card, DetailRow, Notice, Row, Text } from '@/ui';
 import { productSchema } from '../../products/form/product-form';
 import { formatPackSize } from '../stock-formats';
@@ -35,7 +35,7 @@ export function PackSizeForm({ source, onPickTarget }: PackSizeFormProps) {
       buildPackSizeChanges(source, {
         ...edits,
         productId,
-        transferId: randomUUID(),
+        transferId: createId(),
         targetQty: calculateStockQty(quantity, edits.perPack) || undefined,
       }),
     onSaved: (productId) => router.dismissTo(`/products/${productId}`),
