@@ -18,7 +18,7 @@ const { warnings } = await generateSW({
   globDirectory: webDirectory,
   globPatterns: ['**/*'],
   // Replaces the default, which leaves out the fonts and wasm files under assets/**/node_modules.
-  globIgnores: ['metadata.json'],
+  globIgnores: ['metadata.json', '**/*.br'],
   maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
   // An install that overlaps a deployment fails and is retried, instead of mixing two releases.
   manifestTransforms: [

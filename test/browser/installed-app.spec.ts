@@ -81,7 +81,8 @@ test('the cache holds every file of the release and no API response', async ({ s
     return requests.flat().map(({ url }) => new URL(url).pathname.slice(1));
   });
 
-  const exclude = ['metadata.json', 'service-worker.js'];
+  // A .br file is served under the name of the file that it compresses.
+  const exclude = ['metadata.json', 'service-worker.js', '**/*.br'];
   expect(cachedPaths.sort()).toEqual(
     globSync('**/*.*', { cwd: site.webDirectory, exclude }).sort(),
   );
