@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { toFen } from '../../../test/support/units.ts';
 import { formatAxisMoney, listLabelledIndexes } from '../src/features/charts/axis-labels.ts';
-import { formatGrowth } from '../src/features/reports/sales-text.ts';
+import { formatGrowth, formatSalesMargin } from '../src/features/reports/sales-text.ts';
 
 test.each([
   [5000, 'zh', '5000'],
@@ -24,4 +24,11 @@ test.each([
   [1000, 0, '—'],
 ])('%d against %d last year is %s', (current, previous, expected) => {
   expect(formatGrowth(current, previous)).toBe(expected);
+});
+
+test.each([
+  [0, '37.5%'],
+  [1, '—'],
+])('with %d sales whose profit is pending, the margin is %s', (uncostedCount, expected) => {
+  expect(formatSalesMargin({ profit: toFen(30), total: toFen(80), uncostedCount })).toBe(expected);
 });

@@ -39,10 +39,13 @@ export async function extendOverlay(
   { database, batch, author }: ReplicaWrite,
   changes: Change[],
 ): Promise<Refusal | undefined> {
+  // A correction keeps the prices of its day, which need not be the current ones.
+  const defersPriceChecks = changes.some(({ data }) => 'replaces' in data && data.replaces);
   const overlay = await postLocally(
     (request) => readStoredRecords(database, request),
     author,
     changes,
+    { defersPriceChecks },
   );
   const refusal = overlay.refusals.find(Boolean);
   if (refusal) return refusal;
@@ -100,7 +103,7 @@ async function writeOverlay(
   // A change that the device now refuses is left out of the overlay. Only the server can fail it.
   const readRecords: RecordReader = async (request) =>
     mergeUncommittedRecords(await readStored(request), base, request);
-  const overlay = await postLocally(readRecords, author, changes);
+  const overlay = await postLocally(readRecords, author, changes, { defersPriceChecks: true });
   for (const image of overlay.beforeImages) batch.put('beforeImages', image);
   batch.putRecords(overlay.records);
 }
@@ -109,6 +112,7 @@ async function postLocally(
   readRecords: RecordReader,
   author: Author,
   changes: Change[],
+  options: { defersPriceChecks: boolean },
 ): Promise<Overlay> {
   const originals: RecordTables = {};
   const requestedKeys = new Set<string>();
@@ -122,7 +126,7 @@ async function postLocally(
   };
   const books = await loadBooks(readFilledRecords, author, changes);
   const overlay: Overlay = {
-    refusals: postChanges(books, author.userId, changes),
+    refusals: postChanges(books, author.userId, changes, options),
     records: {},
     beforeImages: [],
   };

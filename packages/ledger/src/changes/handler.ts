@@ -15,6 +15,8 @@ export interface PostContext {
   createdBy: string;
   /** True when the owner is accepting a change that was refused before. */
   isApproved: boolean;
+  /** True when a device leaves a sale's prices to the server, which alone holds their history. */
+  defersPriceChecks: boolean;
 }
 
 /** Everything that the ledger knows about one change type. */

@@ -6,9 +6,12 @@ import { recostStaleProducts } from '../fifo/recost.ts';
 import { RefusalError } from '../refusal.ts';
 import type { Refusal } from '../refusal.ts';
 import { assertPermission } from './handler.ts';
+import type { PostContext } from './handler.ts';
 import { getHandler } from './handlers.ts';
 import type { Change } from './handlers.ts';
 import { assertNotDismissed, isHoldable } from './held-changes.ts';
+
+type PostOptions = Pick<PostContext, 'defersPriceChecks'>;
 
 /**
  * Posts `changes` by `userId` to `books`, in order, and returns each one's refusal, if any.
@@ -18,17 +21,23 @@ export function postChanges(
   books: Books,
   userId: string,
   changes: readonly Change[],
+  options: PostOptions = { defersPriceChecks: false },
 ): (Refusal | undefined)[] {
-  const refusals = changes.map((change) => postChange(books, userId, change));
+  const refusals = changes.map((change) => postChange(books, userId, change, options));
   // Costing once, at the end, replays each product once however many changes touch it.
   updateCosts(books);
   return refusals;
 }
 
-function postChange(books: Books, userId: string, change: Change): Refusal | undefined {
+function postChange(
+  books: Books,
+  userId: string,
+  change: Change,
+  options: PostOptions,
+): Refusal | undefined {
   if (getHandler(change.type).readsBatches) updateCosts(books);
   try {
-    books.runAtomically(() => applyChange(books, userId, change));
+    books.runAtomically(() => applyChange(books, userId, change, options));
     return undefined;
   } catch (error) {
     if (error instanceof RefusalError) return { code: error.code, message: error.message };
@@ -36,14 +45,27 @@ function postChange(books: Books, userId: string, change: Change): Refusal | und
   }
 }
 
-function applyChange(books: Books, userId: string, { id, type, createdAt, data }: Change): void {
+function applyChange(
+  books: Books,
+  userId: string,
+  { id, type, createdAt, data }: Change,
+  options: PostOptions,
+): void {
   const member = books.get('members', userId);
   if (member.status === 'removed') {
     throw new RefusalError('member_removed', `userId=${userId} has been removed from the shop`);
   }
   if (isHoldable(type)) assertNotDismissed(books, id);
   const handler = getHandler(type);
-  const context = { books, member, changeId: id, createdAt, createdBy: userId, isApproved: false };
+  const context = {
+    books,
+    member,
+    changeId: id,
+    createdAt,
+    createdBy: userId,
+    isApproved: false,
+    ...options,
+  };
   assertPermission(context, handler.requirement);
   handler.apply(context, data);
 }

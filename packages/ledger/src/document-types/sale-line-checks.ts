@@ -20,6 +20,7 @@ export function assertSaleLineAllowed(context: PostContext, line: SaleLine, at: 
   if (unit === 'pack' && qty % getPackSize(perPack) !== 0) {
     throw new RefusalError('partial_pack', `qty=${qty} is not whole packs of perPack=${perPack}`);
   }
+  if (context.defersPriceChecks) return;
   if (unit === 'loose' && !context.isApproved && !wasLooseSaleAllowed(context, productId)) {
     throw new RefusalError(
       'loose_sale_not_allowed',

@@ -1,4 +1,4 @@
-import { formatMargin, formatMoney } from '@books/ledger';
+import { formatMoney } from '@books/ledger';
 import type { DateRange } from '@books/ledger';
 import type { SalesTotals } from '@books/replica/queries/sales-totals';
 import { useLingui } from '@lingui/react/macro';
@@ -6,7 +6,7 @@ import { useVisibility } from '@/shop';
 import { Row, Text } from '@/ui';
 import { openSalesDocuments } from './figure-links';
 import { HeroFigure, HeroStat } from './HeroFigure';
-import { listProfitCaveats } from './sales-text';
+import { formatSalesMargin, listProfitCaveats } from './sales-text';
 
 interface SalesSummaryProps {
   period: DateRange;
@@ -26,10 +26,7 @@ export function SalesSummary({ period, totals }: SalesSummaryProps) {
         {isProfitVisible && (
           <>
             <HeroStat label={t`Profit`} text={totals && formatMoney(totals.profit)} />
-            <HeroStat
-              label={t`Margin`}
-              text={totals && formatMargin(totals.profit, totals.total)}
-            />
+            <HeroStat label={t`Margin`} text={totals && formatSalesMargin(totals)} />
           </>
         )}
         <HeroStat label={t`Bills`} text={totals && String(totals.saleCount)} />

@@ -1,4 +1,3 @@
-import { formatMargin } from '@books/ledger';
 import type { SalesDimension, SalesGroup } from '@books/replica/queries/sales-groups';
 import type { PeriodTotals } from '@books/replica/queries/sales-totals';
 import { i18n } from '@lingui/core';
@@ -7,7 +6,13 @@ import { formatDateRange } from '../periods/format-period';
 import { createColumn, createWorksheet } from '../spreadsheets/worksheet';
 import type { SheetColumn, Worksheet } from '../spreadsheets/worksheet';
 import type { ComparisonRow, SalesComparison, SalesSeries } from './sales-series';
-import { DIMENSION_LABELS, formatGrowth, getGroupName, listProfitCaveats } from './sales-text';
+import {
+  DIMENSION_LABELS,
+  formatGrowth,
+  formatSalesMargin,
+  getGroupName,
+  listProfitCaveats,
+} from './sales-text';
 import { getStockUnit } from './stock-sheets';
 
 function listSalesColumns<Row extends { total: number; profit: number }>(
@@ -16,8 +21,7 @@ function listSalesColumns<Row extends { total: number; profit: number }>(
   return [
     createColumn(t`Sales`, 'money', (row) => row.total),
     isProfitVisible && createColumn(t`Profit`, 'money', (row) => row.profit),
-    isProfitVisible &&
-      createColumn(t`Margin`, 'text', (row) => formatMargin(row.profit, row.total)),
+    isProfitVisible && createColumn(t`Margin`, 'text', (row) => formatSalesMargin(row)),
   ];
 }
 

@@ -18,6 +18,19 @@ export function getGroupName({ dimension, key, name }: SalesGroup): string {
   return dimension === 'village' ? t`Walk-in or no village` : t`No category`;
 }
 
+/** While a sale's profit is pending, `total` includes the sale and `profit` does not. */
+export function formatSalesMargin({
+  profit,
+  total,
+  uncostedCount,
+}: {
+  profit: number;
+  total: number;
+  uncostedCount?: number;
+}): string {
+  return uncostedCount ? '—' : formatMargin(profit, total);
+}
+
 /** Lists the reasons why a profit may still change. */
 export function listProfitCaveats({
   estimatedCount,
