@@ -76,6 +76,18 @@ export async function listSalesJournal(
   }));
 }
 
+/** Lists a customer's newest sales, paid or not, including those of the records merged into it. */
+export async function listCustomerSales(database: ShopDatabase, customerId: string, limit: number) {
+  const sales = await database.listBySql(
+    'sales',
+    `select * from sales indexed by "sales(customerId, at)"
+     where customerId in (select value from json_each(?)) order by at desc limit ?`,
+    [JSON.stringify(await listPartyIds(database, customerId)), limit],
+  );
+  const products = await indexLineProducts(database, sales);
+  return sales.map((sale) => ({ sale, products }));
+}
+
 export interface SaleView {
   sale: Sale;
   customer: Customer | undefined;
