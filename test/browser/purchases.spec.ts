@@ -192,12 +192,12 @@ test('part of a purchase goes back, and the return is corrected and voided', asy
   await app.fillFields({ 数量: 5 });
   await app.tapButton('下一步');
   await expect(app.getFigure('复合肥').getByRole('alert')).toBeVisible();
-  await app.fillFields({ 数量: 1, 零头: 5 });
+  await app.fillFields({ 数量: 1, 另加零头: 5 });
   await settleAndSave(app, '抵货款');
   await expect(app.getButton(/供应商甲/)).toContainText('¥1,380.00');
 
   await app.tapButton('更正');
-  await app.fillFields({ 数量: 4, 零头: '', 退货单价: 90 });
+  await app.fillFields({ 数量: 4, 另加零头: '', 退货单价: 90 });
   await settleAndSave(app, '抵货款');
   await app.expectFigures({ 与成本的差额: '-¥40.00', 冲抵货款: '¥360.00' });
 
@@ -214,7 +214,7 @@ test('goods without a purchase on record go back at a typed price', async ({ own
   await app.tapButton('退货给供应商');
   await app.tapControl('checkbox', '选择商品');
   await app.tapButton(/复合肥/);
-  await expect(app.getButton(/复合肥 · 10袋/)).toHaveCount(2);
+  await expect(app.getButton(/复合肥 10袋/)).toHaveCount(2);
   await app.tapButton('没有原单，直接退货');
   await app.fillFields({ 数量: 2, 退货单价: 55 });
   await settleAndSave(app, '全额退钱');

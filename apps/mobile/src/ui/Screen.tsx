@@ -48,11 +48,15 @@ export function Screen({
   const { t } = useLingui();
   const styles = useStyles();
   const width = !isFullWidth && styles.limitedWidth;
+  const isKeyboardOpen = useIsSoftKeyboardOpen();
   // On a tab the keyboard is open for a search, and a small phone needs the room for its results.
-  const isFooterHidden = useIsSoftKeyboardOpen() && isTab;
+  const isFooterHidden = isKeyboardOpen && isTab;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView edges={isTab ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
+      <SafeAreaView
+        edges={isTab || isKeyboardOpen ? ['top', 'left', 'right'] : undefined}
+        style={styles.fill}
+      >
         <Row gap="none" style={[styles.header, isTab && styles.tabHeader, width]}>
           {!isTab && <IconButton label={t`Back`} icon="arrow-left" onPress={goBack} />}
           <Text role="heading" variant="title" fill>
@@ -80,7 +84,7 @@ export function Screen({
         )}
         {footer && !isFooterHidden ? (
           <View style={styles.footer}>
-            <Column gap="sm" style={[styles.footerContent, width]}>
+            <Column gap="sm" style={[styles.footerContent, styles.limitedWidth]}>
               {footer}
             </Column>
           </View>

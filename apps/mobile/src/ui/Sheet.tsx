@@ -9,7 +9,7 @@ import type { ScreenProps } from './Screen';
 import { Text } from './Text';
 import { createStylesHook, useIsWide } from './theme';
 import { RADIUS, SPACE } from './tokens';
-import { KEYBOARD_DISMISS_MODE } from './use-soft-keyboard';
+import { KEYBOARD_DISMISS_MODE, useIsSoftKeyboardOpen } from './use-soft-keyboard';
 
 interface SheetProps extends Pick<ScreenProps, 'title' | 'isList' | 'toolbar' | 'footer'> {
   onClose: () => void;
@@ -22,11 +22,13 @@ export function Sheet({ title, isList, toolbar, footer, onClose, children }: She
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const bottomInset = useIsSoftKeyboardOpen() ? 0 : insets.bottom;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -38,12 +40,20 @@ export function Sheet({ title, isList, toolbar, footer, onClose, children }: She
           onPress={onClose}
         />
         <View
-          style={[styles.frame, { paddingTop: insets.top + SPACE.xl }, isWide && styles.wideFrame]}
+          style={[
+            styles.frame,
+            {
+              paddingTop: insets.top + SPACE.xl,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            },
+            isWide && styles.wideFrame,
+          ]}
         >
           <View
             style={[
               styles.sheet,
-              { paddingBottom: insets.bottom },
+              { paddingBottom: bottomInset },
               isList && styles.fill,
               isWide && styles.wideSheet,
             ]}

@@ -5,20 +5,22 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
+import { useIsWide } from './theme';
 import { SPACE } from './tokens';
 import { Touchable } from './Touchable';
 
 interface TileProps {
   icon: IconName;
   label: string;
-  /** Shares the row with as many tiles as fit, instead of taking a third of it. */
+  /** Shares the row with as many tiles as fit, instead of taking one column of the grid. */
   isCompact?: boolean;
   onPress: () => void;
 }
 
 export function Tile({ icon, label, isCompact, onPress }: TileProps) {
+  const column = useIsWide() ? styles.sixth : styles.third;
   return (
-    <Touchable style={[styles.tile, isCompact ? styles.compact : styles.third]} onPress={onPress}>
+    <Touchable style={[styles.tile, isCompact ? styles.compact : column]} onPress={onPress}>
       <Monogram icon={icon} size={48} />
       <Text align="center">{label}</Text>
     </Touchable>
@@ -38,5 +40,6 @@ export function TileGrid({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
   third: { width: '33.3%', paddingHorizontal: 2 },
+  sixth: { width: '16.6%' },
   compact: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -55,6 +55,8 @@ export function DialogHost() {
     <Modal
       transparent
       statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={pending.title}
       onRequestClose={() => closeDialog(false)}
     >

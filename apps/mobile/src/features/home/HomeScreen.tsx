@@ -3,7 +3,7 @@ import { getHomeOverview } from '@books/replica/queries/home-overview';
 import { getSalesTotals } from '@books/replica/queries/sales-totals';
 import { useState } from 'react';
 import { useDraft, useShop, useShopQuery, useToday } from '@/shop';
-import { Screen } from '@/ui';
+import { Column, Row, Screen, useIsWide } from '@/ui';
 import { getCalendarPeriod } from '../periods/periods';
 import { IncompleteNotice } from '../reports/IncompleteNotice';
 import { ProfitToggle } from '../settings/ProfitToggle';
@@ -19,6 +19,7 @@ import type { PeriodSelection } from './TakingsCard';
 export function HomeScreen() {
   const { shop } = useShop();
   const today = useToday();
+  const isWide = useIsWide();
   const [selection, setSelection] = useState<PeriodSelection>('day');
   const period =
     typeof selection === 'object' ? selection : getCalendarPeriod(selection, today, today);
@@ -30,8 +31,8 @@ export function HomeScreen() {
   );
   // Everything that affects a height is awaited, so that no button moves under the user's thumb.
   const isLoaded = overview && totals && isGuideHidden !== undefined;
-  return (
-    <Screen isTab title={shop.name} headerActions={<ProfitToggle />} footer={<CounterActions />}>
+  const summary = (
+    <>
       <IncompleteNotice />
       <TakingsCard selection={selection} period={period} totals={totals} onSelect={setSelection} />
       {isLoaded && (
@@ -44,13 +45,36 @@ export function HomeScreen() {
             />
           )}
           <QuickActions />
-          <DebtRow {...overview.customerTotals} />
-          <MissingBuyersRow saleCount={overview.missingBuyerCount} />
-          <ExpirySection {...overview} />
-          <LowStockSection {...overview} />
-          <RecentSalesChart />
         </>
       )}
+    </>
+  );
+  const alerts = isLoaded && (
+    <>
+      <DebtRow {...overview.customerTotals} />
+      <MissingBuyersRow saleCount={overview.missingBuyerCount} />
+      <ExpirySection {...overview} />
+      <LowStockSection {...overview} />
+    </>
+  );
+  const chart = isLoaded && <RecentSalesChart />;
+
+  return (
+    <Screen
+      isTab
+      isFullWidth={isWide}
+      title={shop.name}
+      headerActions={<ProfitToggle />}
+      footer={<CounterActions />}
+    >
+      <Row gap="lg" align="flex-start">
+        <Column fill>
+          {summary}
+          {!isWide && alerts}
+          {chart}
+        </Column>
+        {isWide && <Column fill>{alerts}</Column>}
+      </Row>
     </Screen>
   );
 }

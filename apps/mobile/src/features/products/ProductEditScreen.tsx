@@ -68,7 +68,7 @@ function ProductForm({ product }: { product: Product | undefined }) {
     >
       <FormProvider {...form}>
         <Card>
-          <NameFields />
+          <NameFields autoFocus={!original} />
           <PriceFields />
         </Card>
         <Section title={t`Pack size and loose sale`}>

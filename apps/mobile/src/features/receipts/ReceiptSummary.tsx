@@ -55,12 +55,10 @@ function SaleProfit({ sale }: { sale: Visible<'sales'> }) {
   if (!useVisibility().isProfitVisible) return null;
   return (
     <>
-      <Card color="heroSoft" padding="md">
-        <Row wrap>
-          <ProfitStat label={t`Cost`} fen={sale.cost} />
-          <ProfitStat label={t`Profit`} fen={sale.profit} />
-        </Row>
-      </Card>
+      <Row wrap>
+        <ProfitStat label={t`Cost`} fen={sale.cost} />
+        <ProfitStat label={t`Profit`} fen={sale.profit} />
+      </Row>
       {sale.estimated && sale.cost !== undefined && (
         <Text variant="detail" tone="onHeroMuted">
           {t`Stock was short, so these are estimates until the next purchase.`}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRecord, useShop } from '@/shop';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { NoPermissionScreen } from '../navigation/require-permission';
 import { SaleCorrection } from './bill/SaleCorrection';
 import { Till } from './bill/Till';
 
@@ -12,10 +13,7 @@ export function NewSaleScreen() {
   const canCorrect = useShop().canMakeChange('sale.void');
   const replaced = useRecord('sales', replaces);
   if (!replaces) return <Till customerId={customerId} />;
+  if (!canCorrect) return <NoPermissionScreen />;
   if (!replaced) return null;
-  return replaced.value && canCorrect ? (
-    <SaleCorrection sale={replaced.value} />
-  ) : (
-    <NotFoundScreen />
-  );
+  return replaced.value ? <SaleCorrection sale={replaced.value} /> : <NotFoundScreen />;
 }

@@ -54,6 +54,7 @@ export function SuppliersScreen() {
 
 function TotalsCard({ totals }: { totals: SupplierTotals }) {
   const { t } = useLingui();
+  if (totals.owed === 0 && totals.prepaid === 0) return null;
   return (
     <Card>
       <Row wrap>

@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { FormTextField } from '@/forms';
 import { useProductForm } from './product-form';
 
-export function NameFields() {
+export function NameFields({ autoFocus }: { autoFocus?: boolean }) {
   const { t } = useLingui();
   const { control } = useProductForm();
   return (
     <>
-      <FormTextField control={control} name="name" label={t`Product name`} />
+      <FormTextField autoFocus={autoFocus} control={control} name="name" label={t`Product name`} />
       <FormTextField
         control={control}
         name="spec"

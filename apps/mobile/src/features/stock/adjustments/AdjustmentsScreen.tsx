@@ -4,21 +4,37 @@ import { listAdjustments } from '@books/replica/queries/stock';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { formatDayHeading, joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery, useToday } from '@/shop';
-import { EmptyState, ListRow, RecordList, Screen, Section, Text, usePageLimit } from '@/ui';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  RecordList,
+  Row,
+  Screen,
+  Section,
+  Text,
+  usePageLimit,
+} from '@/ui';
 import { VoidBadge } from '../../documents/VoidBadge';
+import { ProductSearchSheet } from '../../products/ProductSearchSheet';
 import { formatStockChange, getMovementName } from '../stock-formats';
 import type { Adjustment } from './adjustment-form';
 
 export function AdjustmentsScreen() {
   const { t } = useLingui();
-  const { shop } = useShop();
+  const { shop, canMakeChange } = useShop();
   const today = useToday();
   const { limit, onEndReached } = usePageLimit();
   const adjustments = useShopQuery(listAdjustments, limit);
   return (
-    <Screen isList title={t`Counts and losses`}>
+    <Screen
+      isList
+      title={t`Counts and losses`}
+      footer={canMakeChange('adjustment.post') && <AdjustmentActions />}
+    >
       <RecordList
         items={adjustments}
         getKey={(adjustment) => adjustment.id}
@@ -29,12 +45,39 @@ export function AdjustmentsScreen() {
           <EmptyState
             icon="clipboard-check-outline"
             title={t`No counts or losses yet`}
-            message={t`Take stock, or record a loss on a product’s page.`}
+            message={t`Record damaged goods as a loss, and count when the shelf and the books differ.`}
           />
         }
         onEndReached={onEndReached}
       />
     </Screen>
+  );
+}
+
+function AdjustmentActions() {
+  const { t } = useLingui();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function openLossForm(product: Product): void {
+    setIsPickerOpen(false);
+    router.push(`/adjustments/new?productId=${product.id}`);
+  }
+
+  return (
+    <>
+      <Row>
+        <Button
+          fill
+          variant="secondary"
+          label={t`Stock-take`}
+          onPress={() => router.dismissTo('/stock-take')}
+        />
+        <Button fill label={t`Stock loss`} onPress={() => setIsPickerOpen(true)} />
+      </Row>
+      {isPickerOpen && (
+        <ProductSearchSheet onPick={openLossForm} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </>
   );
 }
 
