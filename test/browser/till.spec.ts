@@ -309,6 +309,7 @@ test('correcting a sale leaves the half-entered bill alone', async ({ owner, ope
   });
 
   await app.tapButton('完成');
+  await app.tapTab('首页');
   await app.tapButton('开单');
   await expectBillTotal(app, '¥80.00');
 });

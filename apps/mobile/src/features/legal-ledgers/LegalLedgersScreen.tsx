@@ -5,26 +5,23 @@ import {
   listLegalLedgerRows,
   readLedgerPages,
 } from '@books/replica/queries/legal-ledgers';
-import type { LegalLedgerRow, LedgerSide } from '@books/replica/queries/legal-ledgers';
+import type { LedgerSide } from '@books/replica/queries/legal-ledgers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { getDocumentHref } from '@/features/documents/document-links';
 import { useMemberName } from '@/features/documents/use-member-name';
 import { PeriodPicker } from '@/features/periods/PeriodPicker';
 import { getKindName } from '@/features/products/product-kinds';
 import { DownloadNotice } from '@/features/spreadsheets/DownloadNotice';
 import { createPagedWorksheet } from '@/features/spreadsheets/worksheet';
-import { formatDayHeading, formatStock, joinDetails } from '@/i18n/formats';
+import { formatDayHeading, joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery, useToday } from '@/shop';
 import {
-  Badge,
   Chip,
   ChipScroller,
   Column,
   EmptyState,
   IconButton,
-  ListRow,
   RecordList,
   Screen,
   Section,
@@ -35,6 +32,7 @@ import {
 import { listLedgerColumns } from './ledger-columns';
 import { LEDGER_KINDS, listProductKinds } from './ledger-kinds';
 import { LedgerGaps } from './LedgerGaps';
+import { LedgerRowItem } from './LedgerRowItem';
 import { WorksheetActions } from './WorksheetActions';
 
 export function LegalLedgersScreen() {
@@ -142,29 +140,5 @@ export function LegalLedgersScreen() {
         }
       />
     </Screen>
-  );
-}
-
-function LedgerRowItem({ line, product, qty, lots, buyer, supplier }: LegalLedgerRow) {
-  const { t } = useLingui();
-  const canOpen = useShop().hasPermission(supplier ? 'purchase' : 'member');
-  const partyName = supplier?.name ?? buyer?.name;
-  return (
-    <ListRow
-      title={product.name}
-      subtitle={partyName}
-      description={joinDetails(product.spec, ...lots.map((lot) => t`Lot ${lot}`))}
-      badges={
-        <>
-          {qty < 0 && <Badge tone="debt" label={t`Goods returned`} />}
-          {partyName === undefined && <Badge tone="debt" label={t`Buyer not recorded`} />}
-        </>
-      }
-      onPress={
-        canOpen ? () => router.push(getDocumentHref(line.collection, line.documentId)) : undefined
-      }
-    >
-      <Text variant="strong">{formatStock(qty, product)}</Text>
-    </ListRow>
   );
 }

@@ -1,6 +1,5 @@
 import type { Tender } from '@books/ledger';
 import type { ShopDatabase } from '@books/replica';
-import type { Product } from '@books/replica/queries/products';
 import { getPurchaseView } from '@books/replica/queries/purchases';
 import { findRecord } from '@books/replica/queries/records';
 import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
@@ -8,29 +7,26 @@ import { useLingui } from '@lingui/react/macro';
 import { sumBy } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
 import { useDiscardGuard, useValidatedForm } from '@/forms';
 import { createId } from '@/platform/create-id';
 import { useSaveChanges, useShopQueryResult } from '@/shop';
-import { Button, ListRow, RowCard, Screen } from '@/ui';
+import { ListRow, RowCard, Screen } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
 import { createSettlementInputs } from '../documents/settlement';
 import { SettlementSheet } from '../documents/SettlementSheet';
 import { showSavedDocument } from '../documents/show-saved-document';
 import { useDocumentDate } from '../documents/use-document-date';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { ProductPicker } from '../products/ProductPicker';
 import { TotalFooter } from '../purchases/TotalFooter';
 import { SupplierField } from '../suppliers/SupplierField';
 import {
   buildReturnLines,
-  createLineInputs,
   createReturnLines,
   createReturnSchema,
   previewLine,
 } from './return-form';
-import type { ReturnControl, ReturnSources, ReturnValues } from './return-form';
-import { ReturnLineCard } from './ReturnLineCard';
+import type { ReturnSources, ReturnValues } from './return-form';
+import { ReturnLines } from './ReturnLines';
 
 type Params = { purchaseId?: string; supplierId?: string; productId?: string; replaces?: string };
 
@@ -137,44 +133,5 @@ function ReturnForm({ sources, supplierId }: { sources: ReturnSources; supplierI
         />
       )}
     </Screen>
-  );
-}
-
-function ReturnLines({
-  control,
-  canChooseProducts,
-}: {
-  control: ReturnControl;
-  canChooseProducts: boolean;
-}) {
-  const { t } = useLingui();
-  const [isPicking, setIsPicking] = useState(false);
-  const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-
-  function addLine(product: Product) {
-    append(createLineInputs(product));
-    setIsPicking(false);
-  }
-
-  return (
-    <>
-      {fields.map(({ id }, index) => (
-        <ReturnLineCard
-          key={id}
-          control={control}
-          index={index}
-          onRemove={canChooseProducts ? () => remove(index) : undefined}
-        />
-      ))}
-      {canChooseProducts && (
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t`Choose a product`}
-          onPress={() => setIsPicking(true)}
-        />
-      )}
-      {isPicking && <ProductPicker onPick={addLine} onClose={() => setIsPicking(false)} />}
-    </>
   );
 }

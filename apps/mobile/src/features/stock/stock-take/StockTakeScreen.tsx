@@ -1,31 +1,27 @@
-import { listCategories, listProducts } from '@books/replica/queries/products';
+import { listProducts } from '@books/replica/queries/products';
 import type { Product } from '@books/replica/queries/products';
-import type { ReconciledCount } from '@books/replica/queries/stock-take';
 import { useLingui } from '@lingui/react/macro';
 import { keyBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { formatStock, joinDetails } from '@/i18n/formats';
 import { useShopQuery } from '@/shop';
 import {
   Button,
   Chip,
   ChipScroller,
   IconButton,
-  ListRow,
   Notice,
   RecordList,
   Screen,
   SearchField,
-  Text,
   usePageLimit,
 } from '@/ui';
 import { NoProducts } from '../../products/NoProducts';
 import { ScanButton } from '../../scanner/ScanButton';
 import { useProductScan } from '../../scanner/use-product-scan';
-import { formatStockChange } from '../stock-formats';
-import { StockDifference } from '../StockDifference';
+import { CountRow } from './CountRow';
 import { CountSheet } from './CountSheet';
+import { useProductViews } from './use-product-views';
 import { useStockTake } from './use-stock-take';
 
 export function StockTakeScreen() {
@@ -36,7 +32,7 @@ export function StockTakeScreen() {
   const [countedProduct, setCountedProduct] = useState<Product>();
   const { handleScan, scanSheet } = useProductScan(setCountedProduct);
   const { limit, onEndReached } = usePageLimit();
-  const views = useViews(counts);
+  const views = useProductViews(counts);
   const products = useShopQuery(listProducts, {
     ...views.find((view) => view.id === viewId)?.filter,
     search,
@@ -137,65 +133,5 @@ export function StockTakeScreen() {
         />
       )}
     </Screen>
-  );
-}
-
-/** The subsets of products that the list can show. */
-function useViews(counts: ReconciledCount[]) {
-  const { t } = useLingui();
-  const categories = useShopQuery(listCategories) ?? [];
-  const countedIds = counts.map((count) => count.product.id);
-  const differingIds = counts
-    .filter((count) => count.difference !== 0)
-    .map((count) => count.product.id);
-  const countedCount = countedIds.length;
-  const differingCount = differingIds.length;
-  return [
-    { id: 'all', label: t`All`, filter: {} },
-    { id: 'uncounted', label: t`Not counted`, filter: { excludedIds: countedIds } },
-    { id: 'counted', label: t`Counted: ${countedCount}`, filter: { includedIds: countedIds } },
-    {
-      id: 'differing',
-      label: t`Differing: ${differingCount}`,
-      filter: { includedIds: differingIds },
-    },
-    ...categories.map((category) => ({
-      id: `category/${category}`,
-      label: category,
-      filter: { category },
-    })),
-  ];
-}
-
-interface CountRowProps {
-  product: Product;
-  count: ReconciledCount | undefined;
-  onPress: () => void;
-}
-
-function CountRow({ product, count, onPress }: CountRowProps) {
-  const { t } = useLingui();
-  const stock = formatStock(product.stock, product);
-  const quantity = formatStock(count?.countedQty ?? 0, product);
-  const change = count?.movedQty ? formatStockChange(count.movedQty, product) : undefined;
-  return (
-    <ListRow
-      title={product.name}
-      subtitle={joinDetails(
-        product.spec,
-        t`Books ${stock}`,
-        change && t`${change} since the count`,
-      )}
-      onPress={onPress}
-    >
-      {count ? (
-        <>
-          <Text variant="strong">{t`Counted ${quantity}`}</Text>
-          <StockDifference difference={count.difference} product={product} />
-        </>
-      ) : (
-        <Text tone="muted">{t`Not counted`}</Text>
-      )}
-    </ListRow>
   );
 }
