@@ -94,7 +94,7 @@ async function writeOverlay(
   readStored: RecordReader,
 ): Promise<void> {
   const base: RecordTables = {};
-  for (const layer of layers) storeRecords(base, layer);
+  for (const layer of layers) storeRecords(base, keepRemovedFields(layer, base));
   for (const collection of COLLECTION_NAMES) {
     batch.putRecords({ [collection]: [...(base[collection]?.values() ?? [])] });
   }
@@ -106,6 +106,21 @@ async function writeOverlay(
   const overlay = await postLocally(readRecords, author, changes, { defersPriceChecks: true });
   for (const image of overlay.beforeImages) batch.put('beforeImages', image);
   batch.putRecords(overlay.records);
+}
+
+/**
+ * A waiting document brings back a product or person that was deleted meanwhile. The server's
+ * tombstone has no fields, so it takes those of the before-image in `base`.
+ */
+function keepRemovedFields(layer: RecordSet, base: RecordTables): RecordSet {
+  const completed = { ...layer };
+  for (const collection of ['products', 'customers', 'suppliers'] as const) {
+    completed[collection] = (layer[collection] ?? []).map((record) => {
+      const image = record.deleted && base[collection]?.get(record.id);
+      return image ? { ...image, ...record, archived: true } : record;
+    });
+  }
+  return completed;
 }
 
 async function postLocally(

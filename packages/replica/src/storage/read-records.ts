@@ -57,7 +57,8 @@ export function mergeUncommittedRecords(
   }
   for (const [collection, group] of listGroups(selectRecords(uncommitted, request))) {
     for (const record of group) {
-      if (!record.deleted) addRecord(merged, collection, record);
+      // As on the server, a deleted product or person that still has its fields can be restored.
+      if (!record.deleted || 'hasDocuments' in record) addRecord(merged, collection, record);
     }
   }
   return merged;

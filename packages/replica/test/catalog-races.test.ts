@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { buildInput, buildSale } from '../../../test/support/change-builders.ts';
+import { buildInput, buildProduct, buildSale } from '../../../test/support/change-builders.ts';
 import { TestDevice } from '../../../test/support/test-device.ts';
 import { toFen, toQty } from '../../../test/support/units.ts';
 import { EMPTY_OUTBOX, test as base } from './fixtures.ts';
@@ -37,6 +37,25 @@ test('a waiting loose sale stays on the device when a pull switches loose sale o
   await device.pullAll();
 
   expect(await device.getRecord('sales', sale)).toMatchObject({ total: toFen(20) });
+});
+
+test('a waiting sale stays on the device when pulls delete its product and customer', async ({
+  owner,
+  device,
+}) => {
+  const { customer } = owner.seeded;
+  const [film] = await owner.saveInputs(buildProduct({ name: '地膜' }));
+  await device.pullAll();
+  await device.saveInputs(buildSale(film, 1, toFen(80), { customerId: customer.id, paid: 0 }));
+  await owner.saveInputs(buildInput('product.remove', { id: film.id }));
+  await device.pullAll();
+  await owner.saveInputs(buildInput('customer.remove', { id: customer.id }));
+  await device.pullAll();
+
+  expect(await device.getRecord('customers', customer)).toMatchObject({
+    archived: true,
+    balance: toFen(80),
+  });
 });
 
 test('staff correct a sale at its own price after the price has changed', async ({
