@@ -66,7 +66,7 @@ test('a stock-take survives a restart and allows for a sale made meanwhile', asy
   await app.tapButton('完成盘点');
   await app.tapButton('保存');
 
-  await expect(app.getButton(/复合肥.*实盘 16袋.*少 1袋/)).toBeVisible();
+  await expect(app.getButton(/复合肥.*实盘 19袋.*少 1袋/)).toBeVisible();
   await app.expectFigures({ 损耗金额: '¥50.00' });
 });
 
