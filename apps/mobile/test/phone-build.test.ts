@@ -121,3 +121,14 @@ describe.each([
     expect(mismatches).toEqual([]);
   });
 });
+
+// Only one copy's native code is linked, while the bundle would hold the JavaScript of both.
+test('no native module is installed twice', () => {
+  const installPaths = Object.keys(readModuleJson('../package-lock.json').packages);
+  const isDuplicated = (name) =>
+    installPaths.filter((installPath) => installPath.endsWith(`node_modules/${name}`)).length > 1;
+
+  expect(
+    Object.keys(readModuleJson('expo/bundledNativeModules.json')).filter(isDuplicated),
+  ).toEqual([]);
+});
