@@ -22,8 +22,10 @@ export function createQueryClient(): QueryClient {
 
 /** Marks every query as stale, and runs those of the visible screen again. */
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
-  // Invalidation alone would keep the result of a first fetch that began before the commit.
-  await queryClient.cancelQueries();
+  // A fetch that began before the commit would count as fresh if it ended after the invalidation.
+  // It is awaited, not cancelled, or the commits that sync a sale would each restart its receipt.
+  const running = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
+  await Promise.allSettled(running.map((query) => query.promise));
   await queryClient.invalidateQueries({ refetchType: 'none' });
   // A form closes as soon as it has saved, and its queries would only delay the next screen's.
   await delay(0);
