@@ -223,7 +223,7 @@ test('10. Offline sync: a sale reaches the owner within a minute of reconnecting
   await expect(ownerApp.getText('还没有销售记录')).toBeVisible();
   await staffApp.page.context().setOffline(false);
 
-  await expect(ownerApp.getButton(/复合肥 1袋 ¥80.00/)).toBeVisible({ timeout: MINUTE_MS });
+  await expect(ownerApp.getButton(/¥80.00 现金 复合肥 1袋/)).toBeVisible({ timeout: MINUTE_MS });
 });
 
 test('11. Invite expiry: a code older than 72 hours is rejected', async ({

@@ -30,12 +30,12 @@ test('the expiry list writes off the expired batch rather than the oldest', asyn
   await seedLots(owner, { A1: 30, B2: -1 });
   const app = await openApp(owner, { path: '/expiry' });
   const rows = app.getButton(/复合肥/);
-  await expect(rows).toHaveText([/B2.*已过期/, /A1.*还剩/]);
+  await expect(rows).toHaveText([/已过期.*B2/, /还剩.*A1/]);
 
   await app.tapButton('报损');
   await app.tapButton('确认报损');
 
-  await expect(rows).toHaveText([/A1.*5袋/]);
+  await expect(rows).toHaveText([/5袋.*A1/]);
 });
 
 test('a sale from an expired batch asks first, and can take another lot', async ({

@@ -69,7 +69,7 @@ test('each report opens the documents behind its figures', async ({ server, owne
     await app.tapButton('净利润');
     await app.expectFigures({ 净利润: '¥290.00' });
     await app.tapButton(/费用支出 -¥30.00/);
-    await expectRows(app, /房租 -¥30.00/);
+    await expectRows(app, /-¥30.00 房租/);
     await app.tapButton('返回');
     await app.tapButton('返回');
   });
