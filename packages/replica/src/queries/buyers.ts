@@ -94,14 +94,22 @@ export async function getCurrentSaleBuyerView(
   return view?.sale.replacedBy ? getCurrentSaleBuyerView(database, view.sale.replacedBy) : view;
 }
 
-/** `isBuyerComplete`, negated, in SQL. It reads only the lines of regulated products. */
+/**
+ * `isBuyerComplete`, negated, in SQL. The unary plus keeps SQLite on the index of `at`, which is
+ * enough to rule out all but the lines of regulated products.
+ */
 const INCOMPLETE_SALE_IDS_SQL = `
-  select sale.id from products product
-  cross join stockLines line on line.productId = product.id and line.at >= ? and line.at < ?
+  with regulated as materialized (
+    select id, kind from products where kind in (select value from json_each(?3))
+  )
+  select sale.id from stockLines line
+  cross join products product on product.id = line.productId
   cross join sales sale on sale.id = line.documentId
-  where product.kind in (select value from json_each(?))
+  where exists (select 1 from regulated) and line.at >= ?1 and line.at < ?2
     and line.kind = 'sale' and line.status = 'posted'
-    and (product.kind = 'restrictedPesticide' or line.partyId is null)
+    and iif(line.partyId is null,
+      +line.productId in (select id from regulated),
+      +line.productId in (select id from regulated where kind = 'restrictedPesticide'))
     and (
       select case when product.kind = 'restrictedPesticide'
         then max(hasIdNumber) and max(crop) > '' and max(purpose) > '' else count(*) > 0 end
@@ -116,7 +124,7 @@ export async function listSalesMissingBuyer(
   database: ShopDatabase,
   { limit }: { limit: number },
 ): Promise<SaleBuyerView[]> {
-  const sql = `select * from sales where id in (${INCOMPLETE_SALE_IDS_SQL}) order by at desc limit ?`;
+  const sql = `select * from sales where id in (${INCOMPLETE_SALE_IDS_SQL}) order by at desc limit ?4`;
   const [newest] = await database.selectRows<{ at: number | null }>(
     'select max(at) as at from sales',
   );
