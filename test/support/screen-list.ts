@@ -29,6 +29,12 @@ function pickIds(books) {
       ),
       (document) => document.total ?? document.amount ?? document.lines?.length ?? 0,
     );
+  const ledgerDocuments = [
+    ...books.sales.filter((sale) => sale.paid < sale.total),
+    ...books.repayments,
+  ];
+  const countLedgerDocuments = ({ id }) =>
+    ledgerDocuments.filter(({ customerId }) => customerId === id).length;
   const product = findProduct(books, '复合肥 15-15-15');
   return {
     ...Object.fromEntries(
@@ -36,7 +42,10 @@ function pickIds(books) {
     ),
     product: product.id,
     batch: books.batches.find((batch) => batch.lot && batch.qtyLeft < batch.qtyIn).id,
-    customer: maxBy(books.customers, (customer) => customer.balance).id,
+    customer: maxBy(
+      books.customers.filter(({ balance }) => balance > 0),
+      countLedgerDocuments,
+    ).id,
     supplier: maxBy(books.suppliers, (supplier) => supplier.balance).id,
     promotion: books.promotions[0].id,
     member: books.members.find((member) => member.role === 'staff').id,
