@@ -16,6 +16,7 @@ import { array, mixed, object } from 'yup';
 import type { InferType, StringSchema } from 'yup';
 import { noteInput, optionalCountInput, optionalMoneyInput, optionalQuantityInput } from '@/forms';
 import { describeRefusal } from '@/i18n/refusal-messages';
+import { calculateTypedAmount } from '../documents/typed-amount';
 import { createLineProduct } from '../purchases/line-product';
 import type { LineProduct } from '../purchases/line-product';
 import { supplierInput } from '../suppliers/SupplierField';
@@ -46,6 +47,7 @@ export type ReturnControl = Control<
 const lineFields = object({
   product: mixed<LineProduct>().required(),
   source: mixed<SourceLine>(),
+  returned: mixed<ReturnedLine>(),
   packs: optionalCountInput,
   looseQty: optionalQuantityInput,
   packPrice: optionalMoneyInput,
@@ -119,6 +121,7 @@ export function createLineInputs(product: Product, returned?: ReturnedLine, sour
   return {
     product: createLineProduct(product),
     source,
+    returned,
     /** The stock as it would be without the return that is being corrected. */
     stock: product.stock + (returned?.qty ?? 0),
     packs: packs ? String(packs) : '',
@@ -134,7 +137,12 @@ function getLineQty({ product, packs = 0, looseQty = 0 }: LineValues): number {
 function buildLine(line: LineValues) {
   const { id: productId, perPack } = line.product;
   const qty = getLineQty(line);
-  const amount = calculateShare(line.packPrice ?? 0, qty, getPackSize(perPack));
+  const amount = calculateTypedAmount(
+    line.packPrice ?? 0,
+    qty,
+    getPackSize(perPack),
+    line.returned,
+  );
   return { line: line.source?.index, productId, perPack, qty, amount };
 }
 

@@ -1,5 +1,4 @@
 import {
-  calculateLineAmount,
   calculateShare,
   formatMoneyInput,
   getPackSize,
@@ -11,7 +10,7 @@ import type { SaleUnit } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import type { SaleReturn, SaleView } from '@books/replica/queries/sales';
 import { clamp, sumBy } from 'es-toolkit';
-import { array, number, object, string } from 'yup';
+import { array, mixed, number, object, string } from 'yup';
 import type { InferType } from 'yup';
 import {
   moneyInput,
@@ -23,10 +22,13 @@ import {
 import { describeRefusal } from '@/i18n/refusal-messages';
 import { tenderInput } from '../documents/tenders';
 import type { TenderChoice } from '../documents/tenders';
+import { calculateTypedAmount } from '../documents/typed-amount';
 import { convertToQty, formatQuantityInput, unitInput } from '../sales/line-inputs';
 
 /** A sale with the returns that already count against it. */
 export type ReturnSource = Pick<SaleView, 'sale' | 'returns'>;
+
+type ReplacedLine = Pick<SaleReturn['lines'][number], 'qty' | 'amount'>;
 
 export interface ReturnLineInputs {
   productId: string;
@@ -38,6 +40,7 @@ export interface ReturnLineInputs {
   quantity: string;
   /** Typed only when there is no sale. */
   price: string;
+  replacedLine?: ReplacedLine;
 }
 
 export interface ReturnInputs {
@@ -54,6 +57,7 @@ export const returnLineSchema = object({
   perPack: number().required(),
   line: number(),
   returnableQty: number(),
+  replacedLine: mixed<ReplacedLine>(),
   unit: unitInput,
   quantity: optionalQuantityInput.when(
     ['unit', 'perPack', 'returnableQty'],
@@ -125,7 +129,13 @@ export function listInitialLines(
   return (replaced?.lines ?? []).map(({ productId, perPack, qty, amount }) => {
     const inputs = createQuantityInputs(qty, perPack, 'pack');
     const price = calculateShare(amount, getUnitSize(inputs.unit, perPack), qty);
-    return { productId, perPack, price: formatMoneyInput(price), ...inputs };
+    return {
+      productId,
+      perPack,
+      price: formatMoneyInput(price),
+      replacedLine: { qty, amount },
+      ...inputs,
+    };
   });
 }
 
@@ -134,17 +144,19 @@ export function priceReturn(
   values: InferType<typeof returnLineSchema>[],
   source: ReturnSource | undefined,
 ) {
-  const typedLines = values.flatMap(({ productId, perPack, line, unit, quantity, price = 0 }) => {
-    if (!quantity) return [];
-    const qty = convertToQty(quantity, unit, perPack);
-    return {
-      productId,
-      perPack,
-      line,
-      qty,
-      amount: calculateLineAmount({ price, qty, unit, perPack }),
-    };
-  });
+  const typedLines = values.flatMap(
+    ({ productId, perPack, line, unit, quantity, price = 0, replacedLine }) => {
+      if (!quantity) return [];
+      const qty = convertToQty(quantity, unit, perPack);
+      return {
+        productId,
+        perPack,
+        line,
+        qty,
+        amount: calculateTypedAmount(price, qty, getUnitSize(unit, perPack), replacedLine),
+      };
+    },
+  );
   const lines = source ? priceReturnLines(source.sale, source.returns, typedLines) : typedLines;
   return { lines, total: sumBy(lines, (line) => line.amount) };
 }
