@@ -94,7 +94,7 @@ test('each report opens the documents behind its figures', async ({ server, owne
     await app.tapButton('按客户');
     await app.tapButton(/客户甲.*¥880.00 毛利 ¥320.00/);
     await app.expectFigures({ 合计: '¥880.00' });
-    await app.tapButton(/复合肥 ¥960.00/);
+    await app.tapButton(/¥960.00.*复合肥/);
     await app.expectFigures({ 成本: '¥620.00' });
   });
 });

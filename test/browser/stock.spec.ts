@@ -111,3 +111,15 @@ test('a wrong pack size is fixed by moving the stock, at cost, to a corrected pr
   await app.tapButton('保存');
   await expect(app.getButton(/40kg.*\+19袋/)).toBeVisible();
 });
+
+test('a loss is started from the list of counts and losses', async ({ owner, openApp }) => {
+  await owner.seedStock();
+  const app = await openApp(owner, { path: '/adjustments' });
+
+  await app.tapButton('报损');
+  await app.tapButton(/复合肥/);
+  await app.fillFields({ 报损数量: 2, 原因: '破损' });
+  await app.tapButton('保存');
+
+  await expect(app.getButton(/复合肥.*破损.*-2袋/)).toBeVisible();
+});

@@ -17,16 +17,15 @@ const TABS = [
 /** The first path segments of each tab's screens. Every other screen is reached from More. */
 const SEGMENTS_BY_TAB: Record<string, string[]> = {
   '': [''],
-  products: ['products', 'adjustments', 'transfers', 'stock-take'],
+  products: ['products', 'transfers'],
   customers: [
     'customers',
     'repayments',
     'customer-adjustments',
     'customer-merges',
-    'collections',
+
     'statements',
     'ious',
-    'village-slips',
   ],
   sales: ['sales', 'sale-returns', 'receipts'],
 };

@@ -1,5 +1,5 @@
+import { ApiError } from '@books/replica';
 import { useLingui } from '@lingui/react/macro';
-import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useShopsStore } from '@/account/account-store';
 import { refreshShops, selectShop, signOut } from '@/account/actions';
@@ -17,12 +17,16 @@ import {
 import { CreateShopForm } from './CreateShopForm';
 import { JoinShopForm } from './JoinShopForm';
 
+/** After any other error, such as being offline, the cached list of shops stays. */
+function signOutIfRevoked(error: unknown): void {
+  if (error instanceof ApiError && error.status === 401) signOut();
+}
+
 export function ChooseShopScreen() {
   const { t } = useLingui();
   const shops = useShopsStore((state) => state.shops);
   const [mode, setMode] = useState('create');
-  // Offline, the cached list stays.
-  useEffect(() => void refreshShops().catch(noop), []);
+  useEffect(() => void refreshShops().catch(signOutIfRevoked), []);
 
   const modes = [
     { value: 'create', label: t`I own a shop` },
