@@ -16,10 +16,12 @@ export async function listOutbox(
 export async function countOutbox(
   database: ShopDatabase,
 ): Promise<{ waitingCount: number; failedCount: number }> {
-  return {
-    waitingCount: await database.count('outbox', Q.where('status', 'waiting')),
-    failedCount: await database.count('outbox', Q.where('status', 'failed')),
-  };
+  const [counts] = await database.selectRows<{ waitingCount: number; failedCount: number }>(
+    `select (select count(*) from outbox where status = ?) as waitingCount,
+            (select count(*) from outbox where status = ?) as failedCount`,
+    ['waiting', 'failed'] satisfies OutboxStatus[],
+  );
+  return { waitingCount: 0, failedCount: 0, ...counts };
 }
 
 /**

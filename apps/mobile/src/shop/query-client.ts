@@ -2,6 +2,9 @@ import { QueryClient } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
 import { recordUserActivity } from './user-activity';
 
+/** A form closes as soon as it has saved, and its queries would only delay the next screen's. */
+const REFETCH_DELAY_MS = 50;
+
 /** Queries read the local database, so they run offline and go stale only when it commits. */
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -27,8 +30,7 @@ export async function refreshQueries(queryClient: QueryClient): Promise<void> {
   const running = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
   await Promise.allSettled(running.map((query) => query.promise));
   await queryClient.invalidateQueries({ refetchType: 'none' });
-  // A form closes as soon as it has saved, and its queries would only delay the next screen's.
-  await delay(0);
+  await delay(REFETCH_DELAY_MS);
   await refetchStaleQueries(queryClient);
 }
 

@@ -13,6 +13,12 @@ const STOCK_LINES_SQL = `
   select * from stockLines where productId = ? and at >= ?
   order by at desc limit ${MAX_REPLAYED_LINES}`;
 
+const PRODUCTS_WITH_LATER_LINES_SQL = `
+  select value ->> 'productId' as productId, value ->> 'since' as since from json_each(?)
+  where exists (
+    select 1 from stockLines
+    where stockLines.productId = value ->> 'productId' and at >= value ->> 'since')`;
+
 /** Answers a ledger read request from the device's tables. */
 export async function readStoredRecords(
   database: ShopDatabase,
@@ -35,7 +41,7 @@ export async function readStoredRecords(
     request.stock.map((item) => item.productId),
   );
   await addBatches(`${BATCHES_SQL} and qtyLeft < 0`, request.shortfallProductIds);
-  for (const { productId, since } of request.stock) {
+  for (const { productId, since } of await listProductsWithLaterLines(database, request)) {
     addRecords(
       'stockLines',
       await database.listBySql('stockLines', STOCK_LINES_SQL, [productId, since]),
@@ -43,6 +49,15 @@ export async function readStoredRecords(
   }
   if (request.includesPromotions) addRecords('promotions', await database.list('promotions'));
   return records;
+}
+
+/** Most changes are their products' newest, so one query replaces one for each product. */
+async function listProductsWithLaterLines(
+  database: ShopDatabase,
+  { stock }: ReadRequest,
+): Promise<ReadRequest['stock']> {
+  if (stock.length === 0) return [];
+  return database.selectRows(PRODUCTS_WITH_LATER_LINES_SQL, [JSON.stringify(stock)]);
 }
 
 /** Returns the answer to `request` as if `uncommitted` had been written over `stored`. */
