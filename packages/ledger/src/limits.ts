@@ -21,3 +21,9 @@ export const LIMITS = {
   codeLength: 200,
   noteLength: 500,
 } as const;
+
+/** Counts code points, because a rare Chinese character takes two UTF-16 units. */
+export function isWithinLength(text: string, maxLength: number): boolean {
+  if (text.length <= maxLength) return true;
+  return text.length <= 2 * maxLength && Array.from(text).length <= maxLength;
+}

@@ -23,6 +23,14 @@ describe('saving', () => {
     expect(getProduct()).toMatchObject({ name: '尿素', spec: '25kg' });
   });
 
+  test('a rare character counts once towards a length limit', async () => {
+    await saveProduct({ packUnit: '𠮷'.repeat(10) });
+
+    await expect(saveProduct({ packUnit: '𠮷'.repeat(11) })).rejects.toMatchObject({
+      code: 'invalid_change',
+    });
+  });
+
   test('null clears an optional field', async () => {
     await saveProduct({ barcode: '6901234567892' });
     await saveProduct({ barcode: null });

@@ -2,6 +2,7 @@
 
 import {
   formatMoney,
+  isWithinLength,
   LIMITS,
   normalizeDigits,
   parseDecimal,
@@ -18,7 +19,11 @@ const getTooLargeMessage = () => t`This number is too large`;
 export function createTextInput(maxLength: number = LIMITS.nameLength) {
   return string()
     .trim()
-    .max(maxLength, () => t`At most ${maxLength} characters`)
+    .test(
+      'length',
+      () => t`At most ${maxLength} characters`,
+      (text = '') => isWithinLength(text, maxLength),
+    )
     .default('');
 }
 

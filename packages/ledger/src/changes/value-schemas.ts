@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { isValidDate } from '../calendar.ts';
-import { LIMITS } from '../limits.ts';
+import { isWithinLength, LIMITS } from '../limits.ts';
 import { MOBILE_CHANNELS, PAYMENT_METHODS } from '../records/document-collections.ts';
 
 const UUID_SOURCE = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
@@ -28,7 +28,7 @@ export function createIntegerSchema(min: number, max: number) {
 export function createTextSchema(maxLength: number) {
   return v.pipe(
     v.string(),
-    v.maxLength(maxLength, `must have at most ${maxLength} characters`),
+    v.check((text) => isWithinLength(text, maxLength), `must have at most ${maxLength} characters`),
     v.regex(STORABLE_TEXT_PATTERN, 'must not contain NUL or an unpaired surrogate'),
   );
 }

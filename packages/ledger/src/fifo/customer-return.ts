@@ -8,7 +8,7 @@ import { reduceShortfall } from './outgoing.ts';
 /** Reverses the sale line's takings, last first. Goods with no sale come in at last cost. */
 export function returnStock(booking: Booking): void {
   const { inventory, line } = booking;
-  const saleLine = line.linkedLineId ? inventory.lines.get(line.linkedLineId) : undefined;
+  const saleLine = line.linkedLineId ? inventory.findLine(line.linkedLineId) : undefined;
   let remaining = line.qty;
   if (saleLine) {
     remaining -= returnToShortfall(booking, saleLine, remaining);

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import type { CostRate } from '../records/catalog-collections.ts';
 import type { Stored } from '../records/collections.ts';
 import { compareBatchOrder } from './book-order.ts';
@@ -11,7 +12,7 @@ export interface Inventory {
   stock: number;
   stockValue: number;
   lastCost?: CostRate;
-  lines: Map<string, StockLine>;
+  findLine: (id: string) => StockLine | undefined;
   batches: Map<string, Batch>;
   /** Real batches with stock left, oldest first. */
   openBatches: Batch[];
@@ -24,11 +25,13 @@ export function createInventory(
   batches: Batch[],
   lines: StockLine[],
 ): Inventory {
+  // Only shortfalls and returns look up a line, so most replays never build this index.
+  const getLineIndex = once(() => indexById(lines));
   return {
     stock,
     stockValue,
     lastCost,
-    lines: indexById(lines),
+    findLine: (id) => getLineIndex().get(id),
     batches: indexById(batches),
     openBatches: batches.filter((batch) => batch.qtyLeft > 0).sort(compareBatchOrder),
     shortfalls: batches.filter((batch) => batch.qtyLeft < 0).sort(compareBatchOrder),
@@ -45,7 +48,7 @@ export function adjustBatch(inventory: Inventory, batch: Batch, qty: number, cos
 
   if (wasOpen && !isOpen(batch)) dequeueBatch(inventory, batch);
   if (!wasOpen && isOpen(batch)) enqueueBatch(inventory, batch);
-  const shortLine = batch.placeholder ? inventory.lines.get(batch.id) : undefined;
+  const shortLine = batch.placeholder ? inventory.findLine(batch.id) : undefined;
   if (shortLine) shortLine.shortQty = Math.abs(batch.qtyLeft);
 }
 

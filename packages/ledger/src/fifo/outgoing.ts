@@ -17,10 +17,10 @@ export function takeStock(booking: Booking, qty: number): void {
 
 /** Covers shortfalls from real batches, oldest first, replacing estimates with real costs. */
 export function settleShortfalls(booking: Booking): void {
-  const { lines, openBatches, shortfalls } = booking.inventory;
+  const { findLine, openBatches, shortfalls } = booking.inventory;
   while (shortfalls[0] && openBatches[0]) {
     const shortfall = shortfalls[0];
-    const shortLine = lines.get(shortfall.id);
+    const shortLine = findLine(shortfall.id);
     // A device that is still downloading history can lack the line. The server settles it.
     if (!shortLine) return;
     const qty = Math.min(
@@ -65,7 +65,11 @@ function takeFromBatch(booking: Booking, chargedLine: StockLine, batch: Batch, q
   const remainingValue = calculateShare(batch.costIn, batch.qtyLeft - qty, batch.qtyIn);
   const cost = Math.max(0, batch.costLeft - remainingValue);
   recordMove(booking, chargedLine, batch, -qty, negateInteger(cost));
-  if (chargedLine.kind === 'sale') chargedLine.takings.push({ batchId: batch.id, qty, cost });
+  if (chargedLine.kind !== 'sale') return;
+  const taking = { batchId: batch.id, qty, cost };
+  // Most lines have one taking, and pushing to an empty array would reserve space for 17.
+  if (chargedLine.takings.length === 0) chargedLine.takings = [taking];
+  else chargedLine.takings.push(taking);
 }
 
 function findNamedBatch({ inventory, line }: Booking): Batch | undefined {

@@ -26,14 +26,14 @@ function revertMove(inventory: Inventory, line: StockLine, move: StockMove): voi
   const batch = inventory.batches.get(move.batchId);
   if (batch) adjustBatch(inventory, batch, -move.delta, -move.cost);
 
-  const settledLine = move.kind === 'settlement' ? inventory.lines.get(move.lineId) : undefined;
+  const settledLine = move.kind === 'settlement' ? inventory.findLine(move.lineId) : undefined;
   if (settledLine) {
     settledLine.cost += move.cost;
     if (move.delta < 0) settledLine.takings.pop();
   }
 
   if (move.takingIndex !== undefined && line.linkedLineId !== undefined) {
-    const taking = inventory.lines.get(line.linkedLineId)?.takings[move.takingIndex];
+    const taking = inventory.findLine(line.linkedLineId)?.takings[move.takingIndex];
     if (!taking) return;
     taking.qty += move.delta;
     taking.cost += move.cost;
