@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { DialogHost } from './dialogs';
+import { OverlayHost } from './OverlayHost';
 import { Column, Row } from './layout';
 import type { ScreenProps } from './Screen';
 import { Text } from './Text';
@@ -87,7 +87,7 @@ export function Sheet({ title, isList, toolbar, footer, onClose, children }: She
           </View>
         </View>
       </KeyboardAvoidingView>
-      <DialogHost />
+      <OverlayHost />
     </Modal>
   );
 }

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useId } from 'react';
 import { Modal, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
@@ -18,10 +17,9 @@ interface Confirmation {
 
 interface DialogState {
   pending?: Confirmation & { resolve: (isConfirmed: boolean) => void };
-  hostIds: string[];
 }
 
-const useDialogStore = create<DialogState>(() => ({ hostIds: [] }));
+const useDialogStore = create<DialogState>(() => ({}));
 
 /** Asks the user, and resolves to whether they confirmed. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
@@ -36,21 +34,11 @@ function closeDialog(isConfirmed: boolean): void {
   useDialogStore.setState({ pending: undefined });
 }
 
-/** iOS presents a modal only from the topmost one, so each Sheet has a host and the newest shows. */
 export function DialogHost() {
   const { t } = useLingui();
   const styles = useStyles();
-  const hostId = useId();
-  const { pending, hostIds } = useDialogStore();
-  useEffect(() => {
-    useDialogStore.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
-    return () =>
-      useDialogStore.setState((state) => ({
-        hostIds: state.hostIds.filter((id) => id !== hostId),
-      }));
-  }, [hostId]);
-
-  if (!pending || hostIds.at(-1) !== hostId) return null;
+  const { pending } = useDialogStore();
+  if (!pending) return null;
   return (
     <Modal
       transparent

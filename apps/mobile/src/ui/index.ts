@@ -12,6 +12,7 @@ export * from './layout';
 export * from './ListRow';
 export * from './Money';
 export * from './Notice';
+export * from './OverlayHost';
 export * from './RecordList';
 export * from './Screen';
 export * from './SearchField';

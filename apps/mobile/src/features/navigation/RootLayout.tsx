@@ -7,7 +7,7 @@ import { useSessionStore, useShopsStore } from '@/account/account-store';
 import { i18n } from '@/i18n/setup';
 import { useAppUpdates } from '@/platform/use-app-updates';
 import { usePreferences } from '@/preferences';
-import { createTheme, DialogHost, ThemeContext, ToastHost } from '@/ui';
+import { createTheme, OverlayHost, ThemeContext } from '@/ui';
 
 export function RootLayout() {
   useAppUpdates();
@@ -33,8 +33,7 @@ export function RootLayout() {
           </Stack>
         </ThemeProvider>
         <StatusBar style="auto" />
-        <DialogHost />
-        <ToastHost />
+        <OverlayHost />
       </ThemeContext>
     </I18nProvider>
   );
