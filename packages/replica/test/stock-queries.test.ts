@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, parseLabel } from '@books/ledger';
 import { findExpiredGoods, listExpiringBatches } from '@books/replica/queries/expiry';
-import { listProducts, listProductsByLabel } from '@books/replica/queries/products';
+import {
+  listProducts,
+  listProductsByLabel,
+  listProductsForBill,
+} from '@books/replica/queries/products';
 import {
   getProductSales,
   getStockOverview,
@@ -34,6 +38,15 @@ async function openStaffDatabase(perms) {
   await device.syncAll();
   return (await TestDevice.openSynced(await server.createStaff(owner, perms))).database;
 }
+
+test('often-sold products stay first on a bill after a large stock-take', async () => {
+  const [unsold] = await device.saveInputs(buildProduct({ name: '氨水' }), buildSale(product, 1));
+  const lines = Array(200).fill({ productId: unsold.id, qty: 0 });
+  const buildCount = () => buildInput('adjustment.post', { kind: 'count', reason: '', lines });
+  await device.saveInputs(...Array.from({ length: 4 }, buildCount));
+
+  expect(await listProductsForBill(database, { limit: 1 })).toMatchObject([{ id: product.id }]);
+});
 
 describe('finding a product by its code', () => {
   test.each([

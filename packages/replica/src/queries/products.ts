@@ -8,7 +8,7 @@ import type { SearchOptions } from './search.ts';
 
 export type Product = Visible<'products'>;
 
-/** How many of the newest stock lines decide which products count as often sold. */
+/** How many of the newest sale lines decide which products count as often sold. */
 const RECENT_LINE_COUNT = 600;
 
 export interface ProductFilter extends SearchOptions {
@@ -69,8 +69,8 @@ export async function listProductsForBill(
     'products',
     `select products.* from (
        select productId, count(*) as saleCount
-       from (select productId, kind from stockLines order by at desc limit ${RECENT_LINE_COUNT})
-       where kind = 'sale' group by productId
+       from (select productId from stockLines where kind = 'sale' order by at desc limit ${RECENT_LINE_COUNT})
+       group by productId
      ) join products on products.id = productId
      where not archived order by saleCount desc, searchKey limit ?`,
     [options.limit],
