@@ -10,6 +10,8 @@ export default defineConfig({
   resolve: { alias: { '@': path.join(APP_DIRECTORY, 'src') } },
   test: {
     include: ['{packages,apps}/*/test/**/*.test.ts', 'test/**/*.test.ts'],
+    // The default leaves a core idle, which is half of a two-core machine.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -7,5 +8,8 @@ config.resolver.assetExts.push('wasm');
 
 config.resolver.sourceExts.push('po');
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+
+// Metro's default is a single worker on a two-core machine.
+config.maxWorkers = availableParallelism();
 
 module.exports = config;

@@ -33,7 +33,9 @@ class ServerProcess {
     return new Promise((resolve, reject) => {
       const resolveOnMatch = () => {
         const match = pattern.exec(this.output);
-        if (match) resolve(match);
+        if (!match) return;
+        this.child.stdout.off('data', resolveOnMatch);
+        resolve(match);
       };
       resolveOnMatch();
       this.child.stdout.on('data', resolveOnMatch);
