@@ -118,7 +118,11 @@ test('a tab that stays open updates itself, but not during a sale', async ({ sit
   await waitForReceipt(app);
   expect(await hasWaitingRelease(page)).toBe(true);
 
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('ServiceWorker.enable');
   await expect(async () => {
+    // Chromium retires a busy old worker on a real timer, which the page's clock cannot advance.
+    await devtools.send('ServiceWorker.stopAllWorkers');
     await page.clock.fastForward(10 * MINUTE_MS);
     expect(await page.locator('body').getAttribute('data-release')).toBe('second');
   }).toPass();

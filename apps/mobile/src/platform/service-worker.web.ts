@@ -31,7 +31,8 @@ export function watchForUpdates(): () => void {
   let isControlled = serviceWorker.controller !== null;
   function handleControllerChange(): void {
     // The first install takes control of the release that is already running.
-    if (isControlled) location.reload();
+    // Activation can lag by minutes while the old worker is busy, so the tab may be in use again.
+    if (isControlled) void navigator.locks.request(IN_USE_LOCK, () => location.reload());
     isControlled = true;
   }
   // A check that fails while offline is repeated at the next interval.
