@@ -56,7 +56,7 @@ test('the owner accepts one refused sale and dismisses another', async ({
 
   await app.tapButton('入账');
   await app.tapButton('入账');
-  await expect(app.getText('2袋 × ¥70.00')).toBeHidden();
+  await expect(app.getButton('不入账')).toHaveCount(1);
   await app.tapButton('不入账');
   await app.tapButton('不入账');
 
@@ -90,8 +90,10 @@ test('a refused change is listed with its reason, and can be retried or discarde
   await expect(app.getText('您没有这项权限，请找店主开通')).toHaveCount(2);
   await setPermission(true);
   await app.tapButton('重试');
-  await expect(app.getText(/客户甲/)).toBeHidden();
+  await expect(app.getButton('删掉')).toHaveCount(1);
+  await expect(app.getText(/客户乙/)).toBeVisible();
   await app.tapButton('删掉');
+  await expect(app.getButton('取消')).toBeVisible();
   await app.tapButton('删掉');
 
   await expect(app.getText('已全部同步')).toBeVisible();
