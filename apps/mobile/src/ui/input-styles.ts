@@ -14,7 +14,7 @@ export const useInputStyles = createStylesHook(({ colors, type }) => ({
     backgroundColor: colors.surface,
   },
   focusedBox: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  invalidBox: { borderColor: colors.danger },
+  invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   // The box around the input shows the focus.
   input: {
     flex: 1,
