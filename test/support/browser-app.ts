@@ -4,6 +4,9 @@ import { CHROMIUM_LAUNCH_OPTIONS, PHONE_VIEWPORT } from './chromium.ts';
 /** Chromium logs these for requests that a test makes fail on purpose. */
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
+/** Covered tabs and screens stay mounted, inside an inert or aria-hidden element. */
+const UNCOVERED_SELECTOR = ':not([inert] *, [aria-hidden=true] *)';
+
 /** Returns the `localStorage` items with which the app starts signed in as an ApiUser. */
 function buildStorageItems(user, preferences) {
   const states = {
@@ -90,7 +93,9 @@ export class BrowserApp {
    */
   getControl(role, name) {
     const topLayer = this.page.locator('#root, [aria-modal=true]').last();
-    return topLayer.getByRole(role, { name, exact: true });
+    return topLayer
+      .getByRole(role, { name, exact: true })
+      .and(this.page.locator(UNCOVERED_SELECTOR));
   }
 
   getButton = (name) => this.getControl('button', name);
@@ -102,7 +107,7 @@ export class BrowserApp {
 
   /** Finds visible text, leaving out the screens that are covered. */
   getText = (text) =>
-    this.page.getByText(text).and(this.page.locator(':not([aria-hidden=true] *):visible'));
+    this.page.getByText(text).and(this.page.locator(`${UNCOVERED_SELECTOR}:visible`));
 
   async tapControl(role, name) {
     this.tapCount++;
