@@ -132,7 +132,7 @@ function addRandomSale(scenario: Scenario, role: DemoRole): void {
   const kinds = lines.map(({ product }) => product.kind);
   const buyerRecord = { saleId, name: buyer.name, phone: buyer.phone };
   if (kinds.includes('restrictedPesticide')) {
-    const details = { idNumber: '000000197001010000', crop: '小麦', purpose: '粮仓灭鼠' };
+    const details = { idNumber: '999999197001010009', crop: '小麦', purpose: '粮仓灭鼠' };
     scenario.addRecord('buyerRecord.post', { ...buyerRecord, ...details }, role);
   } else if (!customer && (kinds.includes('pesticide') || kinds.includes('seed'))) {
     scenario.addRecord('buyerRecord.post', buyerRecord, role);

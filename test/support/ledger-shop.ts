@@ -66,6 +66,8 @@ export class LedgerShop {
 
   getBatch = (purchase, line = 0) =>
     this.getRecord('batches', { id: getStockLineId(purchase.id, line) });
+  listPacksLeft = (...purchases) =>
+    purchases.map((purchase) => this.getBatch(purchase).qtyLeft / toQty(1));
 
   addStaff(perms = {}) {
     const userId = randomUUID();

@@ -188,7 +188,7 @@ function createGenerators({ nextInteger, nextBoolean, pickItem, nextUuid }, list
     buyerRecord: () => ({
       saleId: pickRecord('sales')?.id ?? nextUuid(),
       name: '购买人',
-      idNumber: '000000000000000000',
+      idNumber: nextBoolean() ? '999999197001010009' : undefined,
     }),
     expense: () => ({ category: '房租', amount: generateMoney(), ...generateTender() }),
   };

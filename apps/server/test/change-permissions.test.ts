@@ -10,6 +10,7 @@ import { TestServer } from '../../../test/support/test-server.ts';
 import { buildHeldSale, buildPromotion, DOCUMENT_BUILDERS, seedCatalog } from './sample-shop.ts';
 
 const ROUND_OFF_LIMIT = 100;
+const WITHOUT_ID_NUMBER = { idNumber: undefined };
 const BACKDATED = { at: Date.now() - DAY_MS };
 
 /** Change type, who may make it, its particular fields, and the refusal code for everyone else. */
@@ -41,7 +42,8 @@ const RULES = [
   ['repayment.post', 'owner', BACKDATED, 'backdating_not_allowed'],
   ['repayment.void', 'voidSale'],
   ['buyerRecord.post', 'anyone'],
-  ['buyerRecord.void', 'voidSale'],
+  ['buyerRecord.void', 'voidSale', WITHOUT_ID_NUMBER],
+  ['buyerRecord.void', 'owner'],
   ['customerAdjustment.post', 'voidSale', { kind: 'refund' }],
   ['customerAdjustment.post', 'owner', { kind: 'opening' }],
   ['customerAdjustment.post', 'owner', { kind: 'writeOff' }],
@@ -154,15 +156,20 @@ test.each(RULES)(
   },
 );
 
-test.each(['sale', 'repayment', 'buyerRecord'])('correcting a %s needs voidSale', async (name) => {
+test.each([
+  ['sale', {}, 'voidSale'],
+  ['repayment', {}, 'voidSale'],
+  ['buyerRecord', WITHOUT_ID_NUMBER, 'voidSale'],
+  ['buyerRecord', {}, 'owner'],
+])('correcting a %s with %j needs %s', async (name, fields, requirement) => {
   const outcomes = await collectOutcomes(() => {
-    const originals = DOCUMENT_BUILDERS[name](shop);
-    const corrections = DOCUMENT_BUILDERS[name](shop);
+    const originals = DOCUMENT_BUILDERS[name](shop, fields);
+    const corrections = DOCUMENT_BUILDERS[name](shop, fields);
     corrections.at(-1).data.replaces = originals.at(-1).data.id;
     return [...originals, ...corrections];
   });
 
-  expect(outcomes).toEqual(getExpectedOutcomes('voidSale', 'permission_denied'));
+  expect(outcomes).toEqual(getExpectedOutcomes(requirement, 'permission_denied'));
 });
 
 test('a removed member may make no change', async () => {

@@ -106,3 +106,12 @@ test.each([
     problems: [{ code: 'unknown_unit' }],
   });
 });
+
+test('an expiry date before the production date is a problem', async () => {
+  const bytes = Buffer.from('名称,生产日期,有效期至\n复合肥,2026-03-02,2026-03-01');
+
+  expect(await previewImport({ kind: 'products', bytes })).toMatchObject({
+    rows: [],
+    problems: [{ row: 2, heading: '有效期至', code: 'expiry_before_production' }],
+  });
+});

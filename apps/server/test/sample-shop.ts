@@ -46,9 +46,9 @@ export const DOCUMENT_BUILDERS = {
       }),
     ];
   },
-  buyerRecord(shop) {
+  buyerRecord(shop, fields) {
     const [sale] = DOCUMENT_BUILDERS.sale(shop);
-    const buyer = { name: '客户甲', idNumber: '11010519491231002X' };
+    const buyer = { name: '客户甲', idNumber: '11010519491231002X', ...fields };
     return [sale, buildInput('buyerRecord.post', { saleId: sale.data.id, ...buyer })];
   },
   repayment: ({ customer }, fields) => [buildRepayment(customer.id, 500, fields)],

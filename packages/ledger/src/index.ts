@@ -19,7 +19,6 @@ export {
   createListSchema,
   createTextSchema,
   makeOptional,
-  idSchema,
   timestampSchema,
   UUID_PATTERN,
 } from './changes/value-schemas.ts';
@@ -28,7 +27,7 @@ export * from './contracts/import-columns.ts';
 export * from './contracts/import-identity.ts';
 export * from './contracts/import-preview.ts';
 export { getAdjustmentRequirement } from './document-types/balance-adjustments.ts';
-export { getBackdatingRequirement } from './document-types/index.ts';
+export { getBackdatingRequirement, getDocumentPermissions } from './document-types/index.ts';
 export { getReturnedQty } from './document-types/returns.ts';
 export { listSalePayments } from './document-types/sale-payments.ts';
 export { priceReturnLines } from './document-types/sale-return-amounts.ts';
@@ -54,7 +53,7 @@ export * from './records/collections.ts';
 export * from './records/derived-collections.ts';
 export * from './records/document-collections.ts';
 export * from './records/equality.ts';
-export type { Field, Fields } from './records/fields.ts';
+export type { Field } from './records/fields.ts';
 export * from './records/ids.ts';
 export * from './records/visibility.ts';
 export * from './refusal.ts';

@@ -19,7 +19,7 @@ export type Requirement = 'member' | Permission | 'owner';
 const ACCESS_LEVELS = ['member', 'profit', 'cost', 'owner', 'server'] as const;
 export type AccessLevel = (typeof ACCESS_LEVELS)[number];
 
-interface Membership {
+export interface Membership {
   role: 'owner' | 'staff';
   perms: Permissions;
 }

@@ -26,6 +26,7 @@ export const REFUSAL_CODES = [
   'customer_already_merged',
   'owner_immutable',
   'invalid_date_range',
+  'expiry_before_production',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

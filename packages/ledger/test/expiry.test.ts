@@ -1,7 +1,15 @@
 import { getStockLineId, isBatchExpired, listDrawnBatches } from '@books/ledger';
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { expectRefusal } from '../../../test/support/expect-refusal.ts';
 import { LedgerShop } from '../../../test/support/ledger-shop.ts';
 import { toFen, toQty } from '../../../test/support/units.ts';
+
+let shop, product;
+
+beforeEach(async () => {
+  shop = new LedgerShop();
+  product = await shop.addProduct();
+});
 
 test.each([
   ['2026-02-28', true],
@@ -20,8 +28,6 @@ test.each([
 ])(
   'the preview for $packs packs, naming batch $namedIndex, agrees with the sale',
   async ({ packs, namedIndex }) => {
-    const shop = new LedgerShop();
-    const product = await shop.addProduct();
     const batches = [];
     for (const yuan of [50, 60, 70])
       batches.push(structuredClone(shop.getBatch(await shop.buyPacks(product, 10, toFen(yuan)))));
@@ -40,3 +46,16 @@ test.each([
     expect(preview.map((batch) => batch.id)).toEqual(takings.map((taking) => taking.batchId));
   },
 );
+
+describe('a lot that expires before it was produced', () => {
+  const lot = { producedOn: '2026-02-02', expiresOn: '2026-02-01' };
+
+  test('is refused on a purchase', () => {
+    const lines = [{ productId: product.id, packs: 1, packCost: 0, ...lot }];
+
+    return expectRefusal(shop.buyPacks(product, 1, 0, { lines }), 'expiry_before_production');
+  });
+
+  test('is refused as opening stock', () =>
+    expectRefusal(shop.adjustStock('opening', product, 1, lot), 'expiry_before_production'));
+});

@@ -1,5 +1,6 @@
+import { getBuyerRequirement, isValidIdNumber, parseChange } from '@books/ledger';
 import { expect, test } from 'vitest';
-import { getBuyerRequirement, isValidIdNumber } from '../src/index.ts';
+import { buildChange, buildInput } from '../../../test/support/change-builders.ts';
 
 test.each([
   ['11010519491231002X', true],
@@ -18,4 +19,13 @@ test.each([
   [['pesticide', 'restrictedPesticide'], 'identity'],
 ])('a sale of %j has the buyer requirement %s', (kinds, expected) => {
   expect(getBuyerRequirement(kinds.map((kind) => ({ kind })))).toBe(expected);
+});
+
+test('a buyer record with an invalid ID number is refused without quoting it', () => {
+  const buyer = { saleId: crypto.randomUUID(), name: '客户甲', idNumber: '110105194912310021' };
+
+  expect(parseChange(buildChange(buildInput('buyerRecord.post', buyer))).refusal).toEqual({
+    code: 'invalid_change',
+    message: 'idNumber must be a resident ID number',
+  });
 });

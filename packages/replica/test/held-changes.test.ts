@@ -6,7 +6,7 @@ import { TestDevice } from '../../../test/support/test-device.ts';
 import { toFen } from '../../../test/support/units.ts';
 import { buildGrant, buildRemoval, EMPTY_OUTBOX, test as base } from './fixtures.ts';
 
-const ID_NUMBER = '999999190001019999';
+const ID_NUMBER = '999999197001010009';
 
 const test = base.extend({
   staff: async ({ server, owner }, use) =>

@@ -31,6 +31,7 @@ const REFUSAL_MESSAGES: Record<RefusalCode, MessageDescriptor> = {
   customer_already_merged: msg`These customers have already been merged.`,
   owner_immutable: msg`The owner always has every permission.`,
   invalid_date_range: msg`The end date is before the start date.`,
+  expiry_before_production: msg`The expiry date is before the production date`,
 };
 
 export function describeRefusal({ code }: { code: RefusalCode }): string {

@@ -1,4 +1,4 @@
-import { getPackSize, LIMITS } from '@books/ledger';
+import { getPackSize, isExpiryBeforeProduction, LIMITS } from '@books/ledger';
 import type {
   ImportColumn,
   ImportField,
@@ -51,6 +51,7 @@ export function createRowParser(
     if (prepayment) row.balance = (row.balance ?? 0) - prepayment;
     if (looseStock) row.stock = (row.stock ?? 0) + looseStock;
     if (!isStockWithinLimits(row)) problems.set('stock', 'out_of_range');
+    if (isExpiryBeforeProduction(row)) problems.set('expiresOn', 'expiry_before_production');
     if (problems.size === 0) return row as ImportRow;
 
     return [...problems].map(([field, code]) => {

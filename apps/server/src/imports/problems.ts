@@ -19,6 +19,7 @@ const CAUSES: Record<ImportProblemCode, string> = {
     'a spreadsheet has cut digits off (scientific notation); format the column as text and enter it again',
   invalid_date: 'the value is not a date; write 2026-03-05',
   ambiguous_date: 'the order of year, month and day is ambiguous; write 2026-03-05',
+  expiry_before_production: 'the expiry date is before the production date',
   unknown_value: 'the value is not one that this column accepts',
   extra_cells: 'the row has more cells than headings; quote values that contain the delimiter',
   unbalanced_quote: 'a quotation mark is not closed, which can hide the following rows',

@@ -42,21 +42,23 @@ export const savePromotionHandler: ChangeHandler<PromotionData> = {
   },
   apply({ books, createdAt }, data) {
     const { id, ...edits } = data;
-    if (edits.start && edits.end && edits.start > edits.end) {
-      throw new RefusalError(
-        'invalid_date_range',
-        `start=${edits.start} is after end=${edits.end}`,
-      );
-    }
+    assertDateRange(edits);
     // `get` refuses an unknown product.
     for (const item of edits.items ?? []) books.get('products', item.productId);
 
     const existing = books.find('promotions', id);
     const promotion = mergeFields(existing ?? createPromotion(data), edits, createdAt);
+    assertDateRange(promotion);
     const revised = addRevision(promotion, existing ? edits : promotion, PRICE_FIELDS, createdAt);
     books.put('promotions', revised);
   },
 };
+
+function assertDateRange({ start, end }: { start?: string; end?: string }): void {
+  if (start && end && start > end) {
+    throw new RefusalError('invalid_date_range', `start=${start} is after end=${end}`);
+  }
+}
 
 function createPromotion({ id, name, start, end }: PromotionData): Stored<'promotions'> {
   if (!name || !start || !end) {

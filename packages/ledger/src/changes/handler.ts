@@ -1,7 +1,7 @@
 import type { Books } from '../books/books.ts';
 import type { LoadPlan } from '../books/load-plan.ts';
 import { hasPermission } from '../permissions.ts';
-import type { Requirement } from '../permissions.ts';
+import type { Membership, Requirement } from '../permissions.ts';
 import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
 import type { Schema } from './value-schemas.ts';
@@ -31,15 +31,16 @@ export interface ChangeHandler<Data> {
   apply(context: PostContext, data: Data): void;
 }
 
-export function assertPermission({ member }: PostContext, requirement: Requirement): void {
-  if (!hasPermission(member, requirement)) {
-    throw new RefusalError('permission_denied', `this change requires permission=${requirement}`);
+export function assertPermission({ member }: PostContext, ...requirements: Requirement[]): void {
+  const missing = requirements.find((requirement) => !hasPermission(member, requirement));
+  if (missing) {
+    throw new RefusalError('permission_denied', `this change requires permission=${missing}`);
   }
 }
 
 /** Any member may give up `amount` within the shop's round-off limit; more needs `requirement`. */
 export function canWaiveAmount(
-  member: Parameters<typeof hasPermission>[0],
+  member: Membership,
   shop: { roundOffLimit: number },
   amount: number,
   requirement: Requirement,

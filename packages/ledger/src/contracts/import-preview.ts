@@ -96,6 +96,7 @@ export type ImportProblemCode =
   | 'lost_digits'
   | 'invalid_date'
   | 'ambiguous_date'
+  | 'expiry_before_production'
   | 'unknown_value'
   | 'extra_cells'
   | 'unbalanced_quote'

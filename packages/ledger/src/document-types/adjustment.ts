@@ -14,7 +14,7 @@ import {
 } from '../changes/value-schemas.ts';
 import { assertTotalWithinLimit } from '../documents/amount-checks.ts';
 import type { DocumentType } from '../documents/document-type.ts';
-import { getVerifiedPerPack, setLineFigures } from '../documents/goods.ts';
+import { assertLotDates, getVerifiedPerPack, setLineFigures } from '../documents/goods.ts';
 import { isSameOpeningStock } from '../documents/openings.ts';
 import { getPackSize } from '../numbers/quantity.ts';
 import { calculateShare } from '../numbers/share.ts';
@@ -42,6 +42,8 @@ export const adjustmentType: DocumentType<'adjustments', v.InferOutput<typeof sc
   collection: 'adjustments',
   schema,
   requirement: 'manageProducts',
+  // A correction by a member who cannot read `packCost` would drop it.
+  getExtraCorrectionRequirement: ({ kind }) => (kind === 'opening' ? 'viewCost' : 'member'),
 
   planLoad(plan, data, at) {
     for (const line of data.lines) {
@@ -55,6 +57,7 @@ export const adjustmentType: DocumentType<'adjustments', v.InferOutput<typeof sc
       if (kind === 'loss' && line.qty === 0) {
         throw new RefusalError('invalid_change', 'qty must be positive for kind=loss');
       }
+      assertLotDates(line);
       const perPack = getVerifiedPerPack(books, line);
       const packCost = kind === 'opening' ? line.packCost : undefined;
       assertTotalWithinLimit(calculateShare(packCost ?? 0, line.qty, getPackSize(perPack)));

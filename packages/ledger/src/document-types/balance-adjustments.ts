@@ -15,13 +15,6 @@ export function getAdjustmentRequirement(kind: AdjustmentKind): Requirement {
   return kind === 'refund' ? 'member' : 'owner';
 }
 
-export function assertAdjustmentPermission(
-  context: PostContext,
-  { kind }: { kind: AdjustmentKind },
-): void {
-  assertPermission(context, getAdjustmentRequirement(kind));
-}
-
 /** Checks `data` and returns the fields to store. Only a refund moves money, and so has a tender. */
 export function createAdjustmentFields<Kind extends AdjustmentKind>(
   context: PostContext,
@@ -32,6 +25,6 @@ export function createAdjustmentFields<Kind extends AdjustmentKind>(
   if (amount === 0 || (amount < 0 && kind !== 'opening')) {
     throw new RefusalError('invalid_change', `amount=${amount} is not valid for kind=${kind}`);
   }
-  assertAdjustmentPermission(context, data);
+  assertPermission(context, getAdjustmentRequirement(kind));
   return kind === 'refund' ? { ...normalizeTender(data), kind, amount } : { kind, amount };
 }

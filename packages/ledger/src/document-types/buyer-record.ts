@@ -8,13 +8,16 @@ import {
   phoneSchema,
 } from '../changes/value-schemas.ts';
 import type { DocumentType } from '../documents/document-type.ts';
+import { isValidIdNumber } from '../goods/regulated-goods.ts';
 
 const schema = v.object({
   ...documentShape,
   saleId: idSchema,
   name: createNameSchema(),
   phone: makeOptional(phoneSchema),
-  idNumber: makeOptional(labelSchema),
+  idNumber: makeOptional(
+    v.pipe(v.string(), v.check(isValidIdNumber, 'must be a resident ID number')),
+  ),
   crop: makeOptional(labelSchema),
   purpose: makeOptional(labelSchema),
 });
@@ -28,6 +31,8 @@ export const buyerRecordType: DocumentType<'buyerRecords', v.InferOutput<typeof 
   schema,
   requirement: 'member',
   voidRequirement: 'voidSale',
+  // Staff cannot read `idNumber`, so they could not enter it again.
+  getExtraVoidRequirement: ({ hasIdNumber }) => (hasIdNumber ? 'owner' : 'member'),
 
   planLoad: (plan, data) => plan.requestRecord('sales', data.saleId),
 

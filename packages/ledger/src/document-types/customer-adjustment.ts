@@ -9,7 +9,7 @@ import type { DocumentType } from '../documents/document-type.ts';
 import { createCredit, createDebit } from '../documents/entries.ts';
 import { isSameOpeningBalance } from '../documents/openings.ts';
 import { CUSTOMER_ADJUSTMENT_KINDS } from '../records/document-collections.ts';
-import { assertAdjustmentPermission, createAdjustmentFields } from './balance-adjustments.ts';
+import { createAdjustmentFields, getAdjustmentRequirement } from './balance-adjustments.ts';
 
 const schema = v.object({
   ...documentShape,
@@ -27,6 +27,7 @@ export const customerAdjustmentType: DocumentType<
   collection: 'customerAdjustments',
   schema,
   requirement: 'voidSale',
+  getExtraVoidRequirement: ({ kind }) => getAdjustmentRequirement(kind),
 
   planLoad: (plan, data) => plan.requestRecord('customers', data.customerId),
 
@@ -53,6 +54,4 @@ export const customerAdjustmentType: DocumentType<
   },
 
   getActivity: ({ amount }) => ({ kind: 'adjustment', amount }),
-
-  afterVoid: assertAdjustmentPermission,
 };

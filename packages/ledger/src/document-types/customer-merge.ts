@@ -39,7 +39,7 @@ export const customerMergeType: DocumentType<'customerMerges', MergeData> = {
     addCustomerDebt(books, sourceId, source.balance);
   },
 
-  afterVoid({ books }, { sourceId, targetId }) {
+  afterVoid(books, { sourceId, targetId }) {
     const source = books.get('customers', sourceId);
     const balance = source.mergedBalance ?? 0;
     books.put('customers', {

@@ -1,5 +1,8 @@
 import type { AnyDocumentType } from '../documents/document-type.ts';
-import type { Requirement } from '../permissions.ts';
+import { listCorrectionRequirements, listVoidRequirements } from '../documents/requirements.ts';
+import { hasPermission } from '../permissions.ts';
+import type { Membership, Requirement } from '../permissions.ts';
+import type { Visible } from '../records/collections.ts';
 import type { DocumentCollection } from '../records/document-collections.ts';
 import { adjustmentType } from './adjustment.ts';
 import { buyerRecordType } from './buyer-record.ts';
@@ -33,4 +36,18 @@ export const DOCUMENT_TYPES = {
 
 export function getBackdatingRequirement(collection: DocumentCollection): Requirement {
   return DOCUMENT_TYPES[collection].backdatingRequirement ?? 'owner';
+}
+
+/** Tells what the permissions of `member` allow. The state of the books can still refuse it. */
+export function getDocumentPermissions(
+  member: Membership,
+  collection: DocumentCollection,
+  document: Visible<DocumentCollection>,
+): { canVoid: boolean; canCorrect: boolean } {
+  const type: AnyDocumentType = DOCUMENT_TYPES[collection];
+  const isMet = (requirement: Requirement) => hasPermission(member, requirement);
+  return {
+    canVoid: listVoidRequirements(type, document).every(isMet),
+    canCorrect: listCorrectionRequirements(type, document).every(isMet),
+  };
 }

@@ -107,7 +107,7 @@ export const purchaseReturnType: DocumentType<'purchaseReturns', v.InferOutput<t
     if (purchaseId) setReturnLink(books, 'purchases', purchaseId, id, true);
   },
 
-  afterVoid({ books }, { id, purchaseId }) {
+  afterVoid(books, { id, purchaseId }) {
     if (purchaseId) setReturnLink(books, 'purchases', purchaseId, id, false);
   },
 };

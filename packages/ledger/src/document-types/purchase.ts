@@ -15,7 +15,7 @@ import {
 import { assertPaidWithinTotal, assertTotalWithinLimit } from '../documents/amount-checks.ts';
 import type { DocumentType } from '../documents/document-type.ts';
 import { createCredit, createDebit, normalizeTender } from '../documents/entries.ts';
-import { getVerifiedPerPack } from '../documents/goods.ts';
+import { assertLotDates, getVerifiedPerPack } from '../documents/goods.ts';
 import { LIMITS } from '../limits.ts';
 import { getPackSize } from '../numbers/quantity.ts';
 import { calculateLandedCosts } from '../goods/pricing.ts';
@@ -83,6 +83,7 @@ export const purchaseType: DocumentType<'purchases', PurchaseData> = {
 };
 
 function createLine(books: Books, line: PurchaseData['lines'][number], amount: number) {
+  assertLotDates(line);
   const perPack = getVerifiedPerPack(books, line);
   const qty = line.packs * getPackSize(perPack);
   if (qty > LIMITS.quantity) {

@@ -3,7 +3,7 @@ import { listStatesSince } from '../catalog/revisions.ts';
 import type { PostContext } from '../changes/handler.ts';
 import { getPackSize } from '../numbers/quantity.ts';
 import { hasPermission } from '../permissions.ts';
-import { getUnitPrice, listPromotionOffers } from '../goods/pricing.ts';
+import { getUnitPrice, isDateInPromotion, listPromotionPrices } from '../goods/pricing.ts';
 import type { Stored } from '../records/collections.ts';
 import { RefusalError } from '../refusal.ts';
 
@@ -43,22 +43,33 @@ function wasLooseSaleAllowed(context: PostContext, productId: string): boolean {
   return listProductStates(context, productId).some((state) => state.looseAllowed);
 }
 
-function wasPriceOffered(
-  context: PostContext,
+function wasPriceOffered(context: PostContext, line: SaleLine, at: number): boolean {
+  return wasProductPrice(context, line) || wasPromotionPrice(context, line, at);
+}
+
+function wasProductPrice(context: PostContext, { productId, unit, price }: SaleLine): boolean {
+  // While loose sale is off, a loosePrice of 0 means that none is set, not that the goods are free.
+  return listProductStates(context, productId)
+    .filter((state) => unit === 'pack' || state.looseAllowed || state.loosePrice > 0)
+    .some((state) => getUnitPrice(state, unit) === price);
+}
+
+/**
+ * `active`, the dates and `items` are checked separately. They merge separately, so a device that
+ * lacks another's edit of one of them holds a combination that is in no single state.
+ */
+function wasPromotionPrice(
+  { books, createdAt }: PostContext,
   { productId, unit, price }: SaleLine,
   at: number,
 ): boolean {
-  // While loose sale is off, a loosePrice of 0 means that none is set, not that the goods are free.
-  const pricedStates = listProductStates(context, productId).filter(
-    (state) => unit === 'pack' || state.looseAllowed || state.loosePrice > 0,
-  );
-  if (pricedStates.some((state) => getUnitPrice(state, unit) === price)) return true;
-  const { books, createdAt } = context;
-  const promotions = books
-    .list('promotions')
-    .flatMap((promotion) => listStatesSince(promotion, createdAt - SETTINGS_GRACE_MS));
   const date = getShopDate(at, books.getShop().utcOffsetMinutes);
-  return listPromotionOffers(productId, unit, promotions, date).some(
-    (offer) => offer.price === price,
-  );
+  return books.list('promotions').some((promotion) => {
+    const states = listStatesSince(promotion, createdAt - SETTINGS_GRACE_MS);
+    return (
+      states.some((state) => state.active) &&
+      states.some((state) => isDateInPromotion(state, date)) &&
+      states.some((state) => listPromotionPrices(state, productId, unit).includes(price))
+    );
+  });
 }

@@ -101,7 +101,7 @@ export const saleReturnType: DocumentType<'saleReturns', SaleReturnData> = {
 
   planVoid: (plan, { saleId }) => planSale(plan, saleId),
   afterPost: (books, { id, saleId }) => updateSale(books, saleId, id, true),
-  afterVoid: ({ books }, { id, saleId }) => updateSale(books, saleId, id, false),
+  afterVoid: (books, { id, saleId }) => updateSale(books, saleId, id, false),
 };
 
 function planSale(plan: LoadPlan, saleId: string | undefined): Sale | undefined {

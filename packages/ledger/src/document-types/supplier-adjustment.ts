@@ -9,7 +9,7 @@ import type { DocumentType } from '../documents/document-type.ts';
 import { createCredit, createDebit } from '../documents/entries.ts';
 import { isSameOpeningBalance } from '../documents/openings.ts';
 import { SUPPLIER_ADJUSTMENT_KINDS } from '../records/document-collections.ts';
-import { assertAdjustmentPermission, createAdjustmentFields } from './balance-adjustments.ts';
+import { createAdjustmentFields, getAdjustmentRequirement } from './balance-adjustments.ts';
 
 const schema = v.object({
   ...documentShape,
@@ -27,6 +27,7 @@ export const supplierAdjustmentType: DocumentType<
   collection: 'supplierAdjustments',
   schema,
   requirement: 'purchase',
+  getExtraVoidRequirement: ({ kind }) => getAdjustmentRequirement(kind),
 
   planLoad: (plan, data) => plan.requestRecord('suppliers', data.supplierId),
 
@@ -51,6 +52,4 @@ export const supplierAdjustmentType: DocumentType<
   },
 
   getActivity: ({ amount }) => ({ kind: 'adjustment', amount }),
-
-  afterVoid: assertAdjustmentPermission,
 };

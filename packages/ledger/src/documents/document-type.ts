@@ -3,7 +3,7 @@ import type { LoadPlan } from '../books/load-plan.ts';
 import type { PostContext } from '../changes/handler.ts';
 import type { StockLine } from '../fifo/inventory.ts';
 import type { Requirement } from '../permissions.ts';
-import type { Stored } from '../records/collections.ts';
+import type { Stored, Visible } from '../records/collections.ts';
 import type { DocumentCollection, DocumentHeader } from '../records/document-collections.ts';
 import type { Schema } from '../changes/value-schemas.ts';
 
@@ -44,6 +44,10 @@ export interface DocumentType<Name extends DocumentCollection, Data extends Docu
   voidRequirement?: Requirement;
   /** Defaults to `owner`. */
   backdatingRequirement?: Requirement;
+  /** What voiding this `document` demands in addition to `voidRequirement`. */
+  getExtraVoidRequirement?(document: Visible<Name>): Requirement;
+  /** What correcting this `document` demands in addition to the rights to post and to void. */
+  getExtraCorrectionRequirement?(document: Visible<Name>): Requirement;
   /** Requests the records that `data` refers to. `at` is the document's position in history. */
   planLoad(plan: LoadPlan, data: Data, at: number): void;
   /** Checks the rules and returns the record, with costs of 0. */
@@ -61,8 +65,8 @@ export interface DocumentType<Name extends DocumentCollection, Data extends Docu
   /** Requests what `afterVoid` reads. */
   planVoid?(plan: LoadPlan, document: Stored<Name>): void;
   afterPost?(books: Books, document: Stored<Name>): void;
-  /** Runs for a void and for a correction. May refuse. */
-  afterVoid?(context: PostContext, document: Stored<Name>): void;
+  /** Runs for a void and for a correction. */
+  afterVoid?(books: Books, document: Stored<Name>): void;
 }
 
 /** A document type with its own record and data types erased. */

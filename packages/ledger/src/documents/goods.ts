@@ -4,6 +4,7 @@ import { markReferenced } from '../catalog/removal.ts';
 import type { StockLine } from '../fifo/inventory.ts';
 import { putStockLine } from '../fifo/recost.ts';
 import { createUnappliedFigures } from '../fifo/revert-line.ts';
+import { isExpiryBeforeProduction } from '../goods/expiry.ts';
 import { getStockLineId } from '../records/ids.ts';
 import { RefusalError } from '../refusal.ts';
 import { getParty } from './document-type.ts';
@@ -22,6 +23,15 @@ export function getVerifiedPerPack(
     );
   }
   return perPack;
+}
+
+export function assertLotDates(lot: { producedOn?: string; expiresOn?: string }): void {
+  if (isExpiryBeforeProduction(lot)) {
+    throw new RefusalError(
+      'expiry_before_production',
+      `expiresOn=${lot.expiresOn} is before producedOn=${lot.producedOn}`,
+    );
+  }
 }
 
 export function postGoods(books: Books, type: AnyDocumentType, document: AnyDocument): void {

@@ -12,6 +12,7 @@ import { getParty } from './document-type.ts';
 import type { AnyDocument, AnyDocumentType, DocumentData } from './document-type.ts';
 import { putDocument } from './entries.ts';
 import { postGoods } from './goods.ts';
+import { listCorrectionRequirements } from './requirements.ts';
 import { planVoid, voidDocument } from './void-handler.ts';
 
 export function createPostHandler(type: AnyDocumentType): ChangeHandler<DocumentData> {
@@ -71,9 +72,9 @@ function replaceDocument(
   replacedId: string,
   replacedBy: string,
 ): AnyDocument {
-  assertPermission(context, type.voidRequirement ?? type.requirement);
   const { books } = context;
   const replaced = books.get(type.collection, replacedId);
+  assertPermission(context, ...listCorrectionRequirements(type, replaced));
   // Accepting a second correction would post the same trade twice.
   if (replaced.replacedBy !== undefined) {
     throw new RefusalError(

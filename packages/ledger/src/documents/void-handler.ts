@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { LoadPlan } from '../books/load-plan.ts';
+import { assertPermission } from '../changes/handler.ts';
 import type { ChangeHandler, PostContext } from '../changes/handler.ts';
 import { idSchema } from '../changes/value-schemas.ts';
 import type { DocumentCollection } from '../records/document-collections.ts';
@@ -10,6 +11,7 @@ import { getParty } from './document-type.ts';
 import type { AnyDocument, AnyDocumentType } from './document-type.ts';
 import { putDocument } from './entries.ts';
 import { voidGoods } from './goods.ts';
+import { listVoidRequirements } from './requirements.ts';
 
 export function createVoidHandler(type: AnyDocumentType): ChangeHandler<{ id: string }> {
   return {
@@ -20,6 +22,7 @@ export function createVoidHandler(type: AnyDocumentType): ChangeHandler<{ id: st
     apply(context, { id }) {
       const document = context.books.get<DocumentCollection>(type.collection, id);
       if (document.status === 'void') return;
+      assertPermission(context, ...listVoidRequirements(type, document));
       type.assertVoidable?.(context.books, id);
       voidDocument(context, type, document);
       recordActivity(context, type.collection, id, { kind: 'void' });
@@ -47,15 +50,14 @@ export function planVoid(
 }
 
 export function voidDocument(
-  context: PostContext,
+  { books, createdAt: voidedAt, createdBy: voidedBy }: PostContext,
   type: AnyDocumentType,
   document: AnyDocument,
 ): void {
   if (document.returnIds?.length) {
     throw new RefusalError('document_has_returns', `document id=${document.id} has posted returns`);
   }
-  const { books, createdAt: voidedAt, createdBy: voidedBy } = context;
   putDocument(books, type, { ...document, status: 'void', voidedAt, voidedBy }, document);
   voidGoods(books, type, document);
-  type.afterVoid?.(context, document);
+  type.afterVoid?.(books, document);
 }

@@ -6,6 +6,14 @@ export function isBatchExpired({ expiresOn }: { expiresOn?: string }, date: stri
   return expiresOn !== undefined && expiresOn < date;
 }
 
+/** An absent or empty date conflicts with nothing. */
+export function isExpiryBeforeProduction(lot: {
+  producedOn?: string;
+  expiresOn?: string;
+}): boolean {
+  return Boolean(lot.producedOn && lot.expiresOn && lot.expiresOn < lot.producedOn);
+}
+
 /**
  * Previews the batches that a sale of `qty` would draw on: the one with `batchId`, then the oldest.
  * `openBatches` must be in book order and hold no shortfall.

@@ -20,12 +20,28 @@ export function getUnitPrice(prices: UnitPrices, unit: SaleUnit): number {
   return unit === 'pack' ? prices.packPrice : prices.loosePrice;
 }
 
+export function isDateInPromotion({ start, end }: Promotion, date: string): boolean {
+  return start <= date && date <= end;
+}
+
 export function isPromotionRunning(promotion: Promotion, date: string): boolean {
-  return promotion.active && promotion.start <= date && date <= promotion.end;
+  return promotion.active && isDateInPromotion(promotion, date);
+}
+
+/** Lists the prices that `promotion` has for one unit of a product, whether or not it is running. */
+export function listPromotionPrices(
+  promotion: Promotion,
+  productId: string,
+  unit: SaleUnit,
+): number[] {
+  return promotion.items
+    .filter((item) => item.productId === productId)
+    .map((item) => getUnitPrice(item, unit))
+    .filter((price) => price > 0);
 }
 
 /** Lists the promotion prices of one unit of a product on the shop date `date`. */
-export function listPromotionOffers(
+function listPromotionOffers(
   productId: string,
   unit: SaleUnit,
   promotions: readonly Promotion[],
@@ -33,12 +49,12 @@ export function listPromotionOffers(
 ): Offer[] {
   return promotions
     .filter((promotion) => isPromotionRunning(promotion, date))
-    .flatMap(({ id, items }) =>
-      items
-        .filter((item) => item.productId === productId)
-        .map((item) => ({ price: getUnitPrice(item, unit), promotionId: id })),
-    )
-    .filter((offer) => offer.price > 0);
+    .flatMap((promotion) =>
+      listPromotionPrices(promotion, productId, unit).map((price) => ({
+        price,
+        promotionId: promotion.id,
+      })),
+    );
 }
 
 /** Returns the lowest of the product's own price and its promotion prices. */

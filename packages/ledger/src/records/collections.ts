@@ -14,7 +14,7 @@ export type Collection = keyof typeof COLLECTIONS;
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as Collection[];
 
 /** Each collection's record with every field, as the server stores it. */
-export type StoredRecords = {
+type StoredRecords = {
   [Name in Collection]: StoredShape<(typeof COLLECTIONS)[Name]['fields']>;
 };
 

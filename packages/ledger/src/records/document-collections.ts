@@ -26,7 +26,7 @@ export interface Tender {
 }
 
 /** Identifies the first document of a chain of corrections. */
-export interface OriginalDocument {
+interface OriginalDocument {
   id: string;
   createdAt: number;
   createdBy: string;

@@ -8,7 +8,7 @@ import { listPartyIds } from './parties.ts';
 
 const RECEIPT_COLLECTIONS = ['sales', 'saleReturns', 'repayments'] as const;
 
-export type ReceiptDocument = TaggedDocument<(typeof RECEIPT_COLLECTIONS)[number]>;
+type ReceiptDocument = TaggedDocument<(typeof RECEIPT_COLLECTIONS)[number]>;
 
 export interface Receipt {
   document: ReceiptDocument;

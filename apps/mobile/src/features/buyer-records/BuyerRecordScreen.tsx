@@ -4,13 +4,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { getDocumentHref } from '@/features/documents/document-links';
 import { DocumentScreen } from '@/features/documents/DocumentScreen';
 import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
-import { useRecord, useShop, useShopQuery } from '@/shop';
+import { useRecord, useShopQuery } from '@/shop';
 import { Card, DetailRow, ListRow } from '@/ui';
-import { getCorrectionRequirement } from './buyer-form';
 
 export function BuyerRecordScreen() {
   const { t } = useLingui();
-  const { hasPermission } = useShop();
   const result = useRecord('buyerRecords', useLocalSearchParams<{ id: string }>().id);
   const record = result?.value;
   const sale = useShopQuery(getCurrentSaleBuyerView, record?.saleId)?.sale;
@@ -27,7 +25,6 @@ export function BuyerRecordScreen() {
     <DocumentScreen
       collection="buyerRecords"
       document={record}
-      isLocked={!hasPermission(getCorrectionRequirement(record))}
       actions={
         sale && (
           <ListRow

@@ -1,3 +1,4 @@
+import { getDocumentPermissions } from '@books/ledger';
 import { getCurrentSaleBuyerView } from '@books/replica/queries/buyers';
 import type { BuyerRecord, SaleBuyerView } from '@books/replica/queries/buyers';
 import { useLingui } from '@lingui/react/macro';
@@ -9,21 +10,16 @@ import { formatDateTime, joinDetails } from '@/i18n/formats';
 import { useRecord, useShop, useShopQueryResult } from '@/shop';
 import { Card, ListRow, RowCard } from '@/ui';
 import { showSavedDocument } from '../documents/show-saved-document';
-import {
-  buildBuyerRecord,
-  buyerSchema,
-  createBuyerDetails,
-  getCorrectionRequirement,
-} from './buyer-form';
+import { buildBuyerRecord, buyerSchema, createBuyerDetails } from './buyer-form';
 import { BuyerFields } from './BuyerFields';
 
 export function NewBuyerRecordScreen() {
   const { saleId, replaces } = useLocalSearchParams<{ saleId?: string; replaces?: string }>();
-  const { hasPermission } = useShop();
+  const { member } = useShop();
   const result = useRecord('buyerRecords', replaces);
   if (!result) return null;
   const replaced = result.value;
-  if (replaced && !hasPermission(getCorrectionRequirement(replaced))) {
+  if (replaced && !getDocumentPermissions(member, 'buyerRecords', replaced).canCorrect) {
     return <Redirect href={getDocumentHref('buyerRecords', replaced.id)} />;
   }
   return <SaleLoader saleId={replaced?.saleId ?? saleId} replaced={replaced} />;

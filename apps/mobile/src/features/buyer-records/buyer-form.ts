@@ -1,10 +1,5 @@
-import {
-  getBuyerRequirement,
-  getRequirement,
-  isValidIdNumber,
-  normalizeDigits,
-} from '@books/ledger';
-import type { ChangeInput, ProductKind, Requirement } from '@books/ledger';
+import { getBuyerRequirement, isValidIdNumber, normalizeDigits } from '@books/ledger';
+import type { ChangeInput, ProductKind } from '@books/ledger';
 import { t } from '@lingui/core/macro';
 import { pickBy } from 'es-toolkit';
 import { object } from 'yup';
@@ -65,9 +60,4 @@ export function buildBuyerChanges(
       requirement === 'identity' ? details : { name, phone },
     ),
   ];
-}
-
-/** Staff cannot read an ID number, so their correction or void would discard it unseen. */
-export function getCorrectionRequirement(record: { hasIdNumber: boolean }): Requirement {
-  return record.hasIdNumber ? 'owner' : getRequirement('buyerRecord.void');
 }

@@ -1,5 +1,5 @@
-import { getVoidChangeType } from '@books/ledger';
-import type { DocumentCollection, DocumentHeader } from '@books/ledger';
+import { getDocumentPermissions, getVoidChangeType } from '@books/ledger';
+import type { DocumentCollection, DocumentHeader, Visible } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
@@ -14,14 +14,14 @@ import { useMemberName } from './use-member-name';
 
 interface DocumentProps {
   collection: DocumentCollection;
-  document: DocumentHeader;
+  document: Visible<DocumentCollection>;
 }
 
 interface DocumentScreenProps
   extends DocumentProps, Partial<Pick<ScreenProps, 'title' | 'footer' | 'headerActions'>> {
   /** ListRows shown before Correct and Void. */
   actions?: ReactNode;
-  /** Hides Correct and Void where the document needs more than its change type's permission. */
+  /** Hides Correct and Void. */
   isLocked?: boolean;
   children: ReactNode;
 }
@@ -40,7 +40,8 @@ export function DocumentScreen({
   useFocusEffect(useCallback(() => setError(undefined), [setError]));
   const { replaces } = document;
   const voidType = getVoidChangeType(collection);
-  const canVoid = useShop().canMakeChange(voidType) && !isLocked && document.status === 'posted';
+  const { canVoid, canCorrect } = getDocumentPermissions(useShop().member, collection, document);
+  const isEditable = !isLocked && document.status === 'posted';
 
   // The ledger would refuse only at the end, after a whole correction had been typed.
   const returnsRefusal = document.returnIds?.length
@@ -95,8 +96,12 @@ export function DocumentScreen({
             onPress={() => router.push(getDocumentHref(collection, replaces))}
           />
         )}
-        {canVoid && <ListRow icon="pencil-outline" title={t`Correct`} onPress={correctDocument} />}
-        {canVoid && <ListRow icon="cancel" tone="danger" title={t`Void`} onPress={voidDocument} />}
+        {isEditable && canCorrect && (
+          <ListRow icon="pencil-outline" title={t`Correct`} onPress={correctDocument} />
+        )}
+        {isEditable && canVoid && (
+          <ListRow icon="cancel" tone="danger" title={t`Void`} onPress={voidDocument} />
+        )}
       </RowCard>
     </Screen>
   );

@@ -4,12 +4,12 @@ import type { Promotion } from '@books/replica/queries/promotions';
 import { t } from '@lingui/core/macro';
 import { array, boolean, object, string } from 'yup';
 import type { InferType } from 'yup';
+import { pickChangedFields } from '@/forms/changed-fields';
 import {
   createRequiredTextInput,
   optionalMoneyInput,
-  pickChangedFields,
   positiveMoneyInput,
-} from '@/forms';
+} from '@/forms/field-schemas';
 
 const DEFAULT_DAY_COUNT = 7;
 
@@ -70,8 +70,8 @@ export function buildPromotionChange(
     packPrice,
     loosePrice,
   }));
-  return {
-    type: 'promotion.save',
-    data: { id, ...pickChangedFields({ ...values, items }, original) },
-  };
+  const edits = pickChangedFields({ ...values, items }, original);
+  // The dates are sent together, or two devices' edits could merge into a range that neither chose.
+  const dates = edits.start || edits.end ? { start: values.start, end: values.end } : {};
+  return { type: 'promotion.save', data: { id, ...edits, ...dates } };
 }

@@ -1,4 +1,9 @@
-import { formatMoneyInput, parseDecimal, parseMoney } from '@books/ledger';
+import {
+  formatMoneyInput,
+  isExpiryBeforeProduction,
+  parseDecimal,
+  parseMoney,
+} from '@books/ledger';
 import type { ChangeData, Visible } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import type { PurchaseView } from '@books/replica/queries/purchases';
@@ -44,7 +49,7 @@ const lineSchema = object({
   expiresOn: string().test(
     'order',
     () => t`The expiry date is before the production date`,
-    (expiresOn, { parent }) => !expiresOn || expiresOn >= (parent as LineInputs).producedOn,
+    (_expiresOn, { parent }) => !isExpiryBeforeProduction(parent as LineInputs),
   ),
 });
 

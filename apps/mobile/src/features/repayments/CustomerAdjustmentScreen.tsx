@@ -1,7 +1,6 @@
-import { getAdjustmentRequirement } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { useRecord, useShop } from '@/shop';
+import { useRecord } from '@/shop';
 import { DocumentCustomer } from '../customers/DocumentCustomer';
 import { getBalanceLabel } from '../customers/CustomerRow';
 import { AmountCard, TenderStat } from '../documents/AmountCard';
@@ -11,7 +10,6 @@ import { NotFoundScreen } from '../navigation/NotFoundScreen';
 
 export function CustomerAdjustmentScreen() {
   const { t } = useLingui();
-  const { hasPermission } = useShop();
   const result = useRecord('customerAdjustments', useLocalSearchParams<{ id: string }>().id);
   const adjustment = result?.value;
   if (!adjustment) return result && <NotFoundScreen />;
@@ -21,7 +19,6 @@ export function CustomerAdjustmentScreen() {
       collection="customerAdjustments"
       document={adjustment}
       title={getBalanceChangeName(kind)}
-      isLocked={!hasPermission(getAdjustmentRequirement(kind))}
     >
       <AmountCard
         label={kind === 'opening' ? getBalanceLabel(amount) : t`Amount`}

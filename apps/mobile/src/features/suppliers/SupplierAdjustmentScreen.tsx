@@ -1,8 +1,7 @@
-import { getAdjustmentRequirement } from '@books/ledger';
 import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { useShop, useShopQueryResult, useVisibility } from '@/shop';
+import { useShopQueryResult, useVisibility } from '@/shop';
 import { AmountCard, TenderStat } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
@@ -12,7 +11,6 @@ import { getSupplierBalanceLabel, SupplierLink } from './SupplierRow';
 export function SupplierAdjustmentScreen() {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { hasPermission } = useShop();
   const { isCostVisible } = useVisibility();
   const result = useShopQueryResult(
     getSupplierDocument<'supplierAdjustments'>,
@@ -28,7 +26,6 @@ export function SupplierAdjustmentScreen() {
       collection={collection}
       document={adjustment}
       title={describeAdjustmentKind(kind).name}
-      isLocked={!hasPermission(getAdjustmentRequirement(kind))}
     >
       <AmountCard
         label={kind === 'opening' && amount ? getSupplierBalanceLabel(amount) : t`Amount`}

@@ -33,6 +33,8 @@ export function describeProblem({ code, field, otherRow = 0 }: ImportProblem): s
       return t`This is not a date. Write it like 2026-03-05.`;
     case 'ambiguous_date':
       return t`The order of year, month and day is unclear. Write it like 2026-03-05.`;
+    case 'expiry_before_production':
+      return t`The expiry date is before the production date`;
     case 'unknown_value':
       return describeUnknownValue(field);
     case 'extra_cells':

@@ -5,7 +5,7 @@ import { useLingui } from '@lingui/react/macro';
 import { sortBy } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { formatStock, joinDetails } from '@/i18n/formats';
-import { useShop, useShopQueryResult, useVisibility } from '@/shop';
+import { useShopQueryResult, useVisibility } from '@/shop';
 import { Card, DetailRow, ListRow, Money, RowCard, Text } from '@/ui';
 import { DocumentScreen } from '../../documents/DocumentScreen';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
@@ -14,20 +14,13 @@ import { StockDifference } from '../StockDifference';
 import type { Adjustment } from './adjustment-form';
 
 export function AdjustmentScreen() {
-  const { hasPermission } = useShop();
   const result = useShopQueryResult(getAdjustment, useLocalSearchParams<{ id: string }>().id);
   if (!result?.value) return result && <NotFoundScreen />;
   const { adjustment, products } = result.value;
   const { kind } = adjustment;
   const changedLinesFirst = sortBy(adjustment.lines, [(line) => Number(line.delta === 0)]);
   return (
-    <DocumentScreen
-      collection="adjustments"
-      document={adjustment}
-      title={getMovementName(kind)}
-      // A correction by a member who cannot read the opening cost would drop it.
-      isLocked={kind === 'opening' && !hasPermission('viewCost')}
-    >
+    <DocumentScreen collection="adjustments" document={adjustment} title={getMovementName(kind)}>
       <AdjustmentSummary adjustment={adjustment} />
       <RowCard>
         {changedLinesFirst.map((line, index) => (

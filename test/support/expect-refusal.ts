@@ -1,0 +1,3 @@
+import { expect } from 'vitest';
+
+export const expectRefusal = (promise, code) => expect(promise).rejects.toMatchObject({ code });
