@@ -7,6 +7,7 @@ import { rebuildOverlay, replaceRecords } from './overlay.ts';
 import { hasTillConflict } from './receipt-numbers.ts';
 import { findDismissedIds, reconcileOutbox } from './reconcile-outbox.ts';
 import type { ReplicaWrite } from './replica-write.ts';
+import { deleteRevokedSettings } from './restricted-settings.ts';
 import { getSyncState, putSyncState } from './sync-state.ts';
 import type { SyncState } from './sync-state.ts';
 
@@ -36,6 +37,7 @@ export async function applyPull(write: ReplicaWrite, pull: Pull): Promise<void> 
   if (!pull.isReset) await deleteExpiredEntries(write, serverTime);
 
   const recordSets = pull.pages.map((page) => page.records).filter(hasRecords);
+  await deleteRevokedSettings(write, recordSets);
   const hasUpdates = recordSets.length > 0 || updated.length > 0 || dismissedIds.size > 0;
   if (hasUpdates || pull.isReset || state.isOverlayStale) {
     const overlaid = await listOverlaidEntries(database, updated);

@@ -54,10 +54,19 @@ export function formatDate(date: string, parts: Intl.DateTimeFormatOptions): str
   return i18n.date(new Date(getDayStart(date, 0)), { ...parts, timeZone: 'UTC' });
 }
 
-/** Formats a date as a heading, with the year only if it is not that of `today`: `3月1日周日`. */
-export function formatDayHeading(date: string, today: string): string {
+function getDayParts(date: string, today: string): Intl.DateTimeFormatOptions {
   const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
-  return formatDate(date, { year, month: 'short', day: 'numeric', weekday: 'short' });
+  return { year, month: 'short', day: 'numeric' };
+}
+
+/** Formats a date with the year only if it is not that of `today`: `3月1日`. */
+export function formatShortDate(date: string, today: string): string {
+  return formatDate(date, getDayParts(date, today));
+}
+
+/** Like formatShortDate, with the weekday: `3月1日周日`. */
+export function formatDayHeading(date: string, today: string): string {
+  return formatDate(date, { ...getDayParts(date, today), weekday: 'short' });
 }
 
 /** Joins the details that are present: `东村 · 8000`. */

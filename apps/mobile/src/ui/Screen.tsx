@@ -20,6 +20,8 @@ export interface ScreenProps {
   isTab?: boolean;
   /** Set when the children scroll by themselves, as a RecordList does. */
   isList?: boolean;
+  /** Set when the keyboard opens only for a search, as it does on a tab. */
+  isSearch?: boolean;
   isFullWidth?: boolean;
   headerActions?: ReactNode;
   /** Fixed below the header: search and filters. */
@@ -39,6 +41,7 @@ export function Screen({
   title,
   isTab,
   isList,
+  isSearch = isTab,
   isFullWidth,
   headerActions,
   toolbar,
@@ -49,8 +52,8 @@ export function Screen({
   const styles = useStyles();
   const width = !isFullWidth && styles.limitedWidth;
   const isKeyboardOpen = useIsSoftKeyboardOpen();
-  // On a tab the keyboard is open for a search, and a small phone needs the room for its results.
-  const isFooterHidden = isKeyboardOpen && isTab;
+  // A small phone needs the footer's room for the search results.
+  const isFooterHidden = isKeyboardOpen && isSearch;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <SafeAreaView

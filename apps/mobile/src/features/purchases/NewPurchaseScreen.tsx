@@ -1,4 +1,5 @@
 import { getAccessLevel, isJsonEqual } from '@books/ledger';
+import { getRestrictedKey } from '@books/replica';
 import type { ShopDatabase } from '@books/replica';
 import { findLastPackCost, getPurchaseView } from '@books/replica/queries/purchases';
 import { findRecord } from '@books/replica/queries/records';
@@ -16,21 +17,36 @@ type Params = { supplierId?: string; productId?: string; replaces?: string };
 /** `date` is stored only if the user changed it, so that an old draft is not back-dated. */
 type Draft = Omit<PurchaseInputs, 'date'> & { date?: string };
 
-async function loadSources(database: ShopDatabase, { productId, replaces }: Params) {
+async function loadSources(
+  database: ShopDatabase,
+  { productId, replaces }: Params,
+  isCostVisible: boolean,
+) {
   return {
     replaced: await getPurchaseView(database, replaces),
     product: await findRecord(database, 'products', productId),
-    lastPackCost: productId ? await findLastPackCost(database, productId) : undefined,
+    lastPackCost:
+      productId && isCostVisible ? await findLastPackCost(database, productId) : undefined,
   };
 }
 
 export function NewPurchaseScreen() {
-  const { supplierId, productId, replaces } = useLocalSearchParams<Params>();
+  const params = useLocalSearchParams<Params>();
+  const accessLevel = getAccessLevel(useShop().member);
+  const draftKey = getRestrictedKey(accessLevel, `purchaseDraft:${params.replaces ?? 'new'}`);
+  // A draft holds stored costs, so revoking viewCost deletes it and remounts an open form.
+  return <PurchaseDraft key={draftKey} {...params} draftKey={draftKey} />;
+}
+
+function PurchaseDraft({
+  supplierId,
+  productId,
+  replaces,
+  draftKey,
+}: Params & { draftKey: string }) {
   const { isCostVisible } = useVisibility();
-  // A draft can hold stored costs, so it must not be shown after viewCost is revoked.
-  const draftKey = `purchaseDraft:${getAccessLevel(useShop().member)}:${replaces ?? 'new'}`;
   const { draft, updateDraft } = useDraft<{ inputs?: Draft }>(draftKey, () => ({}));
-  const sources = useShopQuery(loadSources, { productId, replaces });
+  const sources = useShopQuery(loadSources, { productId, replaces }, isCostVisible);
   const { defaultDate } = useDocumentDate(sources?.replaced?.document);
   if (!draft || !sources) return null;
   const { replaced, product, lastPackCost } = sources;
@@ -38,10 +54,7 @@ export function NewPurchaseScreen() {
 
   const initialInputs = createPurchaseInputs(replaced, defaultDate);
   if (supplierId) initialInputs.supplierId = supplierId;
-  if (product)
-    initialInputs.lines.push(
-      createLineInputs(product, {}, isCostVisible ? lastPackCost : undefined),
-    );
+  if (product) initialInputs.lines.push(createLineInputs(product, {}, lastPackCost));
 
   function storeDraft(inputs: PurchaseInputs) {
     const date = inputs.date === defaultDate ? undefined : inputs.date;
