@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@books/ledger';
-import { signInWithCode } from '../support/sign-in.ts';
+import { verifyEmailAddress } from '../support/sign-in.ts';
 import { addPacks, tapGoods, TILL_OPTIONS } from '../support/till.ts';
 import { expect, test } from './fixtures.ts';
 
 test('1. Empty start: a new shop shows zeros and prompts to add', async ({ server, openApp }) => {
   const app = await openApp();
 
-  await signInWithCode(app, server, `${randomUUID()}@example.com`);
+  await verifyEmailAddress(app, server, `${randomUUID()}@example.com`);
   await app.fillFields({ 店名: '丰收农资' });
   await app.tapButton('创建店铺');
 

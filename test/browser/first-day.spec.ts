@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { signInWithCode } from '../support/sign-in.ts';
+import { verifyEmailAddress } from '../support/sign-in.ts';
 import { addLooseQuantity, addPacks, chooseCustomer, openBill, tapGoods } from '../support/till.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -25,7 +25,7 @@ test('a new shop buys, sells on credit, works offline and shares its books', asy
   const app = await openApp(undefined, { hasServiceWorker: true });
 
   await test.step('sign in and create the shop', async () => {
-    await signInWithCode(app, server, contact);
+    await verifyEmailAddress(app, server, contact);
     await app.fillFields({ 店名: '丰收农资' });
     await app.tapButton('创建店铺');
     await app.expectFigures({ 销售额: '¥0.00' });
@@ -85,7 +85,7 @@ test('a new shop buys, sells on credit, works offline and shares its books', asy
   });
 
   const secondApp = await openApp();
-  await signInWithCode(secondApp, server, contact);
+  await verifyEmailAddress(secondApp, server, contact);
   await expect(secondApp.getButton(/客户欠款.*¥310.00/)).toBeVisible();
 
   await test.step('sell and restart the app while the server is stopped', async () => {

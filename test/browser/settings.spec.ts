@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { verifyEmailAddress } from '../support/sign-in.ts';
 import { expect, test } from './fixtures.ts';
 
 test('the owner renames the shop', async ({ owner, openApp }) => {
@@ -29,8 +30,16 @@ test('a user in two shops switches between them', async ({ owner, openApp }) => 
   const app = await openApp(owner, { path: '/settings' });
   await app.tapButton('切换或添加店铺');
   await app.tapButton(/丰收农资/);
-
   await expect(app.getControl('heading', '丰收农资')).toBeVisible();
+
+  await test.step('going back from the list keeps the shop', async () => {
+    await app.tapTab('更多');
+    await app.tapButton('设置');
+    await app.tapButton('切换或添加店铺');
+    await expect(app.getButton(/丰收农资 当前/)).toBeVisible();
+    await app.tapButton('返回');
+    await expect(app.getControl('heading', '丰收农资')).toBeVisible();
+  });
 });
 
 test('a lost device is signed out from another', async ({ server, owner, openApp }) => {
@@ -41,18 +50,14 @@ test('a lost device is signed out from another', async ({ server, owner, openApp
 
   await expect(app.getButton('退出该设备')).toBeHidden();
   await lostApp.openPath('/');
-  await expect(lostApp.getField('手机号或邮箱')).toBeVisible();
+  await expect(lostApp.getButton('获取验证码')).toBeVisible();
 });
 
 test('a user changes their e-mail address', async ({ server, owner, openApp }) => {
   const contact = `${randomUUID()}@example.com`;
   const app = await openApp(owner, { path: '/settings/account' });
   await app.tapButton(/邮箱/);
-  await app.fillFields({ 手机号或邮箱: contact });
-  await app.tapButton('获取验证码');
-  await expect(app.getField('6 位验证码')).toBeVisible();
-  await app.fillFields({ '6 位验证码': server.codes.get(contact) });
-  await app.tapButton('保存');
+  await verifyEmailAddress(app, server, contact);
 
   await expect(app.getButton(`邮箱 ${contact}`)).toBeVisible();
 });
@@ -62,6 +67,6 @@ test('signing out revokes the session on the server', async ({ owner, openApp })
   await app.tapButton('退出登录');
   await app.tapButton('退出登录');
 
-  await expect(app.getField('手机号或邮箱')).toBeVisible();
+  await expect(app.getButton('获取验证码')).toBeVisible();
   await expect.poll(() => owner.request('/shops').catch((error) => error.status)).toBe(401);
 });

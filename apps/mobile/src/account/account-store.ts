@@ -12,6 +12,8 @@ interface ShopsState {
   /** The user's shops, as last fetched. */
   shops: ShopSummary[];
   currentShopId?: string;
+  /** The shop to which the list of shops goes back. */
+  previousShopId?: string;
 }
 
 export const useShopsStore = create<ShopsState>()(

@@ -27,7 +27,7 @@ export function signOut(): void {
   // Offline, the server keeps listing this device, but its tokens are erased here all the same.
   signOutDevice('current').catch(noop);
   replaceSession(undefined);
-  useShopsStore.setState({ shops: [], currentShopId: undefined });
+  useShopsStore.setState({ shops: [] }, true);
 }
 
 export async function createShop(name: string): Promise<void> {
@@ -54,7 +54,10 @@ export async function refreshShops(): Promise<void> {
 
 /** Leads to the screen that lists the user's shops. */
 export function deselectShop(): void {
-  useShopsStore.setState({ currentShopId: undefined });
+  useShopsStore.setState(({ currentShopId }) => ({
+    currentShopId: undefined,
+    previousShopId: currentShopId,
+  }));
 }
 
 export function fetchAccount(): Promise<Account> {

@@ -16,6 +16,7 @@ type BoundProps<Props, Inputs extends FieldValues, Output> = Binding<Inputs, Out
 export function FormTextField<Inputs extends FieldValues, Output>({
   control,
   name,
+  onChangeText,
   ...props
 }: BoundProps<TextFieldProps, Inputs, Output>) {
   const {
@@ -27,7 +28,10 @@ export function FormTextField<Inputs extends FieldValues, Output>({
       {...props}
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={onBlur}
       error={fieldState.error?.message}
     />

@@ -9,5 +9,6 @@ export * from './use-change-form';
 export * from './use-discard-guard';
 export * from './use-inputs-listener';
 export * from './use-request';
+export * from './use-request-form';
 export * from './use-single-flight';
 export * from './use-validated-form';

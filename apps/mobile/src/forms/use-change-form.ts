@@ -1,5 +1,6 @@
 import type { ChangeInput } from '@books/ledger';
 import { t } from '@lingui/core/macro';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { AnyObjectSchema, InferType } from 'yup';
@@ -36,6 +37,7 @@ export function useChangeForm<Inputs extends FieldValues, Schema extends AnyObje
   const { saveChanges, error } = useSaveChanges();
   const liftGuard = useDiscardGuard(form.formState.isDirty);
   const [newId, setNewId] = useState(createId);
+  const [emptiedValues, setEmptiedValues] = useState<Inputs>();
 
   const saveForm = useSingleFlight((afterSave: () => void) =>
     form.handleSubmit(async (values) => {
@@ -44,17 +46,22 @@ export function useChangeForm<Inputs extends FieldValues, Schema extends AnyObje
     })(),
   );
 
-  const submit = () =>
-    saveForm(() => {
+  async function submit(): Promise<void> {
+    // The last record of a series is already saved, so its empty successor is not an error.
+    if (isEqual(form.getValues(), emptiedValues)) return goBack();
+    await saveForm(() => {
       liftGuard();
       onSaved(newId);
     });
+  }
 
   /** Saves, then empties the form except for `keptValues`. */
   const submitAndAddAnother = (keptValues: Partial<Inputs> = {}) =>
     saveForm(() => {
+      const values = { ...defaultValues, ...keptValues };
       setNewId(createId());
-      form.reset({ ...defaultValues, ...keptValues });
+      setEmptiedValues(values);
+      form.reset(values);
       showToast(t`Saved`);
     });
 

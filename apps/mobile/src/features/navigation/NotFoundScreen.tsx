@@ -1,10 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { EmptyState, Screen } from '@/ui';
+import { router } from 'expo-router';
+import { Button, EmptyState, Screen } from '@/ui';
 
 export function NotFoundScreen() {
   const { t } = useLingui();
   return (
-    <Screen title={t`Not found`}>
+    <Screen
+      title={t`Not found`}
+      footer={<Button label={t`Back to Home`} onPress={() => router.dismissTo('/')} />}
+    >
       <EmptyState
         icon="file-search-outline"
         title={t`Nothing here`}

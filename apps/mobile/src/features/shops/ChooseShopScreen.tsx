@@ -3,19 +3,11 @@ import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState } from 'react';
 import { useShopsStore } from '@/account/account-store';
 import { refreshShops, selectShop, signOut } from '@/account/actions';
-import {
-  Button,
-  Card,
-  CenteredScreen,
-  EmptyState,
-  ListRow,
-  Monogram,
-  RowCard,
-  Section,
-  SegmentedChoice,
-} from '@/ui';
+import { Badge, Card, ListRow, Monogram, RowCard, Section, SegmentedChoice } from '@/ui';
+import { WelcomeScreen } from '../sign-in/WelcomeScreen';
 import { CreateShopForm } from './CreateShopForm';
 import { JoinShopForm } from './JoinShopForm';
+import { SignedInAccount } from './SignedInAccount';
 
 /** After any other error, such as being offline, the cached list of shops stays. */
 function signOutIfRevoked(error: unknown): void {
@@ -24,24 +16,23 @@ function signOutIfRevoked(error: unknown): void {
 
 export function ChooseShopScreen() {
   const { t } = useLingui();
-  const shops = useShopsStore((state) => state.shops);
-  const [mode, setMode] = useState('create');
+  const { shops, previousShopId } = useShopsStore();
   useEffect(() => void refreshShops().catch(signOutIfRevoked), []);
-
-  const modes = [
-    { value: 'create', label: t`I own a shop` },
-    { value: 'join', label: t`I have an invite` },
-  ];
+  const hasShops = shops.length > 0;
+  const previousShop = shops.find(({ id }) => id === previousShopId);
   return (
-    <CenteredScreen>
-      {shops.length === 0 ? (
-        <EmptyState
-          icon="storefront-outline"
-          title={t`Open your shop’s books`}
-          message={t`An owner creates the shop. Staff join with the owner’s invite code.`}
-        />
-      ) : (
-        <Section title={t`Your shops`}>
+    <WelcomeScreen
+      title={hasShops ? t`Your shops` : t`Open your shop’s books`}
+      message={
+        hasShops
+          ? t`Each shop has its own books.`
+          : t`Owners create a shop, and staff join it by invite.`
+      }
+      isCompact={hasShops}
+      onBack={previousShop && (() => selectShop(previousShop))}
+    >
+      {hasShops && (
+        <>
           <RowCard>
             {shops.map((shop) => (
               <ListRow
@@ -49,22 +40,31 @@ export function ChooseShopScreen() {
                 title={shop.name}
                 subtitle={shop.role === 'owner' ? t`Owner` : t`Staff member`}
                 leading={<Monogram name={shop.name} />}
+                badges={shop === previousShop && <Badge label={t`In use`} />}
                 onPress={() => selectShop(shop)}
               />
             ))}
           </RowCard>
-        </Section>
+          <Section title={t`Add another shop`} />
+        </>
       )}
-      <Card gap="lg">
-        <SegmentedChoice
-          label={t`Create or join`}
-          options={modes}
-          value={mode}
-          onChange={setMode}
-        />
-        {mode === 'create' ? <CreateShopForm /> : <JoinShopForm />}
-      </Card>
-      <Button variant="plain" label={t`Sign out`} onPress={signOut} />
-    </CenteredScreen>
+      <NewShopCard />
+      <SignedInAccount hasShops={hasShops} />
+    </WelcomeScreen>
+  );
+}
+
+function NewShopCard() {
+  const { t } = useLingui();
+  const [mode, setMode] = useState('create');
+  const modes = [
+    { value: 'create', label: t`I own a shop` },
+    { value: 'join', label: t`I have an invite` },
+  ];
+  return (
+    <Card>
+      <SegmentedChoice label={t`Create or join`} options={modes} value={mode} onChange={setMode} />
+      {mode === 'create' ? <CreateShopForm /> : <JoinShopForm />}
+    </Card>
   );
 }

@@ -1,37 +1,40 @@
 import { useLingui } from '@lingui/react/macro';
-import { Image } from 'react-native';
 import { signIn } from '@/account/actions';
 import { LANGUAGE_NAMES, usePreferences } from '@/preferences';
-import { Button, Card, CenteredScreen, Column, Text } from '@/ui';
-import appIcon from '../../../assets/icon.png';
+import { Button, Card, Row } from '@/ui';
 import { ContactVerification } from './ContactVerification';
+import { WelcomeScreen } from './WelcomeScreen';
 
 export function SignInScreen() {
   const { t, i18n } = useLingui();
+  const isLargeType = usePreferences((preferences) => preferences.isLargeType);
   const otherLanguage = i18n.locale === 'zh' ? 'en' : 'zh';
   return (
-    <CenteredScreen>
-      <Column align="center" gap="sm" padding="lg">
-        <Image aria-hidden source={appIcon} style={{ width: 88, height: 88, borderRadius: 22 }} />
-        <Text role="heading" variant="figure" align="center">{t`Farm Supply Books`}</Text>
-        <Text
-          tone="muted"
-          align="center"
-        >{t`Sales, stock and debts, with or without a signal`}</Text>
-      </Column>
-      <Card gap="lg">
+    <WelcomeScreen
+      title={t`Farm Supply Books`}
+      message={t`Sales, stock and debts, with or without a signal`}
+    >
+      <Card>
         <ContactVerification
-          hint={t`A new number or address gets an account by itself.`}
+          hint={t`Your first sign-in creates your account.`}
           submitLabel={t`Sign in`}
           onSubmit={signIn}
         />
       </Card>
-      <Button
-        variant="plain"
-        icon="translate"
-        label={LANGUAGE_NAMES[otherLanguage]}
-        onPress={() => usePreferences.setState({ language: otherLanguage })}
-      />
-    </CenteredScreen>
+      <Row justify="center" gap="xs" wrap>
+        <Button
+          variant="plain"
+          icon="format-size"
+          label={isLargeType ? t`Standard type` : t`Large type`}
+          onPress={() => usePreferences.setState({ isLargeType: !isLargeType })}
+        />
+        <Button
+          variant="plain"
+          icon="translate"
+          label={LANGUAGE_NAMES[otherLanguage]}
+          onPress={() => usePreferences.setState({ language: otherLanguage })}
+        />
+      </Row>
+    </WelcomeScreen>
   );
 }
