@@ -62,7 +62,7 @@ test('4. Loose sale blocked: the loose unit is not offered when it is off', asyn
   const app = await openApp(owner, TILL_OPTIONS);
 
   await expect(getGoodsRow(app, '复合肥')).toBeVisible();
-  await expect(app.getButton('拆零')).toHaveCount(0);
+  await expect(app.getButton(/^拆零/)).toHaveCount(0);
 
   await tapGoods(app, '复合肥');
   await openLine(app, '复合肥');

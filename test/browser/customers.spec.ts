@@ -69,7 +69,7 @@ test('a merge joins two ledgers, and its void parts them', async ({ owner, openA
   await app.tapButton('合并');
   await expect(app.getButton(/\+¥50.00 余额 ¥250.00 复合肥 1袋/)).toBeVisible();
   await app.tapOption('购买记录');
-  await expect(app.getButton(/复合肥 1袋.*赊/)).toHaveCount(2);
+  await expect(app.getButton(/赊.*复合肥 1袋/)).toHaveCount(2);
 
   await app.tapButton('更多');
   await app.tapButton('已并入：老甲');

@@ -35,7 +35,8 @@ test('a receipt prints as text on the paper that the device remembers', async ({
   openApp,
 }) => {
   const app = await openReceipt(owner, openApp);
-  await app.tapOption('80 mm');
+  await app.tapButton(/^打印纸/);
+  await app.tapButton(/^80 mm/);
   await app.page.addInitScript(() =>
     addEventListener('beforeprint', () => (top.printedUrl = location.href)),
   );

@@ -93,6 +93,18 @@ test('on a PC, sales are made with the keyboard alone', async ({ owner, openApp 
   });
 });
 
+test('the arrow keys keep the highlighted product in view', async ({ owner, openApp }) => {
+  const names = Array.from({ length: 20 }, (_, index) => `商品${index + 10}`);
+  await owner.saveInputs(...names.map((name) => buildProduct({ name })));
+  const app = await openApp(owner, { ...TILL_OPTIONS, viewport: DESKTOP_VIEWPORT });
+  await expect(getGoodsRow(app, names[0])).toBeVisible();
+
+  for (const name of names) {
+    await app.page.keyboard.press('ArrowDown');
+    await expect(getGoodsRow(app, name)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('the camera and a keyboard-type scanner each add a pack', async ({ owner, openApp }, {
   outputDir,
 }) => {

@@ -24,7 +24,7 @@ test('staff without editPrice get promotion prices and only the allowed round-of
     buildPromotion(product, toFen(70.5), getRelativeDate(1)),
   );
   const app = await openApp(await server.createStaff(owner, {}), TILL_OPTIONS);
-  await expect(getGoodsRow(app, '复合肥')).toContainText('促销¥70.50/袋');
+  await expect(getGoodsRow(app, '复合肥')).toContainText('¥70.50/袋促销');
   await tapGoods(app, '复合肥');
   await openLine(app, '复合肥');
   await app.expectFigures({ 单价: '¥70.50/袋' });

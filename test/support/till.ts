@@ -42,7 +42,7 @@ export async function addPacks(app, name, packCount) {
 
 /** Adds a loose quantity of the first product that is sold loose. */
 export async function addLooseQuantity(app, quantity) {
-  await app.tapButton('拆零');
+  await app.tapButton(/^拆零/);
   await app.fillFields({ 数量: quantity });
   await app.tapButton('完成');
 }

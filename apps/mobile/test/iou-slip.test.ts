@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { buildIouSlip, formatMoneyInCapitals } from '@/features/statements/iou-slip';
+import { formatMoneyInCapitals } from '@/features/printing/capital-numerals';
+import { buildIouSlip } from '@/features/statements/iou-slip';
 import '../../../test/support/chinese-messages.ts';
 import { toFen } from '../../../test/support/units.ts';
 

@@ -67,8 +67,24 @@ test('a split payment shows both methods', async ({ shop }) => {
   const sale = await shop.sellOnCredit('2025-03-01', 80, { paid: toFen(80), secondPayment });
 
   expect(await loadTotals(shop, 'sales', sale)).toMatchObject({
-    付款方式: '现金 ¥50.00 + 微信 ¥30.00',
+    其中现金: '¥50.00',
+    其中微信: '¥30.00',
   });
+});
+
+test('a line at no charge is named as a gift', async ({ shop }) => {
+  const sale = await shop.sellOnCredit('2025-03-01', 0);
+
+  const { items } = await loadSlip(shop, 'sales', sale);
+
+  expect(items[0].name).toContain('赠品');
+});
+
+test('a sheet repeats the total in capital numerals, and a roll does not', async ({ shop }) => {
+  const slip = await loadSlip(shop, 'sales', await shop.sellOnCredit('2025-03-01', 305));
+
+  expect(renderSlip(slip, 'A5')).toContain('叁佰零伍元整');
+  expect(renderSlip(slip, '58mm')).not.toContain('叁佰零伍元整');
 });
 
 test.for([
@@ -107,7 +123,7 @@ test('a return shows the refund apart from what went to the account', async ({ s
 
   expect(await loadTotals(shop, 'saleReturns', saleReturn)).toMatchObject({
     退款: '¥30.00',
-    抵账: '¥50.00',
+    记到账上: '¥50.00',
     预存余额: '¥50.00',
   });
 });

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { memo, useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { Column, Divider } from './layout';
 import { RADIUS, SPACE } from './tokens';
@@ -20,6 +20,7 @@ export function usePageLimit(): { limit: number; onEndReached: (itemCount: numbe
 }
 
 interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'extraData'> {
+  ref?: Ref<FlashListRef<Item>>;
   /** Undefined while loading. */
   items: readonly Item[] | undefined;
   /** True while `items` are the results of the previous search. */
@@ -36,6 +37,7 @@ interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'extraData'> 
 }
 
 function UnmemoizedRecordList<Item>({
+  ref,
   items,
   getKey,
   renderItem,
@@ -69,6 +71,7 @@ function UnmemoizedRecordList<Item>({
 
   return (
     <FlashList
+      ref={ref}
       data={items}
       extraData={extraData}
       drawDistance={DRAW_DISTANCE}

@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 interface TileProps {
   icon: IconName;
   label: string;
-  /** Shares the row with as many tiles as fit, instead of taking one column of the grid. */
+  /** Takes a quarter of the row at any width. */
   isCompact?: boolean;
   onPress: () => void;
 }
@@ -22,7 +22,13 @@ export function Tile({ icon, label, isCompact, onPress }: TileProps) {
   return (
     <Touchable style={[styles.tile, isCompact ? styles.compact : column]} onPress={onPress}>
       <Monogram icon={icon} size={48} />
-      <Text align="center">{label}</Text>
+      <Text
+        variant={isCompact ? 'detail' : 'body'}
+        align="center"
+        style={isCompact && styles.compactLabel}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -41,5 +47,7 @@ const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
   third: { width: '33.3%', paddingHorizontal: 2 },
   sixth: { width: '16.6%' },
-  compact: { flexGrow: 1, paddingHorizontal: 6 },
+  compact: { width: '25%' },
+  // With large type, a long word overhangs its column instead of breaking.
+  compactLabel: { marginHorizontal: -SPACE.sm },
 });

@@ -1,3 +1,4 @@
+export * from './ActionButton';
 export * from './Badge';
 export * from './Button';
 export * from './Card';

@@ -98,9 +98,9 @@ function OrderChoice(props: { value: DebtorOrder; onChange: (order: DebtorOrder)
       {...props}
       label={t`Sort by`}
       options={[
-        { value: 'amount', label: t({ context: 'sort order', message: 'Sum' }) },
-        { value: 'age', label: t({ context: 'sort order', message: 'Age' }) },
-        { value: 'dueDate', label: t({ context: 'sort order', message: 'Due' }) },
+        { value: 'amount', label: t({ context: 'sort order', message: 'Largest' }) },
+        { value: 'age', label: t({ context: 'sort order', message: 'Oldest' }) },
+        { value: 'dueDate', label: t({ context: 'sort order', message: 'Due first' }) },
         { value: 'village', label: t({ context: 'sort order', message: 'Village' }) },
       ]}
     />

@@ -1,4 +1,5 @@
 import type { Debtor } from '@books/replica/queries/debtors';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useShop } from '@/shop';
 import { Badge } from '@/ui';
@@ -19,7 +20,14 @@ function AgeBadge({ owingSince }: { owingSince: number }) {
   const { shop, getToday } = useShop();
   const dayCount = countDaysOwing(owingSince, getToday(), shop.utcOffsetMinutes);
   return (
-    <Badge tone="muted" label={dayCount > 0 ? t`Owing ${dayCount} d` : t`Owing since today`} />
+    <Badge
+      tone="muted"
+      label={
+        dayCount > 0
+          ? plural(dayCount, { one: 'Owing # day', other: 'Owing # days' })
+          : t`Owing since today`
+      }
+    />
   );
 }
 
@@ -27,7 +35,7 @@ function DueDateBadge({ dueDate }: { dueDate: string }) {
   const { t } = useLingui();
   const isOverdue = dueDate < useShop().getToday();
   return isOverdue ? (
-    <Badge tone="debt" label={t`Overdue: ${dueDate}`} />
+    <Badge tone="debt" label={t`Was due ${dueDate}`} />
   ) : (
     <Badge tone="muted" label={t`Due ${dueDate}`} />
   );

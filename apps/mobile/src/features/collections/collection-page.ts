@@ -13,15 +13,7 @@ import type { SlipContext } from '../statements/slip-context';
 export function buildCollectionPage(debtors: Debtor[], context: SlipContext): Page {
   const { shop, today } = context;
   const title = t`Collection list`;
-  const headings = [
-    t`Village`,
-    t`Name`,
-    t`Phone`,
-    t`Owing since`,
-    t`Due date`,
-    t`Amount owed`,
-    t`Amount received`,
-  ];
+  const headings = [t`Village`, t`Name`, t`Phone`, t`Owing since`, t`Due date`];
   const total = sumBy(debtors, ({ customer }) => customer.balance);
   const body = html`<h1>${title}</h1>
     <p class="center">${joinDetails(shop.name, today)}</p>
@@ -29,6 +21,8 @@ export function buildCollectionPage(debtors: Debtor[], context: SlipContext): Pa
       <thead>
         <tr>
           ${headings.map((heading) => html`<th>${heading}</th>`)}
+          <th class="number">${t`Owes`}</th>
+          <th class="number" style="width: 7em">${t`Amount received`}</th>
         </tr>
       </thead>
       <tbody>
@@ -36,11 +30,11 @@ export function buildCollectionPage(debtors: Debtor[], context: SlipContext): Pa
         <tr>
           <th colspan="5">${t`Total`}</th>
           <th class="number">${formatMoney(total)}</th>
-          <td style="width: 5em"></td>
+          <td></td>
         </tr>
       </tbody>
     </table>
-    ${listFootnotes(context).map((footnote) => html`<p>${footnote}</p>`)}`;
+    <p class="center">${joinDetails(...listFootnotes(context))}</p>`;
   return { title: `${title} ${today}`, body, paper: 'A4' };
 }
 

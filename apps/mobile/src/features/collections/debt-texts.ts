@@ -1,11 +1,15 @@
 import { countDays, formatMoney, getShopDate } from '@books/ledger';
 import type { Visible } from '@books/ledger';
 import type { Debtor } from '@books/replica/queries/debtors';
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { compact } from 'es-toolkit';
 
 export function getVillageLabel(village: string | undefined): string {
   return village || t`No village`;
+}
+
+export function getDebtTotalLabel(debtorCount: number): string {
+  return plural(debtorCount, { one: '# customer owes', other: '# customers owe' });
 }
 
 export function countDaysOwing(

@@ -6,31 +6,77 @@ import { useArchiving } from '@/forms';
 import { useShop, useShopQuery } from '@/shop';
 import { goBack, ListRow, Notice, RowCard, Sheet } from '@/ui';
 import { getDocumentHref } from '../documents/document-links';
+import { getBalanceChangeName } from '../documents/ledger-descriptions';
 
-/** A customer's rare actions. */
-export function CustomerActionsSheet({
-  customer,
-  onClose,
-}: {
+const ADJUSTMENTS = [
+  { kind: 'writeOff', icon: 'cash-minus' },
+  { kind: 'surcharge', icon: 'cash-plus' },
+  { kind: 'opening', icon: 'notebook-outline' },
+] as const;
+
+interface CustomerActionsProps {
   customer: Customer;
   onClose: () => void;
-}) {
+}
+
+/** A customer's rare actions. */
+export function CustomerActionsSheet({ customer, onClose }: CustomerActionsProps) {
   const { t } = useLingui();
   const { hasPermission, canMakeChange } = useShop();
-  const { removeRecord, restoreRecord, error } = useArchiving('customer', customer.id);
-  const { id, balance, archived, hasDocuments } = customer;
+  const { id, balance } = customer;
   const mergedCustomers = useShopQuery(listMergedCustomers, id);
-  const isOwner = hasPermission('owner');
-  const removalLabel = hasDocuments ? t`Archive` : t`Delete`;
+  const adjustments = ADJUSTMENTS.filter(({ kind }) => kind !== 'writeOff' || balance > 0);
 
   function openScreen(href: string): void {
     onClose();
     router.push(href);
   }
 
-  function openAdjustmentForm(kind: string): void {
-    openScreen(`/customer-adjustments/new?customerId=${id}&kind=${kind}`);
-  }
+  return (
+    <Sheet title={customer.name} onClose={onClose}>
+      <RowCard>
+        <ListRow
+          icon="piggy-bank-outline"
+          title={t`Take a prepayment`}
+          onPress={() => openScreen(`/repayments/new?customerId=${id}&kind=prepayment`)}
+        />
+        {hasPermission('owner') &&
+          adjustments.map(({ kind, icon }) => (
+            <ListRow
+              key={kind}
+              icon={icon}
+              title={getBalanceChangeName(kind)}
+              onPress={() => openScreen(`/customer-adjustments/new?customerId=${id}&kind=${kind}`)}
+            />
+          ))}
+        {canMakeChange('customerMerge.post') && (
+          <ListRow
+            icon="call-merge"
+            title={t`Merge a duplicate`}
+            onPress={() => openScreen(`/customer-merges/new?customerId=${id}`)}
+          />
+        )}
+        {mergedCustomers?.map(({ mergeId, name }) => (
+          <ListRow
+            key={mergeId}
+            icon="account-check-outline"
+            title={t`Merged in: ${name}`}
+            onPress={() => openScreen(getDocumentHref('customerMerges', mergeId))}
+          />
+        ))}
+      </RowCard>
+      {canMakeChange('customer.remove') && <ArchivingCard customer={customer} onClose={onClose} />}
+    </Sheet>
+  );
+}
+
+function ArchivingCard({
+  customer: { id, archived, hasDocuments },
+  onClose,
+}: CustomerActionsProps) {
+  const { t } = useLingui();
+  const { removeRecord, restoreRecord, error } = useArchiving('customer', id);
+  const removalLabel = hasDocuments ? t`Archive` : t`Delete`;
 
   async function removeCustomer(): Promise<void> {
     const isRemoved = await removeRecord({
@@ -50,62 +96,20 @@ export function CustomerActionsSheet({
   }
 
   return (
-    <Sheet title={customer.name} onClose={onClose}>
+    <>
       <Notice message={error} />
       <RowCard>
-        <ListRow
-          icon="piggy-bank-outline"
-          title={t`Take a prepayment`}
-          onPress={() => openScreen(`/repayments/new?customerId=${id}&kind=prepayment`)}
-        />
-        {isOwner && balance > 0 && (
+        {archived ? (
+          <ListRow icon="archive-arrow-up-outline" title={t`Restore`} onPress={restoreCustomer} />
+        ) : (
           <ListRow
-            icon="cash-minus"
-            title={t`Debt write-off`}
-            onPress={() => openAdjustmentForm('writeOff')}
+            icon={hasDocuments ? 'archive-outline' : 'delete-outline'}
+            tone="danger"
+            title={removalLabel}
+            onPress={removeCustomer}
           />
         )}
-        {isOwner && (
-          <ListRow
-            icon="cash-plus"
-            title={t`Surcharge`}
-            onPress={() => openAdjustmentForm('surcharge')}
-          />
-        )}
-        {isOwner && (
-          <ListRow
-            icon="notebook-outline"
-            title={t`Opening entry`}
-            onPress={() => openAdjustmentForm('opening')}
-          />
-        )}
-        {canMakeChange('customerMerge.post') && (
-          <ListRow
-            icon="call-merge"
-            title={t`Merge a duplicate`}
-            onPress={() => openScreen(`/customer-merges/new?customerId=${id}`)}
-          />
-        )}
-        {mergedCustomers?.map(({ mergeId, name }) => (
-          <ListRow
-            key={mergeId}
-            icon="account-check-outline"
-            title={t`Merged in: ${name}`}
-            onPress={() => openScreen(getDocumentHref('customerMerges', mergeId))}
-          />
-        ))}
-        {canMakeChange('customer.remove') &&
-          (archived ? (
-            <ListRow icon="archive-arrow-up-outline" title={t`Restore`} onPress={restoreCustomer} />
-          ) : (
-            <ListRow
-              icon={hasDocuments ? 'archive-outline' : 'delete-outline'}
-              tone="danger"
-              title={removalLabel}
-              onPress={removeCustomer}
-            />
-          ))}
       </RowCard>
-    </Sheet>
+    </>
   );
 }

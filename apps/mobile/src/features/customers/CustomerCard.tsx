@@ -1,25 +1,15 @@
 import { formatMoney } from '@books/ledger';
 import type { Customer } from '@books/replica/queries/customers';
 import { listDebtors } from '@books/replica/queries/debtors';
+import type { Debtor } from '@books/replica/queries/debtors';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery } from '@/shop';
-import {
-  Badge,
-  Card,
-  Column,
-  Divider,
-  Icon,
-  Money,
-  Row,
-  Stat,
-  Text,
-  TOUCH_SIZE,
-  Touchable,
-} from '@/ui';
-import type { IconName } from '@/ui';
+import { ActionButton, Badge, Card, Divider, Money, Row, Stat, Text } from '@/ui';
 import { DebtBadges } from '../collections/DebtBadges';
+import { ReminderSheet } from '../collections/ReminderSheet';
 import { CallButton } from './CallButton';
 import { getBalanceLabel } from './CustomerRow';
 
@@ -33,19 +23,15 @@ export function CustomerCard({ customer }: { customer: Customer }) {
         <Stat label={getBalanceLabel(balance)}>
           <Money fen={Math.abs(balance)} variant="display" tone={balance > 0 ? 'debt' : 'accent'} />
         </Stat>
-      </Row>
-      <Row>
-        <Column gap="xs" fill>
-          <Row gap="xs" wrap>
-            {debtor && <DebtBadges debtor={debtor} />}
-            <AccountBadges customer={customer} />
-          </Row>
-          {contact ? <Text tone="muted">{contact}</Text> : null}
-        </Column>
         <CallButton name={name} phone={phone} />
       </Row>
+      <Row gap="sm" wrap>
+        {contact ? <Text tone="muted">{contact}</Text> : null}
+        {debtor && <DebtBadges debtor={debtor} />}
+        <AccountBadges customer={customer} />
+      </Row>
       <Divider />
-      <Shortcuts customer={customer} />
+      <AccountActions customer={customer} debtor={debtor} />
     </Card>
   );
 }
@@ -66,43 +52,49 @@ function AccountBadges({ customer: { archived, balance, creditLimit } }: { custo
   );
 }
 
-function Shortcuts({ customer: { id, balance } }: { customer: Customer }) {
+function AccountActions({ customer, debtor }: { customer: Customer; debtor: Debtor | undefined }) {
   const { t } = useLingui();
   const { canMakeChange } = useShop();
+  const [isReminderOpen, setIsReminderOpen] = useState(false);
+  const { id, balance } = customer;
   return (
-    <Row gap="none" align="flex-start">
-      <Shortcut
+    <Row gap="none" wrap>
+      <ActionButton
         icon="file-document-outline"
         label={t`Statement`}
-        href={`/statements?customerId=${id}`}
+        onPress={() => router.push(`/statements?customerId=${id}`)}
       />
-      {balance > 0 && <Shortcut icon="file-sign" label={t`IOU`} href={`/ious?customerId=${id}`} />}
+      {balance > 0 && (
+        <>
+          <ActionButton
+            icon="file-sign"
+            label={t`IOU`}
+            onPress={() => router.push(`/ious?customerId=${id}`)}
+          />
+          <ActionButton
+            icon="message-text-outline"
+            label={t`Remind`}
+            onPress={() => setIsReminderOpen(true)}
+          />
+        </>
+      )}
       {balance < 0 && canMakeChange('customerAdjustment.post') && (
-        <Shortcut
+        <ActionButton
           icon="cash-refund"
           label={t`Pay back`}
-          href={`/customer-adjustments/new?customerId=${id}&kind=refund`}
+          onPress={() => router.push(`/customer-adjustments/new?customerId=${id}&kind=refund`)}
         />
       )}
       {canMakeChange('saleReturn.post') && (
-        <Shortcut
+        <ActionButton
           icon="keyboard-return"
           label={t`Return`}
-          href={`/sale-returns/new?customerId=${id}`}
+          onPress={() => router.push(`/sale-returns/new?customerId=${id}`)}
         />
       )}
+      {isReminderOpen && debtor && (
+        <ReminderSheet debtor={debtor} onClose={() => setIsReminderOpen(false)} />
+      )}
     </Row>
-  );
-}
-
-function Shortcut({ icon, label, href }: { icon: IconName; label: string; href: string }) {
-  return (
-    <Touchable
-      onPress={() => router.push(href)}
-      style={{ flex: 1, minHeight: TOUCH_SIZE, alignItems: 'center' }}
-    >
-      <Icon name={icon} tone="accent" size={26} />
-      <Text align="center">{label}</Text>
-    </Touchable>
   );
 }

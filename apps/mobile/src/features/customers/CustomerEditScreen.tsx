@@ -1,26 +1,15 @@
-import type { ChangeInput } from '@books/ledger';
 import type { Customer } from '@books/replica/queries/customers';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import type { InferType } from 'yup';
-import {
-  FormChipChoice,
-  FormDateField,
-  FormScreen,
-  FormTextField,
-  pickChangedFields,
-  useChangeForm,
-} from '@/forms';
-import { createId } from '@/platform/create-id';
+import { FormChipChoice, FormDateField, FormScreen, FormTextField } from '@/forms';
 import { useRecord, useShop } from '@/shop';
 import { Card, Section } from '@/ui';
-import { useDocumentDate } from '../documents/use-document-date';
+import { listOpeningSideOptions } from '../documents/opening-balance';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { ContactFields } from './ContactFields';
-import { buildCustomerFields, createCustomerInputs, customerSchema } from './customer-form';
 import { getDueDateFieldProps } from './due-dates';
-import { listOpeningSideOptions, signOpeningAmount } from '../documents/opening-balance';
+import { useCustomerForm } from './use-customer-form';
 
 export function CustomerEditScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -33,34 +22,8 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
   const { t } = useLingui();
   const { hasPermission } = useShop();
   const [original] = useState(customer);
-  const { defaultDate: today, dateInput, getDocumentTime } = useDocumentDate();
-
-  function buildChanges(values: InferType<typeof customerSchema>, newId: string): ChangeInput[] {
-    const customerId = original?.id ?? newId;
-    const fields = pickChangedFields(buildCustomerFields(values), original);
-    const customerChange: ChangeInput = {
-      type: 'customer.save',
-      data: { id: customerId, ...fields },
-    };
-    if (!values.openingAmount) return [customerChange];
-    const amount = signOpeningAmount(values.openingAmount, values.openingSide);
-    const at = getDocumentTime(values.openingDate);
-    const data = { id: createId(), customerId, kind: 'opening', amount, at } as const;
-    return [customerChange, { type: 'customerAdjustment.post', data }];
-  }
-
-  const defaultValues = createCustomerInputs(original, today);
-  const schema = customerSchema.shape({ openingDate: dateInput });
-  const form = useChangeForm({ schema, defaultValues, buildChanges });
+  const { form, today, addAnother } = useCustomerForm(original);
   const { control } = form;
-
-  /** A paper book is copied out village by village, so the next customer starts with the same one. */
-  async function addAnother(): Promise<void> {
-    const { village, openingDate } = form.getValues();
-    await form.submitAndAddAnother({ village, openingDate });
-    if (form.getValues('name') === '') form.setFocus('name');
-  }
-
   return (
     <FormScreen
       title={original ? t`Edit customer` : t`Add customer`}

@@ -32,3 +32,12 @@ export function CustomerRow({ customer, onPress }: { customer: Customer; onPress
     </ListRow>
   );
 }
+
+export function WalkInRow() {
+  return (
+    <ListRow
+      title={t`Walk-in`}
+      leading={<Monogram icon="account-outline" tone="muted" isRound />}
+    />
+  );
+}

@@ -1,4 +1,4 @@
-import { formatMoney, getShopDate } from '@books/ledger';
+import { getShopDate } from '@books/ledger';
 import type { Visible } from '@books/ledger';
 import type { ProductsById } from '@books/replica/queries/documents';
 import { listCustomerSales } from '@books/replica/queries/sales';
@@ -6,9 +6,10 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useShop, useShopQuery } from '@/shop';
-import { EmptyState, ListRow, Money, RecordList, Text, usePageLimit } from '@/ui';
+import { EmptyState, ListRow, RecordList, usePageLimit } from '@/ui';
 import { getDocumentHref } from '../documents/document-links';
 import { VoidBadge } from '../documents/VoidBadge';
+import { SaleTotal } from '../sales/SaleTotal';
 import { summarizeGoods } from '../sales/summarize-goods';
 
 /** Everything that a customer bought. The ledger has only what they did not pay for at once. */
@@ -40,18 +41,15 @@ export function CustomerSales({
 }
 
 function CustomerSaleRow({ sale, products }: { sale: Visible<'sales'>; products: ProductsById }) {
-  const { t } = useLingui();
-  const isVoid = sale.status === 'void';
-  const owed = formatMoney(sale.total - sale.paid);
   return (
     <ListRow
-      title={summarizeGoods(sale.lines, products)}
-      subtitle={getShopDate(sale.at, useShop().shop.utcOffsetMinutes)}
+      title={getShopDate(sale.at, useShop().shop.utcOffsetMinutes)}
+      subtitle={sale.receiptNumber}
+      description={summarizeGoods(sale.lines, products)}
       badges={<VoidBadge document={sale} />}
       onPress={() => router.push(getDocumentHref('sales', sale.id))}
     >
-      <Money fen={sale.total} isStruckOut={isVoid} />
-      {sale.paid < sale.total && <Text variant="detail" tone="debt">{t`Credit ${owed}`}</Text>}
+      <SaleTotal sale={sale} />
     </ListRow>
   );
 }

@@ -1,4 +1,6 @@
 import { getCustomerTotals, listCustomers } from '@books/replica/queries/customers';
+import type { CustomerGroup } from '@books/replica/queries/customers';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -16,20 +18,22 @@ import {
   Stat,
   usePageLimit,
 } from '@/ui';
+import { getDebtTotalLabel } from '../collections/debt-texts';
 import { CustomerRow } from './CustomerRow';
 import { NoCustomers } from './NoCustomers';
+
+const GROUPS = [
+  { value: 'active', label: msg`All` },
+  { value: 'owing', label: msg`Owing` },
+  { value: 'inCredit', label: msg({ message: 'Prepaid', context: 'filter' }) },
+  { value: 'archived', label: msg`Archived` },
+] as const;
 
 export function CustomersScreen() {
   const { t } = useLingui();
   const { canMakeChange } = useShop();
   const { filter } = useLocalSearchParams<{ filter?: string }>();
-  const groups = [
-    { value: 'active', label: t`All` },
-    { value: 'owing', label: t`Owing` },
-    { value: 'inCredit', label: t`With prepayment` },
-    { value: 'archived', label: t`Archived` },
-  ] as const;
-  const group = groups.find(({ value }) => value === filter)?.value ?? 'active';
+  const group = GROUPS.find(({ value }) => value === filter)?.value ?? 'active';
   const [search, setSearch] = useState('');
   const { limit, onEndReached } = usePageLimit();
   const { items: customers, isSearching } = useShopSearch(listCustomers, { search, group, limit });
@@ -53,17 +57,7 @@ export function CustomersScreen() {
             value={search}
             onChangeText={setSearch}
           />
-          <ChipScroller>
-            {groups.map(({ value, label }) => (
-              <Chip
-                key={value}
-                role="radio"
-                label={label}
-                isSelected={value === group}
-                onPress={() => router.setParams({ filter: value })}
-              />
-            ))}
-          </ChipScroller>
+          <GroupChoice group={group} />
         </>
       }
       footer={
@@ -94,6 +88,23 @@ export function CustomersScreen() {
   );
 }
 
+function GroupChoice({ group }: { group: CustomerGroup }) {
+  const { t } = useLingui();
+  return (
+    <ChipScroller>
+      {GROUPS.map(({ value, label }) => (
+        <Chip
+          key={value}
+          role="radio"
+          label={t(label)}
+          isSelected={value === group}
+          onPress={() => router.setParams({ filter: value })}
+        />
+      ))}
+    </ChipScroller>
+  );
+}
+
 function CustomerTotals() {
   const { t } = useLingui();
   const totals = useShopQuery(getCustomerTotals);
@@ -102,7 +113,7 @@ function CustomerTotals() {
   return (
     <Card>
       <Row wrap>
-        <Stat label={t`Total owed (${debtorCount})`}>
+        <Stat label={getDebtTotalLabel(debtorCount)}>
           <Money fen={debt} variant="heading" tone={debt > 0 ? 'debt' : 'text'} />
         </Stat>
         <Stat label={t`Prepaid in all`}>

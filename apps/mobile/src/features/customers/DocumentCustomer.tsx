@@ -1,7 +1,7 @@
 import { getCustomer } from '@books/replica/queries/customers';
 import { useShopQuery } from '@/shop';
 import { RowCard } from '@/ui';
-import { CustomerLink } from '../sales/CustomerLink';
+import { CustomerLink } from './CustomerLink';
 
 /** The customer of a document, with their present balance. */
 export function DocumentCustomer({ customerId }: { customerId: string }) {

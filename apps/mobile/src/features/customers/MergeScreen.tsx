@@ -6,6 +6,7 @@ import { DocumentScreen } from '../documents/DocumentScreen';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { DocumentCustomer } from './DocumentCustomer';
 import { describeCustomer } from './CustomerRow';
+import { MergeExplanation } from './MergeExplanation';
 
 export function MergeScreen() {
   const { t } = useLingui();
@@ -29,6 +30,7 @@ export function MergeScreen() {
           </RowCard>
         </Section>
       )}
+      {merge.status === 'posted' && <MergeExplanation />}
     </DocumentScreen>
   );
 }

@@ -5,12 +5,13 @@ import { useController } from 'react-hook-form';
 import { object, string } from 'yup';
 import { FormScreen, useChangeForm } from '@/forms';
 import { useRecord } from '@/shop';
-import { Card, DetailRow, Money, Section, Text } from '@/ui';
+import { Section } from '@/ui';
 import { showSavedDocument } from '../documents/show-saved-document';
+import { BalanceAfter } from '../repayments/BalanceAfter';
 import { CustomerField } from './CustomerField';
 import { CustomerFormLoader } from './CustomerFormLoader';
 import type { CustomerFormProps } from './CustomerFormLoader';
-import { getBalanceLabel } from './CustomerRow';
+import { MergeExplanation } from './MergeExplanation';
 import { useBalanceWithout } from './use-balance-without';
 
 export function NewMergeScreen() {
@@ -37,9 +38,13 @@ function MergeForm({ customer, onChangeCustomer, replaced }: CustomerFormProps<'
   const source = useUnmergedCustomer(field.value);
   const replacedSource = useUnmergedCustomer(replaced?.sourceId);
   const ownBalance = useBalanceWithout(customer, replaced?.sourceId, replacedSource?.balance ?? 0);
-  const mergedBalance = ownBalance + (source?.balance ?? 0);
   return (
-    <FormScreen title={t`Customer merge`} form={form} submitLabel={t`Merge`}>
+    <FormScreen
+      title={t`Customer merge`}
+      form={form}
+      submitLabel={t`Merge`}
+      summary={source && <BalanceAfter balance={ownBalance + source.balance} />}
+    >
       <Section title={t`Record to keep`}>
         <CustomerField
           customer={{ ...customer, balance: ownBalance }}
@@ -55,18 +60,7 @@ function MergeForm({ customer, onChangeCustomer, replaced }: CustomerFormProps<'
           onChange={field.onChange}
         />
       </Section>
-      {source && (
-        <Section title={t`After the merge`}>
-          <Card>
-            <DetailRow label={getBalanceLabel(mergedBalance)}>
-              <Money fen={Math.abs(mergedBalance)} variant="title" />
-            </DetailRow>
-            <Text variant="detail" tone="muted">
-              {t`Both ledgers show as one. No document is changed, and voiding the merge parts them again.`}
-            </Text>
-          </Card>
-        </Section>
-      )}
+      <MergeExplanation />
     </FormScreen>
   );
 }

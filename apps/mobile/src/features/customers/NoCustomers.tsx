@@ -1,5 +1,6 @@
 import type { CustomerGroup } from '@books/replica/queries/customers';
 import { useLingui } from '@lingui/react/macro';
+import { useShop } from '@/shop';
 import { EmptyState } from '@/ui';
 
 interface NoCustomersProps {
@@ -9,6 +10,7 @@ interface NoCustomersProps {
 
 export function NoCustomers({ isFiltered, group = 'active' }: NoCustomersProps) {
   const { t } = useLingui();
+  const canAdd = useShop().canMakeChange('customer.save');
   if (isFiltered) {
     return (
       <EmptyState
@@ -21,7 +23,9 @@ export function NoCustomers({ isFiltered, group = 'active' }: NoCustomersProps) 
   const texts = {
     active: {
       title: t`No customers yet`,
-      message: t`Add the farmers who buy on credit, to keep track of what they owe.`,
+      message: canAdd
+        ? t`Add the farmers who buy on credit, to keep track of what they owe.`
+        : t`Ask the owner to add the farmers who buy on credit.`,
     },
     owing: {
       title: t`Nobody owes anything`,

@@ -18,6 +18,7 @@ export function CounterActions() {
     <>
       <Row>
         <Button
+          fill
           variant="secondary"
           label={t({ message: 'Repayment', context: 'action' })}
           onPress={() => setIsPickerOpen(true)}

@@ -63,7 +63,8 @@ export function FirstDayGuide({
   const steps = STEPS.filter((step) => canMakeChange(step.changeType));
   const stepCount = steps.length;
   const doneCount = steps.filter((step) => progress[step.name]).length;
-  if (isDownloading || doneCount === stepCount) return null;
+  // A member who may only sell has nothing to set up.
+  if (isDownloading || stepCount === 1 || doneCount === stepCount) return null;
   return (
     <Section
       title={t`First steps ${doneCount}/${stepCount}`}

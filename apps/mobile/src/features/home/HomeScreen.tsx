@@ -44,14 +44,14 @@ export function HomeScreen() {
               onHide={() => setIsGuideHidden(() => true)}
             />
           )}
-          <QuickActions />
         </>
       )}
     </>
   );
-  const alerts = isLoaded && (
+  const tasks = isLoaded && (
     <>
       <DebtRow {...overview.customerTotals} />
+      <QuickActions />
       <MissingBuyersRow saleCount={overview.missingBuyerCount} />
       <ExpirySection {...overview} />
       <LowStockSection {...overview} />
@@ -70,10 +70,10 @@ export function HomeScreen() {
       <Row gap="lg" align="flex-start">
         <Column fill>
           {summary}
-          {!isWide && alerts}
+          {!isWide && tasks}
           {chart}
         </Column>
-        {isWide && <Column fill>{alerts}</Column>}
+        {isWide && <Column fill>{tasks}</Column>}
       </Row>
     </Screen>
   );

@@ -46,7 +46,7 @@ export function LowStockSection({ setupProgress, lowStockProducts, lowStockCount
   return (
     <Section
       title={t`Low stock`}
-      action={<Button variant="plain" label={t`See all ${lowStockCount}`} onPress={openAll} />}
+      action={<Button variant="plain" label={t`See all (${lowStockCount})`} onPress={openAll} />}
     >
       <RowCard>
         {lowStockProducts.map((product) => (

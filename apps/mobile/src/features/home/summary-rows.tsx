@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { ListRow, Monogram, RowCard } from '@/ui';
@@ -12,7 +13,10 @@ export function HeldChangesRow({ count }: { count: number }) {
       <ListRow
         leading={<Monogram icon="inbox-outline" tone="debt" />}
         tone="debt"
-        title={t`Waiting for your review: ${count}`}
+        title={plural(count, {
+          one: '# record needs your review',
+          other: '# records need your review',
+        })}
         subtitle={t`Not in the books until you accept them`}
         onPress={() => router.push('/held-changes')}
       />
@@ -26,10 +30,9 @@ export function MissingBuyersRow({ saleCount }: { saleCount: number }) {
   return (
     <RowCard>
       <ListRow
-        icon="account-alert-outline"
-        tone="debt"
-        title={t`Sales without buyer details: ${saleCount}`}
-        subtitle={t`Pesticide and seed, last 30 days`}
+        leading={<Monogram icon="account-alert-outline" tone="debt" />}
+        title={plural(saleCount, { one: '# sale lacks a buyer', other: '# sales lack a buyer' })}
+        subtitle={t`Pesticide and seed, 30 days`}
         onPress={() => router.push('/buyer-records')}
       />
     </RowCard>
@@ -38,13 +41,14 @@ export function MissingBuyersRow({ saleCount }: { saleCount: number }) {
 
 export function DebtRow({ debt, debtorCount }: { debt: number; debtorCount: number }) {
   const { t } = useLingui();
+  const debtors = plural(debtorCount, { one: '# customer', other: '# customers' });
   return (
     <RowCard>
       <FigureRow
-        title={t`Owed by customers`}
-        subtitle={debt > 0 ? t`Accounts: ${debtorCount}` : t`Nobody owes you`}
+        title={t({ message: 'Owed to you', context: 'by customers' })}
+        subtitle={debt > 0 ? debtors : t`Nobody owes you`}
         fen={debt}
-        variant="heading"
+        variant="title"
         tone={debt > 0 ? 'debt' : 'text'}
         onPress={() => router.navigate('/customers?filter=owing')}
       />

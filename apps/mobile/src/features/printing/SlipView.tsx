@@ -1,19 +1,36 @@
+import { plural } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import type { ComponentRef, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { usePreferences } from '@/preferences';
-import { Column, createTheme, LIGHT_COLORS, RADIUS, Row, SPACE, Text, ThemeContext } from '@/ui';
+import {
+  Column,
+  createTheme,
+  LIGHT_COLORS,
+  MAX_CONTENT_WIDTH,
+  Notice,
+  RADIUS,
+  Row,
+  SPACE,
+  Text,
+  ThemeContext,
+} from '@/ui';
 import type { ColorName } from '@/ui';
 import { listItemLines } from './slip';
-import type { Slip, SlipField, SlipItem } from './slip';
+import type { Slip, SlipField } from './slip';
 
-const MAX_WIDTH = 480;
+/** The picture of a longer slip would exhaust the memory of a cheap phone. */
+const MAX_VISIBLE_ITEMS = 80;
 const ZIGZAG_HEIGHT = 6;
 const ZIGZAG_SEGMENT = `l${ZIGZAG_HEIGHT},${ZIGZAG_HEIGHT} ${ZIGZAG_HEIGHT},-${ZIGZAG_HEIGHT}`;
-const ZIGZAG_PATH = `M0,0${ZIGZAG_SEGMENT.repeat(MAX_WIDTH / (2 * ZIGZAG_HEIGHT))}z`;
+const ZIGZAG_PATH = `M0,0${ZIGZAG_SEGMENT.repeat(Math.ceil(MAX_CONTENT_WIDTH / (2 * ZIGZAG_HEIGHT)))}z`;
 
 export type SlipElement = ComponentRef<typeof View>;
+
+export function countHiddenItems(slip: Slip): number {
+  return Math.max(slip.items.length - MAX_VISIBLE_ITEMS, 0);
+}
 
 /** Draws a slip as paper. It stays white in dark mode, because `ref` is captured as a picture. */
 export function SlipView({ slip, ref }: { slip: Slip; ref?: Ref<SlipElement> }) {
@@ -21,16 +38,13 @@ export function SlipView({ slip, ref }: { slip: Slip; ref?: Ref<SlipElement> }) 
   const lightTheme = useMemo(() => createTheme(false, isLargeType), [isLargeType]);
   return (
     <ThemeContext value={lightTheme}>
-      <View style={styles.frame}>
+      <View>
         <View ref={ref} collapsable={false} role="article" style={styles.paper}>
           <SlipHeading slip={slip} />
           <FieldList fields={slip.facts} labelTone="muted" />
           <View style={styles.rule} />
           {slip.paragraph ? <Text>{slip.paragraph}</Text> : null}
-          {slip.items.map((item, index) => (
-            <ItemLines key={index} item={item} />
-          ))}
-          {slip.items.length > 0 && <View style={styles.rule} />}
+          {slip.items.length > 0 && <SlipItems slip={slip} />}
           <FieldList fields={slip.totals} labelTone="muted" />
           <SlipClosing slip={slip} />
         </View>
@@ -80,12 +94,31 @@ function FieldList({ fields, labelTone }: { fields: SlipField[]; labelTone?: Col
   );
 }
 
-function ItemLines({ item }: { item: SlipItem }) {
+function SlipItems({ slip }: { slip: Slip }) {
+  const hiddenCount = countHiddenItems(slip);
   return (
-    <Column gap="xs">
-      {item.date ? <Text variant="strong">{item.date}</Text> : null}
-      <FieldList fields={listItemLines(item)} />
-    </Column>
+    <>
+      {slip.items.slice(0, MAX_VISIBLE_ITEMS).map((item, index) => (
+        <Column
+          key={index}
+          gap="xs"
+          style={index > 0 && item.date !== undefined && styles.nextDocument}
+        >
+          {item.date ? <Text variant="strong">{item.date}</Text> : null}
+          <FieldList fields={listItemLines(item)} />
+        </Column>
+      ))}
+      {hiddenCount > 0 && (
+        <Notice
+          tone="muted"
+          message={plural(hiddenCount, {
+            one: 'The printout and the PDF have # more line.',
+            other: 'The printout and the PDF have # more lines.',
+          })}
+        />
+      )}
+      <View style={styles.rule} />
+    </>
   );
 }
 
@@ -108,10 +141,10 @@ function SlipClosing({ slip }: { slip: Slip }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
   paper: { gap: SPACE.md, padding: SPACE.lg, backgroundColor: LIGHT_COLORS.surface },
   stamp: { borderWidth: 2, borderColor: LIGHT_COLORS.danger, borderRadius: RADIUS.sm },
   rule: { height: 1, backgroundColor: LIGHT_COLORS.divider },
+  nextDocument: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: LIGHT_COLORS.divider },
   field: { columnGap: SPACE.md },
   value: { flexGrow: 1 },
   signature: { paddingTop: SPACE.lg },

@@ -7,7 +7,7 @@ const POINTS_PER_MM = 72 / 25.4;
 const PAPERS = {
   '58mm': { widthMm: 58, heightMm: 210, marginMm: 5, fontSizePt: 9 },
   '80mm': { widthMm: 80, heightMm: 210, marginMm: 4, fontSizePt: 10 },
-  A5: { widthMm: 148, heightMm: 210, marginMm: 12, fontSizePt: 10.5 },
+  A5: { widthMm: 148, heightMm: 210, marginMm: 11, fontSizePt: 10 },
   A4: { widthMm: 210, heightMm: 297, marginMm: 16, fontSizePt: 11 },
   'A4 landscape': { widthMm: 297, heightMm: 210, marginMm: 12, fontSizePt: 9 },
 };
@@ -33,6 +33,15 @@ export function getPaperLayout(paper: Paper) {
   };
 }
 
+// prettier-ignore
+const PAGE_NUMBER_STYLE = html`<style>
+  @page { @bottom-center { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; vertical-align: top; padding-top: 2mm; } }
+</style>`;
+
+export function isRollPaper(paper: Paper): boolean {
+  return paper === '58mm' || paper === '80mm';
+}
+
 function renderStyle(paper: Paper): Html {
   const { widthMm, heightMm, marginMm, fontSizePt } = PAPERS[paper];
   // prettier-ignore
@@ -43,6 +52,7 @@ function renderStyle(paper: Paper): Html {
     p { margin: 0.3em 0; }
     table { width: 100%; border-collapse: collapse; font: inherit; }
     th, td { padding: 0.3em 0.5em; border: 0.5pt solid #000; text-align: left; vertical-align: top; }
+    th { background: #eee; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
     tr { break-inside: avoid; }
     .number { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
     .center { text-align: center; }
@@ -57,7 +67,7 @@ export function renderPage({ title, body, paper }: Page): string {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${renderStyle(paper)}
+        ${renderStyle(paper)} ${!isRollPaper(paper) && PAGE_NUMBER_STYLE}
       </head>
       <body>
         ${body}

@@ -33,7 +33,7 @@ export function listShopContacts({ address, phone }: Visible<'shops'>): string[]
 
 export function listSaleItems(sale: Visible<'sales'>, products: ProductsById): SlipItem[] {
   return sale.lines.map((line) => ({
-    name: formatProductName(products[line.productId]),
+    name: joinDetails(formatProductName(products[line.productId]), line.price === 0 && t`Gift`),
     quantity: formatLineQuantity(line, products[line.productId]),
     price: line.price,
     amount: line.amount,

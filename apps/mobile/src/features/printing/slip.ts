@@ -32,6 +32,8 @@ export interface Slip {
   paragraph?: string;
   items: SlipItem[];
   totals: SlipField[];
+  /** In fen. A sheet repeats it in capital numerals, as a handwritten bill does. */
+  capitalsAmount?: number;
   signatureLabels: string[];
   footnotes: string[];
 }
@@ -41,10 +43,10 @@ export function listItemColumns(items: SlipItem[]): { key: keyof SlipItem; headi
   const columns = [
     { key: 'date', heading: t`Date` },
     { key: 'name', heading: t`Particulars` },
-    { key: 'quantity', heading: t`Quantity` },
-    { key: 'price', heading: t`Unit price` },
+    { key: 'quantity', heading: t({ message: 'Qty', context: 'slip column' }) },
+    { key: 'price', heading: t({ message: 'Price', context: 'slip column' }) },
     { key: 'amount', heading: t`Amount` },
-    { key: 'balance', heading: t`Balance due` },
+    { key: 'balance', heading: t({ message: 'Balance', context: 'slip column' }) },
   ] as const;
   return columns.filter(({ key }) => items.some((item) => item[key] !== undefined));
 }

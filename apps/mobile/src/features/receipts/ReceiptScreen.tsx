@@ -3,12 +3,15 @@ import { getReceipt } from '@books/replica/queries/receipts';
 import type { Receipt } from '@books/replica/queries/receipts';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { useShop, useShopQueryResult, useSyncStore } from '@/shop';
-import { Button, goBack, Row, Screen } from '@/ui';
+import { Button, Column, goBack, Row, Screen, useIsWide } from '@/ui';
 import { getDocumentHref } from '../documents/document-links';
 import { useMemberName } from '../documents/use-member-name';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { SlipPreview } from '../printing/SlipPreview';
+import { SlipActions } from '../printing/SlipActions';
+import { SlipView } from '../printing/SlipView';
+import type { SlipElement } from '../printing/SlipView';
 import { AnotherSaleButton } from '../sales/AnotherSaleButton';
 import { buildReceiptSlip } from './receipt-slip';
 import { ReceiptSummary } from './ReceiptSummary';
@@ -33,10 +36,14 @@ export function ReceiptScreen() {
   );
 }
 
-function ReceiptContent({ receipt, memberName }: { receipt: Receipt; memberName: string }) {
+interface ReceiptProps {
+  receipt: Receipt;
+  memberName: string;
+}
+
+function ReceiptContent({ receipt, memberName }: ReceiptProps) {
   const { t } = useLingui();
-  const { collection, id, status, receiptNumber = '' } = receipt.document;
-  const slip = buildReceiptSlip(receipt, useShop().shop, memberName);
+  const { collection, id } = receipt.document;
   const isSale = collection === 'sales';
   return (
     <Screen
@@ -44,7 +51,7 @@ function ReceiptContent({ receipt, memberName }: { receipt: Receipt; memberName:
       headerActions={
         <Button
           variant="plain"
-          label={t`Document details`}
+          label={t({ message: 'Details', context: 'document' })}
           // The receipt closes, or it would remain under a correction of its document.
           onPress={() => router.dismissTo(getDocumentHref(collection, id))}
         />
@@ -61,12 +68,37 @@ function ReceiptContent({ receipt, memberName }: { receipt: Receipt; memberName:
         </Row>
       }
     >
+      <ReceiptBody receipt={receipt} memberName={memberName} />
+    </Screen>
+  );
+}
+
+function ReceiptBody({ receipt, memberName }: ReceiptProps) {
+  const isWide = useIsWide();
+  const slipRef = useRef<SlipElement>(null);
+  const { status, receiptNumber = '' } = receipt.document;
+  const slip = buildReceiptSlip(receipt, useShop().shop, memberName);
+  const controls = (
+    <>
       {status === 'posted' && <ReceiptSummary receipt={receipt} />}
-      <SlipPreview
+      <SlipActions
         slip={slip}
+        slipRef={slipRef}
         fileName={`${slip.title} ${receiptNumber}`.trim()}
         paperPreference="receiptPaper"
       />
-    </Screen>
+    </>
+  );
+  const preview = <SlipView ref={slipRef} slip={slip} />;
+  return isWide ? (
+    <Row gap="lg" align="flex-start">
+      <Column fill>{controls}</Column>
+      <Column fill>{preview}</Column>
+    </Row>
+  ) : (
+    <>
+      {controls}
+      {preview}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { formatMoney, listSalePayments } from '@books/ledger';
+import { listSalePayments } from '@books/ledger';
 import type { Visible } from '@books/ledger';
 import type { Receipt } from '@books/replica/queries/receipts';
 import { t } from '@lingui/core/macro';
@@ -44,6 +44,7 @@ export function buildReceiptSlip(
     items,
     totals:
       isVoid || balanceAfter === undefined ? totals : [...totals, buildBalanceField(balanceAfter)],
+    capitalsAmount: document.collection === 'repayments' ? document.amount : document.total,
     signatureLabels: needsSignature && !isVoid ? [t`Customer’s signature`] : [],
     footnotes: listShopContacts(shop),
   };
@@ -90,17 +91,19 @@ function listSaleTotals(sale: Visible<'sales'>, balanceAfter: number | undefined
     sale.discount > 0 && buildMoneyField(t`Discount`, -sale.discount),
     buildTotalField(t`Total`, sale.total),
     buildMoneyField(t`Amount paid`, sale.paid),
-    sale.paid > 0 && { label: t`Payment method`, value: describePayment(sale) },
+    ...listPaymentFields(sale),
     usedCredit > 0 && buildMoneyField(t`Taken from prepayment`, usedCredit),
     newDebt > 0 && buildMoneyField(t`Owed on this bill`, newDebt),
   ]);
 }
 
-function describePayment(sale: Visible<'sales'>): string {
-  if (!sale.secondPayment) return getTenderName(sale);
-  return listSalePayments(sale)
-    .map((payment) => `${getTenderName(payment)} ${formatMoney(payment.amount)}`)
-    .join(' + ');
+function listPaymentFields(sale: Visible<'sales'>): SlipField[] {
+  if (sale.paid === 0) return [];
+  if (!sale.secondPayment) return [{ label: t`Payment method`, value: getTenderName(sale) }];
+  return listSalePayments(sale).map((payment) => {
+    const method = getTenderName(payment);
+    return buildMoneyField(t`${method} part`, payment.amount);
+  });
 }
 
 function listReturnTotals(saleReturn: Visible<'saleReturns'>): SlipField[] {
@@ -109,7 +112,7 @@ function listReturnTotals(saleReturn: Visible<'saleReturns'>): SlipField[] {
     buildTotalField(t`Total`, total),
     refund > 0 && buildMoneyField(t`Refund`, refund),
     refund > 0 && { label: t`Refund method`, value: getTenderName(saleReturn) },
-    refund < total && buildMoneyField(t`Credited to the account`, total - refund),
+    refund < total && buildMoneyField(t`To their account`, total - refund),
   ]);
 }
 

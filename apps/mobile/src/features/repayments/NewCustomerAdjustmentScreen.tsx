@@ -74,7 +74,11 @@ function AdjustmentForm({
   const name = getBalanceChangeName(kind);
 
   return (
-    <FormScreen title={replaced ? getCorrectionTitle(name) : name} form={form}>
+    <FormScreen
+      title={replaced ? getCorrectionTitle(name) : name}
+      form={form}
+      summary={<BalanceAfter balance={balance + getBalanceChange({ kind, amount })} />}
+    >
       <CustomerField customer={{ ...customer, balance }} onChange={onChangeCustomer} />
       <Card>
         {kind === 'opening' && (
@@ -87,13 +91,13 @@ function AdjustmentForm({
         )}
         <FormTextField
           isProminent
+          autoFocus={defaultAmount === 0}
           control={control}
           name="amount"
           kind="money"
           label={t`Amount`}
           hint={explainAdjustment(kind)}
         />
-        <BalanceAfter balance={balance + getBalanceChange({ kind, amount })} />
         {kind === 'refund' && <TenderField isRefund control={control} name="tender" />}
       </Card>
       <DocumentFields control={control} collection="customerAdjustments" />

@@ -42,7 +42,11 @@ function RepaymentForm(props: CustomerFormProps<'repayments'>) {
   }
 
   return (
-    <FormScreen title={props.replaced ? getCorrectionTitle(documentName) : title} form={form}>
+    <FormScreen
+      title={props.replaced ? getCorrectionTitle(documentName) : title}
+      form={form}
+      summary={<BalanceAfter balance={debt - amount - forgiven} />}
+    >
       <CustomerField
         customer={{ ...props.customer, balance: debt }}
         onChange={props.onChangeCustomer}
@@ -67,7 +71,6 @@ function RepaymentForm(props: CustomerFormProps<'repayments'>) {
             </Row>
           </Column>
         )}
-        <BalanceAfter balance={debt - amount - forgiven} />
       </Card>
       <DocumentFields control={control} collection="repayments" />
     </FormScreen>

@@ -1,13 +1,13 @@
 import { formatMoney } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useRecord } from '@/shop';
-import { Button } from '@/ui';
 import { DocumentCustomer } from '../customers/DocumentCustomer';
 import { AmountCard, TenderStat } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { getDocumentKindName } from '../documents/ledger-descriptions';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { ReceiptButton } from '../receipts/ReceiptButton';
 import { HeroStat } from '../reports/HeroFigure';
 
 export function RepaymentScreen() {
@@ -20,13 +20,7 @@ export function RepaymentScreen() {
       collection="repayments"
       document={repayment}
       title={getDocumentKindName({ ...repayment, collection: 'repayments' })}
-      footer={
-        <Button
-          icon="printer-outline"
-          label={t`Receipt`}
-          onPress={() => router.push(`/receipts/repayments/${repayment.id}`)}
-        />
-      }
+      footer={<ReceiptButton collection="repayments" id={repayment.id} />}
     >
       <AmountCard label={t`Amount received`} fen={repayment.amount} document={repayment}>
         <TenderStat tender={repayment} />

@@ -1,4 +1,4 @@
-import { formatMoney } from '@books/ledger';
+import { calculateShare, formatMoney } from '@books/ledger';
 import type { DateRange } from '@books/ledger';
 import type { SalesTotals } from '@books/replica/queries/sales-totals';
 import { useLingui } from '@lingui/react/macro';
@@ -30,6 +30,9 @@ export function SalesSummary({ period, totals }: SalesSummaryProps) {
           </>
         )}
         <HeroStat label={t`Bills`} text={totals && String(totals.saleCount)} />
+        {!isProfitVisible && (
+          <HeroStat label={t`Average bill`} text={totals && formatAverageBill(totals)} />
+        )}
       </Row>
       {caveats.map((caveat) => (
         <Text key={caveat} variant="detail" tone="onHeroMuted">
@@ -38,4 +41,8 @@ export function SalesSummary({ period, totals }: SalesSummaryProps) {
       ))}
     </>
   );
+}
+
+function formatAverageBill({ total, saleCount }: SalesTotals): string {
+  return saleCount === 0 || total < 0 ? '—' : formatMoney(calculateShare(total, 1, saleCount));
 }

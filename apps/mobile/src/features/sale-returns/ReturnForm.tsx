@@ -1,18 +1,19 @@
-import { formatMoneyInput, getShopDate } from '@books/ledger';
+import { getShopDate } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { FormDateField, FormScreen, FormTextField } from '@/forms';
 import { useShop } from '@/shop';
-import { Button, Card, Chip, DetailRow, Money, Row, RowCard, Text } from '@/ui';
-import { CustomerRow, getBalanceLabel } from '../customers/CustomerRow';
-import { TenderField } from '../documents/TenderField';
+import { Button, Card, RowCard, Text } from '@/ui';
+import { CustomerRow, WalkInRow } from '../customers/CustomerRow';
+import { MoneyRow } from '../documents/MoneyRow';
 import { ProductPicker } from '../products/ProductPicker';
+import { RefundCard } from './RefundCard';
 import { createTypedLineInputs } from './return-form';
 import { ReturnLineCard } from './ReturnLineCard';
 import { useReturnForm } from './use-return-form';
-import type { ReturnFormOptions, ReturnFormState } from './use-return-form';
+import type { ReturnFormOptions } from './use-return-form';
 
 export function ReturnForm(options: ReturnFormOptions) {
   const { t } = useLingui();
@@ -32,12 +33,15 @@ export function ReturnForm(options: ReturnFormOptions) {
     <FormScreen
       title={replaced ? t`Correct the return` : t`Customer return`}
       form={{ submit, error: formState.errors.root?.message ?? error }}
+      summary={
+        <MoneyRow
+          label={customer ? t`Value of the return` : t`Money handed back`}
+          fen={state.total}
+          variant="title"
+        />
+      }
     >
-      {customer && (
-        <RowCard>
-          <CustomerRow customer={customer} />
-        </RowCard>
-      )}
+      <RowCard>{customer ? <CustomerRow customer={customer} /> : <WalkInRow />}</RowCard>
       {fields.map((field, index) => (
         <ReturnLineCard
           key={field.id}
@@ -73,47 +77,5 @@ export function ReturnForm(options: ReturnFormOptions) {
       </Card>
       {isPickerOpen && <ProductPicker onPick={addProduct} onClose={() => setIsPickerOpen(false)} />}
     </FormScreen>
-  );
-}
-
-function RefundCard({ form, total, suggestedRefund, refund, newBalance }: ReturnFormState) {
-  const { t } = useLingui();
-  const { control, setValue } = form;
-  const setRefund = (amount: number) =>
-    setValue('refund', formatMoneyInput(amount), { shouldDirty: true, shouldValidate: true });
-  const balanceLabel = getBalanceLabel(newBalance ?? 0);
-  return (
-    <Card>
-      <DetailRow label={newBalance === undefined ? t`Money handed back` : t`Value of the return`}>
-        <Money fen={total} variant="figure" />
-      </DetailRow>
-      {newBalance !== undefined && (
-        <>
-          <FormTextField
-            control={control}
-            name="refund"
-            kind="money"
-            label={t`Money handed back`}
-            placeholder={formatMoneyInput(suggestedRefund)}
-          />
-          <Row gap="sm" wrap>
-            <Chip
-              label={t`Credit their account`}
-              isSelected={refund === 0}
-              onPress={() => setRefund(0)}
-            />
-            <Chip
-              label={t`Refund in full`}
-              isSelected={refund > 0 && refund === total}
-              onPress={() => setRefund(total)}
-            />
-          </Row>
-          <DetailRow label={t`After the return: ${balanceLabel}`}>
-            <Money fen={Math.abs(newBalance)} tone={newBalance > 0 ? 'debt' : 'accent'} />
-          </DetailRow>
-        </>
-      )}
-      {refund > 0 && <TenderField isRefund control={control} name="tender" />}
-    </Card>
   );
 }

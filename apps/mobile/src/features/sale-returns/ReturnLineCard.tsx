@@ -7,7 +7,7 @@ import type { Control } from 'react-hook-form';
 import { FormTextField } from '@/forms';
 import { formatStock, getUnitName } from '@/i18n/formats';
 import { useRecord } from '@/shop';
-import { Card, Chip, Column, IconButton, Row, SegmentedChoice, Text } from '@/ui';
+import { Card, Chip, Column, Field, IconButton, Row, SegmentedChoice, Text } from '@/ui';
 import { formatLineTerms, listUnitOptions } from '../sales/line-inputs';
 import { createQuantityInputs } from './return-form';
 import type { ReturnInputs, ReturnLineInputs } from './return-form';
@@ -47,6 +47,16 @@ export function ReturnLineCard<Output>({
     quantityField.onChange(quantity);
   };
 
+  const unitChoice = (product.looseAllowed || initialLine.unit === 'loose') && (
+    <Field fill={saleLine !== undefined} label={t`Unit`}>
+      <SegmentedChoice
+        label={t`Unit`}
+        options={listUnitOptions(product)}
+        value={unitField.value}
+        onChange={selectUnit}
+      />
+    </Field>
+  );
   const terms = saleLine ? formatLineTerms(saleLine, product) : '';
   const returnable = formatStock(returnableQty, product);
   return (
@@ -62,14 +72,6 @@ export function ReturnLineCard<Output>({
           <IconButton label={t`Remove`} icon="close" tone="muted" onPress={onRemove} />
         )}
       </Row>
-      {(product.looseAllowed || initialLine.unit === 'loose') && (
-        <SegmentedChoice
-          label={t`Unit`}
-          options={listUnitOptions(product)}
-          value={unitField.value}
-          onChange={selectUnit}
-        />
-      )}
       <Row align="flex-start">
         <FormTextField
           fill
@@ -79,7 +81,9 @@ export function ReturnLineCard<Output>({
           label={t`Quantity returned`}
           suffix={getUnitName(unitField.value, product)}
         />
-        {!saleLine && (
+        {saleLine ? (
+          unitChoice
+        ) : (
           <FormTextField
             fill
             control={control}
@@ -89,6 +93,7 @@ export function ReturnLineCard<Output>({
           />
         )}
       </Row>
+      {!saleLine && unitChoice}
     </Card>
   );
 }

@@ -1,16 +1,19 @@
+import { formatMoney } from '@books/ledger';
 import { getSaleReturnView } from '@books/replica/queries/sale-returns';
 import type { SaleReturn } from '@books/replica/queries/sales';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { formatStock } from '@/i18n/formats';
 import { useShopQueryResult, useVisibility } from '@/shop';
-import { Button, Card, DetailRow, ListRow, Money, RowCard } from '@/ui';
+import { Card, DetailRow, ListRow, Money, RowCard } from '@/ui';
+import { CustomerLink } from '../customers/CustomerLink';
 import { AmountCard } from '../documents/AmountCard';
 import { getDocumentHref } from '../documents/document-links';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { getTenderName } from '../documents/tenders';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { CustomerLink } from '../sales/CustomerLink';
+import { ReceiptButton } from '../receipts/ReceiptButton';
+import { HeroStat } from '../reports/HeroFigure';
 
 export function SaleReturnScreen() {
   const { t } = useLingui();
@@ -24,21 +27,14 @@ export function SaleReturnScreen() {
       onPress={() => router.push(getDocumentHref('sales', source.sale.id))}
     />
   );
-  const receiptButton = (
-    <Button
-      icon="printer-outline"
-      label={t`Receipt`}
-      onPress={() => router.push(`/receipts/saleReturns/${saleReturn.id}`)}
-    />
-  );
   return (
     <DocumentScreen
       collection="saleReturns"
       document={saleReturn}
       actions={sourceLink}
-      footer={receiptButton}
+      footer={<ReceiptButton collection="saleReturns" id={saleReturn.id} />}
     >
-      <AmountCard label={t`Value of the return`} fen={saleReturn.total} document={saleReturn} />
+      <ReturnAmountCard saleReturn={saleReturn} />
       <RowCard>
         <CustomerLink customer={customer} />
         {saleReturn.lines.map(({ productId, qty, amount }, index) => (
@@ -51,31 +47,33 @@ export function SaleReturnScreen() {
           </ListRow>
         ))}
       </RowCard>
-      <ReturnFigures saleReturn={saleReturn} />
+      <ReturnCostCard saleReturn={saleReturn} />
     </DocumentScreen>
   );
 }
 
-function ReturnFigures({ saleReturn }: { saleReturn: SaleReturn }) {
+function ReturnAmountCard({ saleReturn }: { saleReturn: SaleReturn }) {
   const { t } = useLingui();
-  const { total, refund, cost, status } = saleReturn;
-  const isCostShown = useVisibility().isProfitVisible && status === 'posted';
+  const { total, refund } = saleReturn;
+  return (
+    <AmountCard label={t`Value of the return`} fen={total} document={saleReturn}>
+      {refund < total && (
+        <HeroStat label={t`To their account`} text={formatMoney(total - refund)} />
+      )}
+      <HeroStat label={t`Money handed back`} text={formatMoney(refund)} />
+      {refund > 0 && <HeroStat label={t`Refund method`} text={getTenderName(saleReturn)} />}
+    </AmountCard>
+  );
+}
+
+function ReturnCostCard({ saleReturn: { cost, status } }: { saleReturn: SaleReturn }) {
+  const { t } = useLingui();
+  if (!useVisibility().isProfitVisible || status === 'void') return null;
   return (
     <Card>
-      <DetailRow label={t`Money handed back`}>
-        <Money fen={refund} />
+      <DetailRow label={t`Cost of the goods`}>
+        {cost === undefined ? t`After sync` : <Money fen={cost} />}
       </DetailRow>
-      {refund > 0 && <DetailRow label={t`Refund method`}>{getTenderName(saleReturn)}</DetailRow>}
-      {refund < total && (
-        <DetailRow label={t`Credited to their account`}>
-          <Money fen={total - refund} />
-        </DetailRow>
-      )}
-      {isCostShown && (
-        <DetailRow label={t`Cost of the goods`}>
-          {cost === undefined ? t`After sync` : <Money fen={cost} />}
-        </DetailRow>
-      )}
     </Card>
   );
 }

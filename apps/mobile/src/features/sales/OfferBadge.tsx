@@ -5,6 +5,6 @@ import { Badge } from '@/ui';
 /** Marks a promotion price or a gift. Renders nothing for any other price. */
 export function OfferBadge({ offer }: { offer: Offer }) {
   const { t } = useLingui();
-  if (offer.promotionId) return <Badge label={t`Promotion`} />;
+  if (offer.promotionId) return <Badge label={t`Promo`} />;
   return offer.price === 0 && <Badge label={t`Gift`} />;
 }

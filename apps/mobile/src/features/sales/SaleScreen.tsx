@@ -1,4 +1,4 @@
-import { formatMoney, listSalePayments, negateInteger } from '@books/ledger';
+import { formatMoney, negateInteger } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { getSaleView } from '@books/replica/queries/sales';
 import type { Sale, SaleView } from '@books/replica/queries/sales';
@@ -6,18 +6,18 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { formatDateTime } from '@/i18n/formats';
 import { useShop, useShopQueryResult, useVisibility } from '@/shop';
-import { Button, Card, DetailRow, ListRow, Money, Row, RowCard, Section, Text } from '@/ui';
+import { Button, ListRow, Money, Row, RowCard, Section, Text } from '@/ui';
 import { SaleBuyerCard } from '../buyer-records/SaleBuyerCard';
+import { CustomerLink } from '../customers/CustomerLink';
 import { getDocumentHref } from '../documents/document-links';
 import { DocumentScreen } from '../documents/DocumentScreen';
-import { getTenderName } from '../documents/tenders';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { ReceiptButton } from '../receipts/ReceiptButton';
 import { listReturnableLines } from '../sale-returns/return-form';
 import { ProfitToggle } from '../settings/ProfitToggle';
-import { CustomerLink } from './CustomerLink';
 import { formatLineTerms } from './line-inputs';
 import { OfferBadge } from './OfferBadge';
-import { SaleFigures } from './SaleFigures';
+import { SaleAmountCard, SaleDetailsCard } from './SaleFigures';
 import { summarizeGoods } from './summarize-goods';
 
 export function SaleScreen() {
@@ -33,14 +33,14 @@ export function SaleScreen() {
       isLocked={returns.length > 0}
       footer={<SaleActions view={view} />}
     >
-      <SaleFigures sale={sale} />
+      <SaleAmountCard sale={sale} />
       <RowCard>
         <CustomerLink customer={customer} />
         {sale.lines.map((line, index) => (
           <SaleLineRow key={index} sale={sale} line={line} product={products[line.productId]} />
         ))}
       </RowCard>
-      <SalePayments sale={sale} />
+      <SaleDetailsCard sale={sale} />
       <SaleBuyerCard saleId={sale.id} />
       {returns.length > 0 && <SaleReturns view={view} />}
     </DocumentScreen>
@@ -62,12 +62,7 @@ function SaleActions({ view }: { view: SaleView }) {
           onPress={() => router.push(`/sale-returns/new?saleId=${id}`)}
         />
       )}
-      <Button
-        fill
-        icon="printer-outline"
-        label={t`Receipt`}
-        onPress={() => router.push(`/receipts/sales/${id}`)}
-      />
+      <ReceiptButton collection="sales" id={id} />
     </Row>
   );
 }
@@ -95,42 +90,6 @@ function SaleLineRow({ sale, line, product }: SaleLineRowProps) {
         <Text variant="detail" tone="muted">{t`Profit ${profit}`}</Text>
       ) : null}
     </ListRow>
-  );
-}
-
-function SalePayments({ sale }: { sale: Sale }) {
-  const { t } = useLingui();
-  const { discount, total, paid, collectedBy } = sale;
-  const payments = listSalePayments(sale);
-  return (
-    <Card>
-      {discount > 0 && (
-        <DetailRow label={t`Discount`}>
-          <Money fen={negateInteger(discount)} />
-        </DetailRow>
-      )}
-      {paid === 0 && (
-        <DetailRow label={t`Amount paid`}>
-          <Money fen={paid} />
-        </DetailRow>
-      )}
-      {payments
-        .filter(({ amount }) => amount > 0)
-        .map((payment, index) => {
-          const method = getTenderName(payment);
-          return (
-            <DetailRow key={index} label={t`Received by ${method}`}>
-              <Money fen={payment.amount} />
-            </DetailRow>
-          );
-        })}
-      {paid < total && (
-        <DetailRow label={t`On credit`}>
-          <Money fen={total - paid} tone="debt" />
-        </DetailRow>
-      )}
-      {collectedBy ? <DetailRow label={t`Collected by`}>{collectedBy}</DetailRow> : null}
-    </Card>
   );
 }
 

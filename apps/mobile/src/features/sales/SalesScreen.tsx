@@ -54,6 +54,7 @@ export function SalesScreen() {
     <Row align="stretch">
       {canMakeChange('saleReturn.post') && (
         <Button
+          fill
           variant="secondary"
           label={t`Return`}
           onPress={() => router.push('/sale-returns/new')}

@@ -1,6 +1,6 @@
 import type { SaleUnit } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
-import { t } from '@lingui/core/macro';
+import { plural } from '@lingui/core/macro';
 import { uniq } from 'es-toolkit';
 import { formatLineQuantity, joinDetails } from '@/i18n/formats';
 
@@ -16,6 +16,7 @@ export function summarizeGoods(
     return product && `${product.name} ${formatLineQuantity({ qty, unit }, product)}`;
   });
   const name = joinDetails(...goods);
+  if (lines.length <= SUMMARY_LINE_COUNT) return name;
   const productCount = uniq(lines.map((line) => line.productId)).length;
-  return lines.length > SUMMARY_LINE_COUNT ? t`${name} and others, ${productCount} products` : name;
+  return plural(productCount, { one: `${name} … (# product)`, other: `${name} … (# products)` });
 }

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useShopQueryResult } from '@/shop';
 import { EmptyState, Screen } from '@/ui';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { SlipPreview } from '../printing/SlipPreview';
+import { SlipScreen } from '../printing/SlipScreen';
 import { buildIouSlip } from './iou-slip';
 import { useSlipContext } from './use-slip-context';
 
@@ -15,22 +15,23 @@ export function IouScreen() {
   const result = useShopQueryResult(getCustomer, customerId);
   const customer = result?.value;
   if (!customer) return result && <NotFoundScreen />;
-  const title = t`IOU`;
-  return (
-    <Screen title={title}>
-      {customer.balance > 0 ? (
-        <SlipPreview
-          slip={buildIouSlip(customer, context)}
-          fileName={`${title} ${customer.name} ${context.today}`}
-          paperPreference="statementPaper"
-        />
-      ) : (
+  if (customer.balance <= 0) {
+    return (
+      <Screen title={t`IOU`}>
         <EmptyState
           icon="check-circle-outline"
           title={t`Settled`}
           message={t`This customer owes nothing, so no IOU is needed.`}
         />
-      )}
-    </Screen>
+      </Screen>
+    );
+  }
+  const slip = buildIouSlip(customer, context);
+  return (
+    <SlipScreen
+      slip={slip}
+      fileName={`${slip.title} ${customer.name} ${context.today}`}
+      paperPreference="statementPaper"
+    />
   );
 }

@@ -1,17 +1,12 @@
-import { formatMoney, formatMoneyInput } from '@books/ledger';
+import { formatMoney } from '@books/ledger';
 import type { Customer } from '@books/replica/queries/customers';
 import { t } from '@lingui/core/macro';
 import { compact } from 'es-toolkit';
-import nzh from 'nzh/cn';
+import { formatMoneyInCapitals } from '../printing/capital-numerals';
 import type { Slip } from '../printing/slip';
 import { buildCustomerField, buildOptionalField, buildTotalField } from '../printing/slip-parts';
 import { listFootnotes } from './slip-context';
 import type { SlipContext } from './slip-context';
-
-/** Writes fen in the numerals that cannot be altered with a pen: `壹仟零伍元整`. */
-export function formatMoneyInCapitals(fen: number): string {
-  return nzh.toMoney(formatMoneyInput(fen), { outSymbol: false });
-}
 
 export function buildIouSlip(customer: Customer, context: SlipContext): Slip {
   const { today } = context;

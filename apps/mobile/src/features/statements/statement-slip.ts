@@ -26,7 +26,6 @@ export function buildStatementSlip(
 ): Slip {
   const { customer, openingBalance, closingBalance, rows } = statement;
   const openingLabel = openingBalance < 0 ? t`Prepaid at the start` : t`Owed at the start`;
-  const closingLabel = closingBalance < 0 ? t`Prepaid at the end` : t`Owed at the end`;
   return {
     shopName: context.shop.name,
     title: t`Statement`,
@@ -38,7 +37,7 @@ export function buildStatementSlip(
     items: listItems(statement, context.shop.utcOffsetMinutes),
     totals: [
       ...listPeriodTotals(statement),
-      buildTotalField(closingLabel, Math.abs(closingBalance)),
+      buildTotalField(getClosingLabel(closingBalance), Math.abs(closingBalance)),
     ],
     signatureLabels: [t`Customer’s signature`],
     footnotes: compact([
@@ -46,6 +45,10 @@ export function buildStatementSlip(
       ...listFootnotes(context),
     ]),
   };
+}
+
+export function getClosingLabel(closingBalance: number): string {
+  return closingBalance < 0 ? t`Prepaid at the end` : t`Owed at the end`;
 }
 
 /** A document's first item has its date, and its last has the balance after it. */

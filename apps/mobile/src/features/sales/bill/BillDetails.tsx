@@ -1,15 +1,16 @@
 import { negateInteger } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { useShop } from '@/shop';
-import { Chip, Column, DetailRow, EmptyState, Money, Row, RowCard, SPACE, Text } from '@/ui';
+import { Column, DetailRow, EmptyState, Money, Row, RowCard, SPACE, Text } from '@/ui';
+import { MoneyRow } from '../../documents/MoneyRow';
 import { formatUnitPrice } from '../line-inputs';
 import { OfferBadge } from '../OfferBadge';
-import type { Bill } from './bill';
+import { canAddLooseLine } from './bill';
 import { useBillEditor } from './bill-editor';
 import type { PricedLine } from './bill-pricing';
+import { BillOptions } from './BillOptions';
 import { LineStepper } from './LineStepper';
 import { LooseButton } from './LooseButton';
-import { AmountPaidCard, ChangeCard, SecondPaymentCard } from './PaymentCards';
+import { PaymentCard } from './PaymentCard';
 import { StockWarnings } from './StockWarnings';
 
 /** The bill's lines, and everything that a quick sale does not need. */
@@ -34,10 +35,8 @@ export function BillDetails() {
         ))}
         {hasFacts && <BillFacts />}
       </RowCard>
-      <AmountPaidCard />
       <BillOptions />
-      {bill.secondPayment && <SecondPaymentCard secondPayment={bill.secondPayment} />}
-      {bill.cashText !== undefined && <ChangeCard cashText={bill.cashText} />}
+      <PaymentCard />
     </>
   );
 }
@@ -47,7 +46,6 @@ function BillLineRow({ line }: { line: PricedLine }) {
   const { product } = line;
   const productLines = bill.lines.filter(({ productId }) => productId === product.id);
   const isLastOfProduct = productLines.at(-1)?.key === line.key;
-  const hasLooseLine = productLines.some(({ unit }) => unit === 'loose');
   return (
     <Column gap="xs" style={{ paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}>
       <Row gap="sm">
@@ -59,7 +57,7 @@ function BillLineRow({ line }: { line: PricedLine }) {
         <Text variant="detail" tone="muted" style={{ flexGrow: 1 }}>
           {formatUnitPrice(line, product)}
         </Text>
-        {isLastOfProduct && !hasLooseLine && <LooseButton product={product} />}
+        {isLastOfProduct && canAddLooseLine(bill, product) && <LooseButton product={product} />}
         <LineStepper line={line} product={product} />
       </Row>
       {isLastOfProduct && <StockWarnings product={product} />}
@@ -73,44 +71,10 @@ function BillFacts() {
   return (
     <Column gap="sm" padding="lg">
       {pricing.discount > 0 && (
-        <DetailRow label={t`Discount`}>
-          <Money fen={negateInteger(pricing.discount)} />
-        </DetailRow>
+        <MoneyRow label={t`Discount`} fen={negateInteger(pricing.discount)} />
       )}
       {bill.collectedBy ? <DetailRow label={t`Collected by`}>{bill.collectedBy}</DetailRow> : null}
       {bill.note ? <DetailRow label={t`Note`}>{bill.note}</DetailRow> : null}
     </Column>
-  );
-}
-
-function BillOptions() {
-  const { t } = useLingui();
-  const { shop, hasPermission } = useShop();
-  const { bill, setBillFields, openSheet } = useBillEditor();
-  const canEditPrice = hasPermission('editPrice');
-  const isSplit = bill.secondPayment !== undefined;
-  const isChangeShown = bill.cashText !== undefined;
-  const emptySecondPayment: Bill['secondPayment'] = {
-    tender: bill.tender === 'cash' ? 'wechat' : 'cash',
-    amountText: '',
-  };
-  return (
-    <Row gap="none" wrap style={{ columnGap: SPACE.sm }}>
-      {(canEditPrice || shop.roundOffLimit > 0) && (
-        <Chip label={t`Discount`} onPress={() => openSheet({ name: 'discount' })} />
-      )}
-      {canEditPrice && <Chip label={t`Add a gift`} onPress={() => openSheet({ name: 'gift' })} />}
-      <Chip
-        label={t`Give change`}
-        isSelected={isChangeShown}
-        onPress={() => setBillFields({ cashText: isChangeShown ? undefined : '' })}
-      />
-      <Chip
-        label={t`Split payment`}
-        isSelected={isSplit}
-        onPress={() => setBillFields({ secondPayment: isSplit ? undefined : emptySecondPayment })}
-      />
-      <Chip label={t`Note and more`} onPress={() => openSheet({ name: 'notes' })} />
-    </Row>
   );
 }

@@ -4,7 +4,7 @@ import type { ComponentRef, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { HAS_HARDWARE_KEYBOARD } from '@/platform/shortcuts';
-import { Card, Column, Divider, Row, Screen, Sheet, SPACE, useIsWide } from '@/ui';
+import { Card, Divider, Row, Screen, Sheet, SPACE, useIsWide } from '@/ui';
 import { BuyerPrompt } from '../../buyer-records/BuyerPrompt';
 import { BillEditorContext, useBillEditor, useCreateBillEditor } from './bill-editor';
 import type { BillEditorOptions } from './bill-editor';
@@ -57,7 +57,7 @@ function PhoneLayout({ onSave, ...screenProps }: LayoutProps) {
       <BillBuyerPrompt />
       {isBillOpen ? (
         <Sheet
-          title={t`This bill`}
+          title={replaced ? screenProps.title : t`This bill`}
           onClose={() => setIsBillOpen(false)}
           footer={
             <>
@@ -81,10 +81,7 @@ function WideLayout({ onSave, ...screenProps }: LayoutProps) {
   return (
     <Screen {...screenProps} isList isFullWidth>
       <Row gap="none" align="stretch" fill>
-        <Column gap="none" fill>
-          <GoodsPane />
-          {HAS_HARDWARE_KEYBOARD && <ShortcutBar onSave={onSave} />}
-        </Column>
+        <GoodsPane />
         <View style={styles.billPane}>
           <ScrollingBillDetails />
           <BillBuyerPrompt />
@@ -93,6 +90,7 @@ function WideLayout({ onSave, ...screenProps }: LayoutProps) {
           </Card>
         </View>
       </Row>
+      {HAS_HARDWARE_KEYBOARD && <ShortcutBar onSave={onSave} />}
       <BillSheets />
     </Screen>
   );
@@ -100,7 +98,7 @@ function WideLayout({ onSave, ...screenProps }: LayoutProps) {
 
 /** Scrolls to the end when a line is added, so that the cashier sees it arrive. */
 function ScrollingBillDetails() {
-  const lineCount = useBillEditor().pricing.lines.length;
+  const lineCount = useBillEditor().bill.lines.length;
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const previousLineCount = useRef(lineCount);
 
@@ -134,17 +132,17 @@ function BillBuyerPrompt() {
   );
 }
 
+function HiddenWhileLocked({ children }: { children: ReactNode }) {
+  return useStore(useBillEditor().store, (state) => state.isLocked) ? null : children;
+}
+
 const styles = StyleSheet.create({
   billPane: {
     flex: 1,
     maxWidth: 480,
     gap: SPACE.sm,
     paddingRight: SPACE.lg,
-    paddingBottom: SPACE.lg,
+    paddingBottom: HAS_HARDWARE_KEYBOARD ? SPACE.none : SPACE.lg,
   },
   billContent: { gap: SPACE.sm },
 });
-
-function HiddenWhileLocked({ children }: { children: ReactNode }) {
-  return useStore(useBillEditor().store, (state) => state.isLocked) ? null : children;
-}

@@ -18,14 +18,14 @@ export function BillSummary({ onOpenBill }: { onOpenBill?: () => void }) {
       {onOpenBill ? (
         <Touchable style={styles.total} onPress={onOpenBill}>
           <Row gap="none">
-            <Text variant="detail" tone="accent">{t`View bill (${lineCount})`}</Text>
+            <Text variant="strong" tone="accent">{t`View bill (${lineCount})`}</Text>
             <Icon name="chevron-up" tone="accent" size={20} />
           </Row>
           {total}
         </Touchable>
       ) : (
         <Column role="group" aria-label={t`Total`} gap="none" style={styles.total}>
-          <Text variant="detail" tone="muted">{t`Total`}</Text>
+          <Text tone="muted">{t`Total`}</Text>
           {total}
         </Column>
       )}

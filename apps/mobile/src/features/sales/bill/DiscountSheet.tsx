@@ -4,7 +4,8 @@ import { object } from 'yup';
 import { FormTextField, optionalMoneyInput, parseInput, useValidatedForm } from '@/forms';
 import { describeRefusal } from '@/i18n/refusal-messages';
 import { useShop } from '@/shop';
-import { Button, Chip, ChipScroller, DetailRow, Money, Sheet } from '@/ui';
+import { Button, Chip, ChipScroller, Sheet } from '@/ui';
+import { MoneyRow } from '../../documents/MoneyRow';
 import type { Discount } from './bill';
 import { useBillEditor } from './bill-editor';
 
@@ -37,20 +38,9 @@ export function DiscountSheet() {
       onClose={closeSheet}
       footer={<Button label={t`Done`} onPress={submitAmount} />}
     >
-      <ChipScroller>
-        {roundOffs.map(({ step, amount }) => {
-          const total = formatMoney(subtotal - amount);
-          return (
-            <Chip
-              key={step}
-              label={t`Round to ${total}`}
-              onPress={() => applyDiscount({ kind: 'roundOff', step })}
-            />
-          );
-        })}
-      </ChipScroller>
       <FormTextField
         autoFocus
+        isProminent
         control={control}
         name="amount"
         kind="money"
@@ -58,12 +48,31 @@ export function DiscountSheet() {
         hint={hasPermission('editPrice') ? undefined : t`You may take off up to ${limit}`}
         onSubmitEditing={() => void submitAmount()}
       />
-      <DetailRow label={t`After discount`}>
-        <Money
-          variant="title"
-          fen={subtotal - (parseInput(amountInput, watch('amount')).value ?? 0)}
-        />
-      </DetailRow>
+      {roundOffs.length > 0 && <RoundOffPresets onPick={applyDiscount} />}
+      <MoneyRow
+        label={t`After discount`}
+        variant="title"
+        fen={subtotal - (parseInput(amountInput, watch('amount')).value ?? 0)}
+      />
     </Sheet>
+  );
+}
+
+function RoundOffPresets({ onPick }: { onPick: (discount: Discount) => void }) {
+  const { t } = useLingui();
+  const { pricing, roundOffs } = useBillEditor();
+  return (
+    <ChipScroller>
+      {roundOffs.map(({ step, amount }) => {
+        const total = formatMoney(pricing.subtotal - amount);
+        return (
+          <Chip
+            key={step}
+            label={t`Round to ${total}`}
+            onPress={() => onPick({ kind: 'roundOff', step })}
+          />
+        );
+      })}
+    </ChipScroller>
   );
 }

@@ -4,15 +4,14 @@ import { useEffect, useRef, useState } from 'react';
 import type { ComponentRef } from 'react';
 import { Keyboard } from 'react-native';
 import type { TextInput } from 'react-native';
-import { HAS_HARDWARE_KEYBOARD, useShortcut } from '@/platform/shortcuts';
+import { HAS_HARDWARE_KEYBOARD } from '@/platform/shortcuts';
 import { useShop } from '@/shop';
-import { Button, Column, RecordList, SearchField, SPACE, useIsWide } from '@/ui';
-import { NoProducts } from '../../products/NoProducts';
+import { Button, Column, SearchField, SPACE, useIsWide } from '@/ui';
 import { QuickAddProductSheet } from '../../products/QuickAddProductSheet';
 import { ScanButton } from '../../scanner/ScanButton';
 import { useProductScan } from '../../scanner/use-product-scan';
 import { useBillEditor } from './bill-editor';
-import { GoodsRow } from './GoodsRow';
+import { GoodsList } from './GoodsList';
 import { useGoodsSearch } from './use-goods-search';
 
 /** The search field over the goods, often-sold ones first. */
@@ -26,11 +25,8 @@ export function GoodsPane() {
   });
   const searchRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isAddingProduct, setIsAddingProduct] = useState(false);
-  const isWide = useIsWide();
-  const isKeyboardTill = isWide && HAS_HARDWARE_KEYBOARD;
+  const isKeyboardTill = useIsWide() && HAS_HARDWARE_KEYBOARD;
 
-  useShortcut('down', () => goods.moveHighlight(1));
-  useShortcut('up', () => goods.moveHighlight(-1));
   useEffect(() => {
     if (isKeyboardTill && !sheet) searchRef.current?.focus();
   }, [isKeyboardTill, sheet]);
@@ -69,23 +65,10 @@ export function GoodsPane() {
           onSubmitEditing={HAS_HARDWARE_KEYBOARD ? goods.submitText : undefined}
         />
       </Column>
-      <RecordList
-        // A new first product resets the scroll position, so that it is seen.
-        key={goods.firstProductId}
-        items={goods.products}
-        isSearching={goods.isSearching}
-        getKey={(product) => product.id}
-        renderItem={(product) => (
-          <GoodsRow
-            product={product}
-            isHighlighted={HAS_HARDWARE_KEYBOARD && product.id === goods.highlightedId}
-            hasWarnings={!isWide}
-            onAddPack={() => addProduct(product)}
-          />
-        )}
-        empty={<NoProducts isFiltered={goods.search !== ''} />}
+      <GoodsList
+        goods={goods}
         footer={canMakeChange('product.save') ? addButton : undefined}
-        onEndReached={goods.onEndReached}
+        onAddPack={addProduct}
       />
       {scanSheet}
       {isAddingProduct && (

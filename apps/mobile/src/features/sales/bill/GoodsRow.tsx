@@ -1,41 +1,26 @@
-import { formatMoney, getBestOffer } from '@books/ledger';
-import type { Offer } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { formatStock } from '@/i18n/formats';
-import {
-  Badge,
-  Column,
-  createStylesHook,
-  Icon,
-  Row,
-  SPACE,
-  Text,
-  TOUCH_SIZE,
-  Touchable,
-} from '@/ui';
+import { createStylesHook, Icon, Row, SPACE, Text, Touchable } from '@/ui';
 import { formatUnitPrice } from '../line-inputs';
 import { OfferBadge } from '../OfferBadge';
-import { isGift } from './bill';
+import { canAddLooseLine, isGift } from './bill';
 import { useBillEditor } from './bill-editor';
+import { GoodsSummary } from './GoodsSummary';
 import { LineStepper } from './LineStepper';
 import { LooseButton } from './LooseButton';
 import { StockWarnings } from './StockWarnings';
-
-const STEPPER_WIDTH = 3 * TOUCH_SIZE + SPACE.sm;
 
 interface GoodsRowProps {
   product: Product;
   /** Marks the row that Enter adds. */
   isHighlighted: boolean;
-  /** Set where the bill, which has the same warnings, is not on screen. */
-  hasWarnings: boolean;
+  isWide: boolean;
   onAddPack: () => void;
 }
 
 /** A product on the till. Pressing it adds one pack, and its lines on the bill show as steppers. */
-export function GoodsRow({ product, isHighlighted, hasWarnings, onAddPack }: GoodsRowProps) {
+export function GoodsRow({ product, isHighlighted, isWide, onAddPack }: GoodsRowProps) {
   const styles = useStyles();
   const { bill, pricing } = useBillEditor();
   const lines = bill.lines.filter((line) => line.productId === product.id);
@@ -43,12 +28,17 @@ export function GoodsRow({ product, isHighlighted, hasWarnings, onAddPack }: Goo
   const otherLines = pricing.lines.filter(
     (line) => line.productId === product.id && line.key !== packLine?.key,
   );
+  // A wide screen shows the same warnings on the bill.
+  const hasWarnings = !isWide && lines.length > 0;
   return (
     <View style={[styles.row, isHighlighted && styles.highlightedRow]}>
       <View>
-        <Touchable onPress={onAddPack}>
-          <GoodsSummary product={product} fixedOffer={packLine?.fixedOffer} />
-        </Touchable>
+        <GoodsSummary
+          product={product}
+          fixedOffer={packLine?.fixedOffer}
+          isWide={isWide}
+          onPress={onAddPack}
+        />
         <View style={styles.controls}>
           {packLine ? (
             <LineStepper line={packLine} product={product} />
@@ -67,7 +57,7 @@ export function GoodsRow({ product, isHighlighted, hasWarnings, onAddPack }: Goo
         </Row>
       ))}
       {/* The key resets the warnings' state when the list recycles this row. */}
-      {hasWarnings && lines.length > 0 && <StockWarnings key={product.id} product={product} />}
+      {hasWarnings && <StockWarnings key={product.id} product={product} />}
     </View>
   );
 }
@@ -75,43 +65,14 @@ export function GoodsRow({ product, isHighlighted, hasWarnings, onAddPack }: Goo
 function AddButtons({ product, onAddPack }: Pick<GoodsRowProps, 'product' | 'onAddPack'>) {
   const { t } = useLingui();
   const styles = useStyles();
+  const { bill } = useBillEditor();
   const { name } = product;
   return (
-    <Row gap="none">
-      <LooseButton product={product} />
+    <>
+      {canAddLooseLine(bill, product) && <LooseButton product={product} hasPrice />}
       <Touchable label={t`More ${name}`} style={styles.addButton} onPress={onAddPack}>
         <Icon name="plus-circle" tone="accent" size={36} />
       </Touchable>
-    </Row>
-  );
-}
-
-function GoodsSummary({ product, fixedOffer }: { product: Product; fixedOffer?: Offer }) {
-  const { t } = useLingui();
-  const styles = useStyles();
-  const { promotions, date, findLastPrice } = useBillEditor();
-  const offer = fixedOffer ?? getBestOffer(product, 'pack', promotions, date);
-  const stock = formatStock(product.stock, product);
-  const lastPackPrice = findLastPrice(product.id, 'pack') ?? offer.price;
-  const lastPrice = formatMoney(lastPackPrice);
-  return (
-    <>
-      <Row gap="none" wrap style={{ columnGap: SPACE.sm }}>
-        <Text variant="heading">{product.name}</Text>
-        {product.spec ? (
-          <Text variant="detail" tone="muted">
-            {product.spec}
-          </Text>
-        ) : null}
-        {offer.promotionId ? <OfferBadge offer={offer} /> : null}
-        {lastPackPrice !== offer.price && <Badge tone="debt" label={t`Last time ${lastPrice}`} />}
-      </Row>
-      <Column gap="none" style={styles.priceAndStock}>
-        <Text variant="strong" tone="accent">
-          {formatUnitPrice({ ...offer, unit: 'pack' }, product)}
-        </Text>
-        <Text variant="detail" tone="muted">{t`Stock ${stock}`}</Text>
-      </Column>
     </>
   );
 }
@@ -127,8 +88,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   highlightedRow: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
-  // The stepper's width is always kept free, so that rows do not move when one is tapped.
-  priceAndStock: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingRight: STEPPER_WIDTH },
-  controls: { position: 'absolute', right: 0, bottom: 0 },
+  controls: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   addButton: { padding: 6 },
 }));

@@ -1,89 +1,34 @@
-import { calculateLineAmount, formatMoney, formatMoneyInput, getBestOffer } from '@books/ledger';
+import { formatMoney } from '@books/ledger';
 import type { SaleUnit } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
-import { object } from 'yup';
-import type { InferType } from 'yup';
-import {
-  FormTextField,
-  moneyInput,
-  parseInput,
-  positiveCountInput,
-  positiveQuantityInput,
-  useValidatedForm,
-} from '@/forms';
+import { FormTextField } from '@/forms';
 import { formatStock, getUnitName } from '@/i18n/formats';
-import { useShop } from '@/shop';
-import { Button, Chip, ChipScroller, DetailRow, Money, Row, SegmentedChoice, Sheet } from '@/ui';
-import {
-  convertToQty,
-  formatQuantityInput,
-  formatUnitPrice,
-  listUnitOptions,
-  unitInput,
-} from '../line-inputs';
-import { GIFT_OFFER, putLine } from './bill';
+import { Button, Chip, ChipScroller, DetailRow, Row, SegmentedChoice, Sheet } from '@/ui';
+import { MoneyRow } from '../../documents/MoneyRow';
+import { formatUnitPrice, listUnitOptions } from '../line-inputs';
+import { GIFT_OFFER } from './bill';
 import type { NewBillLine } from './bill';
 import { useBillEditor } from './bill-editor';
-
-const schema = object({
-  unit: unitInput,
-  quantity: positiveQuantityInput.when('unit', { is: 'pack', then: () => positiveCountInput }),
-  price: moneyInput,
-});
+import { useLineForm } from './use-line-form';
 
 /** Edits the unit, quantity and price of a line, or adds a line that has no `key` yet. */
 export function LineSheet({ product, line }: { product: Product; line: NewBillLine }) {
   const { t } = useLingui();
-  const canEditPrice = useShop().hasPermission('editPrice');
-  const { replaced, promotions, date, findLastPrice, updateBill, closeSheet } = useBillEditor();
-  const { id: productId, perPack } = product;
-  const getDayPrice = (unit: SaleUnit) => getBestOffer(product, unit, promotions, date).price;
-  // A price that was typed before editPrice was revoked would be refused, and could not be retyped.
-  const canKeepPrice = canEditPrice || replaced !== undefined;
-  const getInitialPrice = (unit: SaleUnit) =>
-    (canKeepPrice && unit === line.unit ? line.fixedOffer?.price : undefined) ?? getDayPrice(unit);
-  const { control, handleSubmit, setValue, watch } = useValidatedForm(schema, {
-    unit: line.unit,
-    quantity: line.key === undefined ? '' : formatQuantityInput(line.qty, line.unit, line.perPack),
-    price: formatMoneyInput(getInitialPrice(line.unit)),
-  });
-
-  function getFixedOffer(unit: SaleUnit, price: number) {
-    if (unit === line.unit && price === line.fixedOffer?.price) return line.fixedOffer;
-    return price === getDayPrice(unit) ? undefined : { price };
-  }
-
-  function buildLine({ unit, quantity, price }: InferType<typeof schema>): NewBillLine {
-    const { key, batchId } = line;
-    const qty = convertToQty(quantity, unit, perPack);
-    return { key, productId, perPack, batchId, unit, qty, fixedOffer: getFixedOffer(unit, price) };
-  }
-
-  function applyLine(edited: NewBillLine): void {
-    updateBill((bill) => putLine(bill, edited));
-    closeSheet();
-  }
-
-  const submitLine = handleSubmit((values) => applyLine(buildLine(values)));
-  const setPrice = (price: number) =>
-    setValue('price', formatMoneyInput(price), { shouldValidate: true });
-
-  function selectUnit(unit: SaleUnit): void {
-    setValue('unit', unit);
-    setPrice(getInitialPrice(unit));
-  }
-
-  const inputs = watch();
-  const { unit } = inputs;
-  const values = parseInput(schema, inputs).value;
-  const lastPrice = findLastPrice(productId, unit);
+  const { closeSheet } = useBillEditor();
+  const form = useLineForm(product, line);
+  const { control, canEditPrice, unit, submitLine } = form;
   const stock = formatStock(product.stock, product);
-  const fieldProps = { control, fill: true, onSubmitEditing: () => void submitLine() };
+  const fieldProps = {
+    control,
+    fill: true,
+    isProminent: true,
+    onSubmitEditing: () => void submitLine(),
+  };
   const footer = (
     <Row>
       {line.key !== undefined && (
-        <Button variant="danger" label={t`Remove`} onPress={() => applyLine({ ...line, qty: 0 })} />
+        <Button variant="danger" label={t`Remove`} onPress={form.removeLine} />
       )}
       <Button fill label={t`Done`} onPress={submitLine} />
     </Row>
@@ -95,7 +40,7 @@ export function LineSheet({ product, line }: { product: Product; line: NewBillLi
           label={t`Unit`}
           options={listUnitOptions(product)}
           value={unit}
-          onChange={selectUnit}
+          onChange={form.selectUnit}
         />
       )}
       <Row align="flex-start">
@@ -113,35 +58,33 @@ export function LineSheet({ product, line }: { product: Product; line: NewBillLi
         )}
       </Row>
       {canEditPrice ? (
-        <PricePresets dayPrice={getDayPrice(unit)} customerPrice={lastPrice} onPick={setPrice} />
+        <PricePresets product={product} unit={unit} onPick={form.setPrice} />
       ) : (
         <DetailRow label={t`Unit price`}>
-          {formatUnitPrice({ unit, price: getInitialPrice(unit) }, product)}
+          {formatUnitPrice({ unit, price: form.initialPrice }, product)}
         </DetailRow>
       )}
-      <DetailRow label={t`Amount`}>
-        <Money
-          variant="title"
-          fen={values ? calculateLineAmount({ ...buildLine(values), price: values.price }) : 0}
-        />
-      </DetailRow>
+      <MoneyRow label={t`Amount`} variant="title" fen={form.amount} />
     </Sheet>
   );
 }
 
 interface PricePresetsProps {
-  dayPrice: number;
-  customerPrice: number | undefined;
+  product: Product;
+  unit: SaleUnit;
   onPick: (price: number) => void;
 }
 
-function PricePresets({ dayPrice, customerPrice, onPick }: PricePresetsProps) {
+function PricePresets({ product, unit, onPick }: PricePresetsProps) {
   const { t } = useLingui();
+  const { getDayOffer, findLastPrice } = useBillEditor();
+  const dayPrice = getDayOffer(product, unit).price;
+  const customerPrice = findLastPrice(product.id, unit) ?? dayPrice;
   const price = formatMoney(dayPrice);
-  const lastPrice = formatMoney(customerPrice ?? dayPrice);
+  const lastPrice = formatMoney(customerPrice);
   return (
     <ChipScroller>
-      {customerPrice !== undefined && (
+      {customerPrice !== dayPrice && (
         <Chip label={t`Last time ${lastPrice}`} onPress={() => onPick(customerPrice)} />
       )}
       <Chip label={t`Shop price ${price}`} onPress={() => onPick(dayPrice)} />

@@ -13,7 +13,7 @@ export function NotesSheet() {
   const { dateFieldProps } = useDocumentDate();
   return (
     <Sheet
-      title={t`Note and more`}
+      title={t({ message: 'Notes', context: 'bill option' })}
       onClose={closeSheet}
       footer={<Button label={t`Done`} onPress={closeSheet} />}
     >

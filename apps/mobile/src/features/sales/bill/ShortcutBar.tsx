@@ -18,7 +18,7 @@ export function ShortcutBar({ onSave }: { onSave: (settlement: Settlement) => un
   }
 
   return (
-    <Row gap="xs" padding="lg" wrap style={{ columnGap: SPACE.md }}>
+    <Row gap="xs" padding="md" justify="center" wrap style={{ columnGap: SPACE.xl }}>
       <KeyHint keys="Enter" label={t`Add one pack`} />
       <KeyHint keys="12*fhf" label={t`Add 12 packs`} />
       <Shortcut

@@ -1,4 +1,4 @@
-import { canWaiveAmount, getShopDate } from '@books/ledger';
+import { canWaiveAmount, getBestOffer, getShopDate } from '@books/ledger';
 import type { SaleUnit } from '@books/ledger';
 import { getPriceList, listLastPrices } from '@books/replica/queries/bills';
 import type { PriceList } from '@books/replica/queries/bills';
@@ -63,12 +63,13 @@ export function useCreateBillEditor({ initialBill, replaced, onChange }: BillEdi
     defaultDate,
     date,
     pricing,
-    promotions: priceList.promotions,
     payment: parsePayment(bill, pricing.total),
     roundOffs: listRoundOffs(pricing.subtotal).filter(({ amount }) =>
       canWaiveAmount(member, shop, amount, 'editPrice'),
     ),
     getShortQty,
+    getDayOffer: (product: Product, unit: SaleUnit) =>
+      getBestOffer(product, unit, priceList.promotions, date),
     findLastPrice: (productId: string, unit: SaleUnit) =>
       lastPrices?.find((last) => last.productId === productId && last.unit === unit)?.price,
     sheet,

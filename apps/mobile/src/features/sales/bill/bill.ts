@@ -59,6 +59,14 @@ export function isGift(line: Pick<BillLine, 'fixedOffer'>): boolean {
   return line.fixedOffer?.price === GIFT_OFFER.price;
 }
 
+/** Once a product has a line in loose units, that line is edited instead. */
+export function canAddLooseLine(
+  bill: Bill,
+  { id, looseAllowed }: { id: string; looseAllowed: boolean },
+): boolean {
+  return looseAllowed && !bill.lines.some((line) => line.productId === id && line.unit === 'loose');
+}
+
 /** Returns a line of one `unit` of `product`. */
 export function createLine(
   { id, perPack }: { id: string; perPack: number },

@@ -9,22 +9,26 @@ import { addLine, createLine, listProductIds } from './bill';
 import { useBillEditor } from './bill-editor';
 import { parseGoodsEntry } from './goods-entry';
 
+const NO_INDEX = -1;
+
 /** The till's search field, the products that it lists, and the ways to add one to the bill. */
 export function useGoodsSearch() {
   const { database } = useShop().replica;
   const { bill, updateBill, trackEdit } = useBillEditor();
   const [text, setText] = useState('');
-  const [highlightedIndex, setHighlightedIndex] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState<number>();
   // The bill's products move to the top only when the list changes anyway, and never on a tap.
   const [pinnedIds, setPinnedIds] = useState(() => listProductIds(bill));
   const { limit, onEndReached } = usePageLimit();
   const { search, packCount } = parseGoodsEntry(text);
   const filter = { search, limit, pinnedIds: search ? [] : pinnedIds };
   const { items: products, isSearching } = useShopSearch(listTillProducts, filter);
+  // A search highlights its first match. Without one, nothing is until an arrow key is pressed.
+  const highlightedIndex = selectedIndex ?? (search ? 0 : NO_INDEX);
 
   function changeText(newText: string): void {
     setText(newText);
-    setHighlightedIndex(0);
+    setSelectedIndex(undefined);
     setPinnedIds(listProductIds(bill));
   }
 
@@ -52,8 +56,7 @@ export function useGoodsSearch() {
     search,
     products,
     isSearching,
-    firstProductId: products?.[0]?.id,
-    highlightedId: search ? products?.[highlightedIndex]?.id : undefined,
+    highlightedIndex,
     onEndReached,
     changeText,
     addListedProduct,
@@ -61,10 +64,12 @@ export function useGoodsSearch() {
       changeText('');
       addAndPinProduct(product);
     },
-    submitText: () => search && trackEdit(addHighlightedProduct()),
+    submitText: () => highlightedIndex !== NO_INDEX && trackEdit(addHighlightedProduct()),
     moveHighlight: (direction: 1 | -1) =>
-      setHighlightedIndex((index) =>
-        clamp(index + direction, 0, Math.max((products?.length ?? 0) - 1, 0)),
+      setSelectedIndex(
+        clamp(highlightedIndex + direction, 0, Math.max((products?.length ?? 0) - 1, 0)),
       ),
   };
 }
+
+export type GoodsSearch = ReturnType<typeof useGoodsSearch>;

@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
 import { useSyncStore } from '@/shop';
 import { EmptyState } from '@/ui';
 
-/** Withholds a statement while history is downloading, because it would silently lack documents. */
-export function HistoryGate({ children }: { children: ReactNode }) {
+/** Replaces a statement while history is downloading, because it would silently lack documents. */
+export function HistoryDownloading() {
   const { t } = useLingui();
-  const percent = useSyncStore((state) => state.download?.percent);
-  if (percent === undefined) return children;
+  const percent = useSyncStore((state) => state.download?.percent ?? 100);
   return (
     <EmptyState
       icon="cloud-download-outline"

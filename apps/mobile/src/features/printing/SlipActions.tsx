@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { compact } from 'es-toolkit';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import type { RefObject } from 'react';
 import { usePreferences } from '@/preferences';
 import { Button, Notice, Row } from '@/ui';
 import { useExport } from '../spreadsheets/use-export';
-import { PaperChoice } from './PaperChoice';
-import type { PaperPreference } from './PaperChoice';
+import { PaperButton } from './PaperButton';
+import type { PaperPreference } from './PaperButton';
 import { printPage } from './print-page';
 import { shareImage } from './share-image';
 import { ShareSheet } from './ShareSheet';
@@ -13,41 +14,42 @@ import type { ShareOption } from './ShareSheet';
 import { sharePdf } from './sharing';
 import type { Slip } from './slip';
 import { buildSlipPage } from './slip-page';
-import { SlipView } from './SlipView';
+import { countHiddenItems } from './SlipView';
 import type { SlipElement } from './SlipView';
 
-/** The picture of a longer slip would exhaust the memory of a cheap phone. */
-const MAX_VISIBLE_ITEMS = 80;
-
-interface SlipPreviewProps {
+export interface SlipActionsProps {
   slip: Slip;
+  /** The SlipView that is shared as a picture. */
+  slipRef: RefObject<SlipElement | null>;
   /** Names the print job and the shared file. */
   fileName: string;
   paperPreference: PaperPreference;
+  /** Set where printing is the screen's main action. */
+  isPrimary?: boolean;
   extraShareOption?: ShareOption;
 }
 
-/** Shows a slip with Print, Share and the choice of paper. */
-export function SlipPreview({
+/** The choice of paper, Share and Print. */
+export function SlipActions({
   slip,
+  slipRef,
   fileName,
   paperPreference,
+  isPrimary,
   extraShareOption,
-}: SlipPreviewProps) {
+}: SlipActionsProps) {
   const { t } = useLingui();
-  const slipRef = useRef<SlipElement>(null);
   const [isSharing, setIsSharing] = useState(false);
   const { runExport, error } = useExport();
   const paper = usePreferences((preferences) => preferences[paperPreference]);
-  const hiddenCount = Math.max(slip.items.length - MAX_VISIBLE_ITEMS, 0);
   const buildPage = () => buildSlipPage(fileName, [slip], paper);
 
-  const shareOptions = compact<ShareOption | false | undefined>([
-    hiddenCount === 0 && {
-      icon: 'image-outline',
-      label: t`Share as a picture`,
-      onShare: async () => slipRef.current && shareImage(slipRef.current, fileName),
-    },
+  const imageOption: ShareOption = {
+    icon: 'image-outline',
+    label: t`Share as a picture`,
+    onShare: async () => slipRef.current && shareImage(slipRef.current, fileName),
+  };
+  const fileOptions = compact<ShareOption | undefined>([
     {
       icon: 'file-document-outline',
       label: t`Share as a PDF`,
@@ -55,17 +57,13 @@ export function SlipPreview({
     },
     extraShareOption,
   ]);
+  const shareOptions = countHiddenItems(slip) === 0 ? [imageOption, ...fileOptions] : fileOptions;
 
   return (
     <>
-      <Row>
-        <Button
-          fill
-          variant="secondary"
-          icon="printer-outline"
-          label={t`Print`}
-          onPress={() => runExport(() => printPage(buildPage()))}
-        />
+      <Notice message={error} />
+      <Row gap="sm" wrap>
+        <PaperButton preference={paperPreference} />
         <Button
           fill
           variant="secondary"
@@ -73,17 +71,14 @@ export function SlipPreview({
           label={t`Share`}
           onPress={() => setIsSharing(true)}
         />
+        <Button
+          fill
+          variant={isPrimary ? 'primary' : 'secondary'}
+          icon="printer-outline"
+          label={t`Print`}
+          onPress={() => runExport(() => printPage(buildPage()))}
+        />
       </Row>
-      <Notice message={error} />
-      <Notice
-        tone="muted"
-        message={
-          hiddenCount > 0 &&
-          t`Lines not shown here: ${hiddenCount}. The printout and the PDF have them all.`
-        }
-      />
-      <SlipView ref={slipRef} slip={{ ...slip, items: slip.items.slice(0, MAX_VISIBLE_ITEMS) }} />
-      <PaperChoice preference={paperPreference} />
       {isSharing && <ShareSheet options={shareOptions} onClose={() => setIsSharing(false)} />}
     </>
   );

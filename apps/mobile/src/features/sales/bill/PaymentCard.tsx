@@ -1,13 +1,13 @@
 import { formatMoney, formatMoneyInput } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { optionalMoneyInput, parseInput } from '@/forms';
-import { Card, SegmentedChoice, DetailRow, Field, Money, TextField } from '@/ui';
+import { Card, Column, Field, Money, Row, SegmentedChoice, Text, TextField } from '@/ui';
 import { createTender, getTenderName, listTenderOptions } from '../../documents/tenders';
 import type { Bill } from './bill';
 import { useBillEditor } from './bill-editor';
 import { getCashAmount } from './bill-payment';
 
-export function AmountPaidCard() {
+export function PaymentCard() {
   const { t } = useLingui();
   const { bill, pricing, payment, setBillFields } = useBillEditor();
   const totalText = formatMoneyInput(pricing.total);
@@ -21,18 +21,20 @@ export function AmountPaidCard() {
         error={payment.paidError}
         onChangeText={(paidText) => setBillFields({ paidText })}
       />
+      {bill.secondPayment && <SecondPaymentFields secondPayment={bill.secondPayment} />}
+      {bill.cashText !== undefined && <ChangeCalculator cashText={bill.cashText} />}
     </Card>
   );
 }
 
-export function SecondPaymentCard({ secondPayment }: Required<Pick<Bill, 'secondPayment'>>) {
+function SecondPaymentFields({ secondPayment }: Required<Pick<Bill, 'secondPayment'>>) {
   const { t } = useLingui();
   const { bill, payment, setBillFields } = useBillEditor();
   const firstMethod = getTenderName(createTender(bill.tender));
-  const secondMethod = getTenderName(createTender(secondPayment.tender));
+  const method = getTenderName(createTender(secondPayment.tender));
   const remainder = formatMoney(payment.paid - payment.secondAmount);
   return (
-    <Card>
+    <>
       <Field label={t`Second method`}>
         <SegmentedChoice
           label={t`Second method`}
@@ -44,26 +46,29 @@ export function SecondPaymentCard({ secondPayment }: Required<Pick<Bill, 'second
       <TextField
         autoFocus={secondPayment.amountText === ''}
         kind="money"
-        label={t`Of which by ${secondMethod}`}
-        hint={t`The other ${remainder} by ${firstMethod}`}
+        label={t`${method} part`}
+        hint={t`${firstMethod} covers the other ${remainder}`}
         value={secondPayment.amountText}
         error={payment.secondAmountError}
         onChangeText={(amountText) =>
           setBillFields({ secondPayment: { ...secondPayment, amountText } })
         }
       />
-    </Card>
+    </>
   );
 }
 
-export function ChangeCard({ cashText }: { cashText: string }) {
+/** The change is beside the field, because the keyboard may cover whatever is below it. */
+function ChangeCalculator({ cashText }: { cashText: string }) {
   const { t } = useLingui();
   const { bill, payment, setBillFields } = useBillEditor();
   const cashDue = getCashAmount(bill, payment);
   const { value: cash = cashDue, error } = parseInput(optionalMoneyInput, cashText);
+  const label = cash < cashDue ? t`Still to pay` : t`Change due`;
   return (
-    <Card>
+    <Row align="flex-start">
       <TextField
+        fill
         autoFocus={cashText === ''}
         kind="money"
         label={t`Cash handed over`}
@@ -71,13 +76,16 @@ export function ChangeCard({ cashText }: { cashText: string }) {
         error={error}
         onChangeText={(text) => setBillFields({ cashText: text })}
       />
-      <DetailRow label={cash < cashDue ? t`Still to pay` : t`Change due`}>
+      <Column role="group" aria-label={label} align="flex-end">
+        <Text variant="detail" tone="muted">
+          {label}
+        </Text>
         <Money
-          variant="title"
+          variant="figure"
           tone={cash < cashDue ? 'debt' : 'accent'}
           fen={Math.abs(cash - cashDue)}
         />
-      </DetailRow>
-    </Card>
+      </Column>
+    </Row>
   );
 }
