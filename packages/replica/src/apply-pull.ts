@@ -33,7 +33,7 @@ export async function applyPull(write: ReplicaWrite, pull: Pull): Promise<void> 
   const updated = await reconcileOutbox(database, pull, state.cursor, serverTime);
   await putEntries(write, updated);
   const dismissedIds = await findDismissedIds(database, pull);
-  for (const id of dismissedIds) batch.delete('outbox', id);
+  for (const id of dismissedIds) batch.deleteRecord('outbox', id);
   if (!pull.isReset) await deleteExpiredEntries(write, serverTime);
 
   const recordSets = pull.pages.map((page) => page.records).filter(hasRecords);
@@ -70,7 +70,7 @@ async function deleteExpiredEntries(
   serverTime: number,
 ): Promise<void> {
   const isExpired = Q.where('appliedAt', Q.lt(serverTime - APPLIED_RETENTION_MS));
-  for (const { id } of await database.list('outbox', isExpired)) batch.delete('outbox', id);
+  for (const { id } of await database.list('outbox', isExpired)) batch.deleteRecord('outbox', id);
 }
 
 function getLatestStamp(previousStamp: number, recordSets: RecordSet[]): number {

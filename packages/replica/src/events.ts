@@ -29,14 +29,14 @@ export function createEventLog(
     database.write(async (batch) => {
       const freeCount = LIMITS.eventsPerRequest - (await database.count('events'));
       for (const event of unstored.splice(0).slice(0, freeCount))
-        batch.put('events', { id: device.createId(), ...event });
+        batch.putRecord('events', { id: device.createId(), ...event });
     });
   const storeEventsSoon = debounce(() => void storeEvents().catch(noop), STORE_DELAY_MS);
 
   async function sendLog(): Promise<void> {
     const stored = await database.write(async (batch) => {
       const logged = await database.list('events');
-      if (logged.length > 0) batch.clear('events');
+      if (logged.length > 0) batch.clearTable('events');
       return logged.map(({ name, at }) => ({ name, at }));
     });
     storeEventsSoon.cancel();

@@ -5,12 +5,11 @@ import type { ReplicaWrite } from './replica-write.ts';
 import type { OutboxEntry, OutboxStatus } from './storage/schema.ts';
 import type { ShopDatabase } from './storage/shop-database.ts';
 
-export async function listOutbox(
+export function listOutbox(
   database: ShopDatabase,
   ...statuses: OutboxStatus[]
 ): Promise<OutboxEntry[]> {
-  // Sorting in SQL would make SQLite walk the `sequence` index through 90 days of applied entries.
-  return sortBy(await database.list('outbox', Q.where('status', Q.oneOf(statuses))), ['sequence']);
+  return database.list('outbox', Q.where('status', Q.oneOf(statuses)), Q.sortBy('sequence'));
 }
 
 export async function countOutbox(
@@ -62,7 +61,7 @@ export async function putEntries(
 ): Promise<void> {
   if (entries.length === 0) return;
   const isOwner = (await database.find('members', author.userId))?.role === 'owner';
-  for (const entry of entries) batch.put('outbox', isOwner ? entry : redactIdNumber(entry));
+  for (const entry of entries) batch.putRecord('outbox', isOwner ? entry : redactIdNumber(entry));
 }
 
 /** Only the owner may read a buyer's ID number, so staff keep it no longer than sending needs. */

@@ -55,7 +55,7 @@ export async function extendOverlay(
     overlay.beforeImages.map(({ id }) => id),
   );
   for (const image of overlay.beforeImages) {
-    if (!existing[image.id]) batch.put('beforeImages', image);
+    if (!existing[image.id]) batch.putRecord('beforeImages', image);
   }
   batch.putRecords(overlay.records);
   return undefined;
@@ -69,9 +69,10 @@ export async function rebuildOverlay(
 ): Promise<void> {
   const { database, batch } = write;
   const restored: RecordSet = {};
-  const images = await database.list('beforeImages');
-  for (const { collection, record } of images) addRecord(restored, collection, record);
-  if (images.length > 0) batch.clear('beforeImages');
+  for (const { id, collection, record } of await database.list('beforeImages')) {
+    addRecord(restored, collection, record);
+    batch.deleteRecord('beforeImages', id);
+  }
   await writeOverlay(write, [restored, ...serverRecords], changes, (request) =>
     readStoredRecords(database, request),
   );
@@ -83,7 +84,7 @@ export function replaceRecords(
   serverRecords: RecordSet[],
   changes: Change[],
 ): Promise<void> {
-  for (const table of [...COLLECTION_NAMES, 'beforeImages'] as const) write.batch.clear(table);
+  for (const table of [...COLLECTION_NAMES, 'beforeImages'] as const) write.batch.clearTable(table);
   return writeOverlay(write, serverRecords, changes, async () => ({}));
 }
 
@@ -104,7 +105,7 @@ async function writeOverlay(
   const readRecords: RecordReader = async (request) =>
     mergeUncommittedRecords(await readStored(request), base, request);
   const overlay = await postLocally(readRecords, author, changes, { defersPriceChecks: true });
-  for (const image of overlay.beforeImages) batch.put('beforeImages', image);
+  for (const image of overlay.beforeImages) batch.putRecord('beforeImages', image);
   batch.putRecords(overlay.records);
 }
 

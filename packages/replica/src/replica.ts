@@ -86,14 +86,14 @@ export class Replica {
   retryFailedChange(changeId: string): Promise<void> {
     return this.runWrite(async ({ database, batch }) => {
       const entry = await database.find('outbox', changeId);
-      if (entry?.status === 'failed') batch.put('outbox', requeueEntry(entry));
+      if (entry?.status === 'failed') batch.putRecord('outbox', requeueEntry(entry));
     });
   }
 
   discardFailedChange(changeId: string): Promise<void> {
     return this.runWrite(async ({ database, batch }) => {
       const entry = await database.find('outbox', changeId);
-      if (entry?.status === 'failed') batch.delete('outbox', changeId);
+      if (entry?.status === 'failed') batch.deleteRecord('outbox', changeId);
     });
   }
 
@@ -127,7 +127,7 @@ export class Replica {
     return this.runWrite(async (write) => {
       const { database, batch } = write;
       for (const entry of await listOutbox(database, 'accepted', 'applied', 'failed')) {
-        batch.put('outbox', requeueEntry(entry));
+        batch.putRecord('outbox', requeueEntry(entry));
       }
       await replaceRecords(write, [], []);
       putSyncState(batch, { ...(await getSyncState(database)), cursor: '', download: undefined });

@@ -34,7 +34,12 @@ export async function saveChanges(
   const refusal = await extendOverlay(write, changes);
   if (refusal) return refusal;
   for (const change of changes) {
-    batch.put('outbox', { ...change, sequence: ++state.sequence, status: 'waiting', clockReading });
+    batch.putRecord('outbox', {
+      ...change,
+      sequence: ++state.sequence,
+      status: 'waiting',
+      clockReading,
+    });
   }
   putSyncState(batch, state);
   return undefined;

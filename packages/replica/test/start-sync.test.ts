@@ -12,7 +12,7 @@ function startDeviceSync(device) {
   const handle = startSync(device.replica, device.api, (connection) =>
     connections.push(connection),
   );
-  onTestFinished(() => handle.stop());
+  onTestFinished(() => handle.stopSync());
   return connections;
 }
 

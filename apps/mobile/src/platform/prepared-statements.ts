@@ -1,7 +1,11 @@
 import type { SqlRow, SqlValue } from '@books/replica';
+import { noop } from 'es-toolkit';
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
-/** Closing a connection finalizes its statements. */
+/** WatermelonDB writes values into its SQL, so the number of distinct statements has no limit. */
+const MAX_STATEMENT_COUNT = 200;
+
+/** Least recently used first. Closing a connection finalizes its statements. */
 const statementsByConnection = new WeakMap<SQLiteDatabase, Map<string, SQLiteStatement>>();
 
 /**
@@ -13,10 +17,22 @@ export async function executePrepared(
   sql: string,
   parameters: SqlValue[],
 ): Promise<SqlRow[]> {
-  // WatermelonDB writes values into its SQL, so there is no limit to the number of such statements.
-  if (parameters.length === 0) return connection.getAllAsync(sql);
-  const statements = statementsByConnection.get(connection) ?? new Map<string, SQLiteStatement>();
-  const statement = statements.get(sql) ?? (await connection.prepareAsync(sql));
-  statementsByConnection.set(connection, statements.set(sql, statement));
+  const statement = await getStatement(connection, sql);
   return (await statement.executeAsync<SqlRow>(parameters)).getAllAsync();
+}
+
+async function getStatement(connection: SQLiteDatabase, sql: string): Promise<SQLiteStatement> {
+  const statements = statementsByConnection.get(connection) ?? new Map<string, SQLiteStatement>();
+  statementsByConnection.set(connection, statements);
+  const statement = statements.get(sql) ?? (await connection.prepareAsync(sql));
+  statements.delete(sql);
+  statements.set(sql, statement);
+
+  for (const [oldestSql, oldestStatement] of statements) {
+    if (statements.size <= MAX_STATEMENT_COUNT) break;
+    statements.delete(oldestSql);
+    // Finalizing reports the error of the statement's last run again, and frees it regardless.
+    await oldestStatement.finalizeAsync().catch(noop);
+  }
+  return statement;
 }

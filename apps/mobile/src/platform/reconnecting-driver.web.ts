@@ -36,18 +36,13 @@ export function createReconnectingDriver(name: string): SqlDriver {
 
   return {
     executeScript: (sql) =>
-      runStatement((database) =>
-        sql === 'commit' ? commitTransaction(database) : database.execAsync(sql),
-      ),
+      runStatement(async (database) => {
+        // `execAsync` finalizes a statement that has thrown, and finalizing a commit tries it again.
+        if (sql === 'commit') await executePrepared(database, sql, []);
+        else await database.execAsync(sql);
+      }),
     executeQuery: (sql, parameters) =>
       runStatement((database) => executePrepared(database, sql, parameters)),
     close: async () => connection?.closeAsync(),
   };
-}
-
-/** `execAsync` finalizes a statement that has thrown, and finalizing a commit tries it again. */
-async function commitTransaction(database: SQLiteDatabase): Promise<void> {
-  const statement = await database.prepareAsync('commit');
-  await statement.executeAsync();
-  await statement.finalizeAsync();
 }

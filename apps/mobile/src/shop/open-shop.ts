@@ -82,7 +82,7 @@ export async function openShop(author: Author) {
     appState.remove();
     commits.unsubscribe();
     refreshQueriesSoon.cancel();
-    await sync.stop();
+    await sync.stopSync();
     events.flushEvents();
     await database.close();
   }

@@ -7,6 +7,9 @@ import { useEffect } from 'react';
 import { refetchStaleQueries } from './query-client';
 import { useShop } from './shop-context';
 
+/** How long a prefetched result is kept for the screen that is about to open. */
+const PREFETCH_LIFETIME_MS = 5000;
+
 const queryIds = new Map<unknown, number>();
 
 /** Minification makes function names ambiguous, so a query is identified by the function itself. */
@@ -72,4 +75,16 @@ export function useShopQuery<Args extends unknown[], Result>(
 /** Reads one record. The result is undefined while loading, and its `value` if there is none. */
 export function useRecord<Name extends Collection>(collection: Name, id: string | undefined) {
   return useShopQueryResult(findRecord<Name>, collection, id);
+}
+
+/** Returns a function that runs a query ahead of its screen, which then opens in a single render. */
+export function usePrefetchShopQuery() {
+  const { database } = useShop().replica;
+  const queryClient = useQueryClient();
+  return <Args extends unknown[]>(query: ShopQuery<Args, unknown>, ...args: Args) =>
+    queryClient.prefetchQuery({
+      queryKey: [getQueryId(query), ...args],
+      queryFn: async () => ({ value: await query(database, ...args) }),
+      gcTime: PREFETCH_LIFETIME_MS,
+    });
 }

@@ -3,9 +3,8 @@
 // time again.
 
 import { MAX_CLOCK_SKEW_MS } from '@books/ledger';
-import { Q } from '@nozbe/watermelondb';
 import { zip } from 'es-toolkit';
-import { listOverlaidEntries } from '../outbox.ts';
+import { listOutbox, listOverlaidEntries } from '../outbox.ts';
 import { rebuildOverlay } from '../overlay.ts';
 import type { ReplicaWrite } from '../replica-write.ts';
 import type { OutboxEntry } from '../storage/schema.ts';
@@ -63,7 +62,7 @@ export async function correctClock(write: ReplicaWrite, clockOffset: number): Pr
     ? await restampEntries(write, state.provisionalStamps, now)
     : [];
   if (restamped.length > 0) {
-    for (const entry of restamped) batch.put('outbox', entry);
+    for (const entry of restamped) batch.putRecord('outbox', entry);
     await rebuildOverlay(write, [], await listOverlaidEntries(database, restamped));
   }
   const latestStamp = restamped.at(-1)?.createdAt ?? state.latestStamp;
@@ -83,8 +82,8 @@ async function restampEntries(
   { afterSequence, afterStamp, start }: ProvisionalStamps,
   now: TimeReference,
 ): Promise<OutboxEntry[]> {
-  const isProvisional = Q.where('sequence', Q.gt(afterSequence));
-  const entries = await database.list('outbox', isProvisional, Q.sortBy('sequence'));
+  const waiting = await listOutbox(database, 'waiting');
+  const entries = waiting.filter((entry) => entry.sequence > afterSequence);
   const times = reconstructTimes(
     start,
     entries.map((entry) => entry.clockReading),

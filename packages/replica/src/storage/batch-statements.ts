@@ -34,15 +34,21 @@ export function encodeOperations(schema: AppSchema, operations: Operation[]): St
   });
 }
 
+/** An unchanged row is skipped, because a pull repeats many rows that the overlay has written. */
 function encodeUpsert(schema: AppSchema, table: string, rows: SqlRow[]): Statement {
-  const columns = ['id', ...Object.keys(schema.tables[table]?.columns ?? {})];
-  const names = columns.map((column) => `"${column}"`).join(', ');
+  const fields = Object.keys(schema.tables[table]?.columns ?? {});
+  const columns = ['id', ...fields];
+  const names = fields.map((field) => `"${field}"`).join(', ');
+  const newValues = fields.map((field) => `excluded."${field}"`).join(', ');
   const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
   // Unless each row is materialized as JSONB, SQLite converts it to text again for every column.
+  // Its parser needs `where true` to tell `on conflict` from the `on` of a join.
   return [
-    `insert or replace into "${table}" (${names})
+    `insert into "${table}" (id, ${names})
      with source as materialized (select jsonb(value) as value from json_each(?))
-     select ${values} from source`,
+     select ${values} from source where true
+     on conflict (id) do update set (${names}) = (${newValues})
+     where (${names}) is not (${newValues})`,
     [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
   ];
 }

@@ -1,5 +1,6 @@
 import { addRecord, listGroups, selectRecords } from '@books/ledger';
-import type { AnyRecord, Collection, ReadRequest, RecordSet, RecordTables } from '@books/ledger';
+import type { Collection, ReadRequest, RecordSet, RecordTables } from '@books/ledger';
+import { decodeRowJson, getRowJsonSql } from './rows.ts';
 import type { ShopDatabase } from './shop-database.ts';
 
 /**
@@ -8,56 +9,64 @@ import type { ShopDatabase } from './shop-database.ts';
  */
 const MAX_REPLAYED_LINES = 500;
 
-const BATCHES_SQL = 'select * from batches where productId in (select value from json_each(?))';
+const BATCHES_SQL = 'batches where productId in (select value from json_each(?))';
 const STOCK_LINES_SQL = `
-  select * from stockLines where productId = ? and at >= ?
-  order by at desc limit ${MAX_REPLAYED_LINES}`;
+  stockLines where rowid in (
+    select line.rowid from json_each(?) as item cross join stockLines as line
+    where line.rowid in (
+      select rowid from stockLines
+      where productId = item.value ->> 'productId' and at >= item.value ->> 'since'
+      order by at desc limit ${MAX_REPLAYED_LINES}))`;
 
-const PRODUCTS_WITH_LATER_LINES_SQL = `
-  select value ->> 'productId' as productId, value ->> 'since' as since from json_each(?)
-  where exists (
-    select 1 from stockLines
-    where stockLines.productId = value ->> 'productId' and at >= value ->> 'since')`;
+/** `source` is the SQL after `from`. Its one parameter, if any, is `items` as JSON. */
+interface Selection {
+  collection: Collection;
+  source: string;
+  items?: unknown[];
+}
 
-/** Answers a ledger read request from the device's tables. */
+/** Answers a ledger read request from the device's tables, with one statement. */
 export async function readStoredRecords(
   database: ShopDatabase,
   request: ReadRequest,
 ): Promise<RecordSet> {
-  const records: RecordSet = {};
-  function addRecords(collection: Collection, group: AnyRecord[]) {
-    for (const record of group) addRecord(records, collection, record);
-  }
-  async function addBatches(sql: string, productIds: string[]) {
-    if (productIds.length === 0) return;
-    addRecords('batches', await database.listBySql('batches', sql, [JSON.stringify(productIds)]));
-  }
-
-  for (const [collection, ids] of listGroups(request.ids)) {
-    addRecords(collection, await database.listByIds(collection, ids));
-  }
-  await addBatches(
-    `${BATCHES_SQL} and qtyLeft > 0`,
-    request.stock.map((item) => item.productId),
+  const selections = listSelections(request);
+  if (selections.length === 0) return {};
+  const selects = selections.map(
+    ({ collection, source }) =>
+      `select '${collection}' as collection, ${getRowJsonSql(collection)} as rowJson from ${source}`,
   );
-  await addBatches(`${BATCHES_SQL} and qtyLeft < 0`, request.shortfallProductIds);
-  for (const { productId, since } of await listProductsWithLaterLines(database, request)) {
-    addRecords(
-      'stockLines',
-      await database.listBySql('stockLines', STOCK_LINES_SQL, [productId, since]),
-    );
+  const rows = await database.selectRows<{ collection: Collection; rowJson: string }>(
+    selects.join(' union all '),
+    selections.flatMap(({ items }) => (items ? JSON.stringify(items) : [])),
+  );
+
+  const records: RecordSet = {};
+  for (const { collection, rowJson } of rows) {
+    addRecord(records, collection, decodeRowJson(collection, rowJson));
   }
-  if (request.includesPromotions) addRecords('promotions', await database.list('promotions'));
   return records;
 }
 
-/** Most changes are their products' newest, so one query replaces one for each product. */
-async function listProductsWithLaterLines(
-  database: ShopDatabase,
-  { stock }: ReadRequest,
-): Promise<ReadRequest['stock']> {
-  if (stock.length === 0) return [];
-  return database.selectRows(PRODUCTS_WITH_LATER_LINES_SQL, [JSON.stringify(stock)]);
+function listSelections({
+  ids,
+  stock,
+  shortfallProductIds,
+  includesPromotions,
+}: ReadRequest): Selection[] {
+  const productIds = stock.map((item) => item.productId);
+  const selections: Selection[] = [
+    ...listGroups(ids).map(([collection, items]) => ({
+      collection,
+      source: `${collection} where id in (select value from json_each(?))`,
+      items,
+    })),
+    { collection: 'batches', source: `${BATCHES_SQL} and qtyLeft > 0`, items: productIds },
+    { collection: 'batches', source: `${BATCHES_SQL} and qtyLeft < 0`, items: shortfallProductIds },
+    { collection: 'stockLines', source: STOCK_LINES_SQL, items: stock },
+  ];
+  if (includesPromotions) selections.push({ collection: 'promotions', source: 'promotions' });
+  return selections.filter(({ items }) => items?.length !== 0);
 }
 
 /** Returns the answer to `request` as if `uncommitted` had been written over `stored`. */

@@ -72,7 +72,7 @@ const STOCK_LINE_FIGURES = 'status, kind, line, amount, cost, delta, shortQty';
 
 /** Every document table is also indexed by `at`. */
 const INDEXES: Partial<Record<Table, string[]>> = {
-  outbox: ['sequence', 'status, sequence', 'appliedAt'],
+  outbox: ['status, sequence', 'appliedAt'],
   products: ['searchKey', 'barcode', 'traceKey', 'isLowStock, archived'],
   customers: ['searchKey', 'balance, village', 'mergedIntoId', 'village, name'],
   sales: ['customerId, at', 'receiptNumber, at'],

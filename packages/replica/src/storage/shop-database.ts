@@ -1,7 +1,7 @@
 import { Database, Model, Q } from '@nozbe/watermelondb';
 import { keyBy } from 'es-toolkit';
 import { Subject } from 'rxjs';
-import { decodeRow } from './rows.ts';
+import { decodeRow, decodeRowJson, getRowJsonSql } from './rows.ts';
 import { MIGRATIONS, SCHEMA, TABLES } from './schema.ts';
 import type { Table, TableRecords } from './schema.ts';
 import type { SqlDriver, SqlRow, SqlValue } from './sql-driver.ts';
@@ -32,6 +32,8 @@ export class ShopDatabase {
   readonly commits = new Subject<ReadonlySet<Table>>();
   private readonly watermelon: Database;
   private readonly driver: SqlDriver;
+  /** The JSON of each setting that this connection has committed. No other one can write. */
+  private readonly committedSettings = new Map<string, string>();
 
   private constructor(watermelon: Database, driver: SqlDriver) {
     this.watermelon = watermelon;
@@ -59,12 +61,16 @@ export class ShopDatabase {
   }
 
   /** Lists records by SQL that selects whole rows of `table`. */
-  listBySql<Name extends Table>(
+  async listBySql<Name extends Table>(
     table: Name,
     sql: string,
     parameters: SqlValue[] = [],
   ): Promise<TableRecords[Name][]> {
-    return this.list(table, Q.unsafeSqlQuery(sql, parameters));
+    const rows = await this.selectRows<{ rowJson: string }>(
+      `select ${getRowJsonSql(table)} as rowJson from (${sql})`,
+      parameters,
+    );
+    return rows.map(({ rowJson }) => decodeRowJson(table, rowJson));
   }
 
   async listByIds<Name extends Table>(
@@ -104,6 +110,8 @@ export class ShopDatabase {
   }
 
   async getSetting<Value>(key: string): Promise<Value | undefined> {
+    const json = this.committedSettings.get(key);
+    if (json !== undefined) return JSON.parse(json);
     return (await this.find('settings', key))?.value as Value | undefined;
   }
 
@@ -116,10 +124,7 @@ export class ShopDatabase {
     return this.watermelon.write(async () => {
       const batch = new WriteBatch();
       const result = await action(batch);
-      if (batch.operations.length > 0) {
-        await this.watermelon.adapter.batch(batch.operations as BatchOperation[]);
-        this.commits.next(new Set(batch.operations.map(([, table]) => table as Table)));
-      }
+      if (batch.writesByTable.size > 0) await this.commitBatch(batch);
       return result;
     });
   }
@@ -127,5 +132,17 @@ export class ShopDatabase {
   /** Closes the connection after the writes that are already queued. */
   close(): Promise<void> {
     return this.write(() => this.driver.close());
+  }
+
+  private async commitBatch(batch: WriteBatch): Promise<void> {
+    const settings = batch.writesByTable.get('settings')?.records ?? [];
+    // During the commit, and after it fails, only SQLite knows the values of these settings.
+    for (const [key] of settings) this.committedSettings.delete(key);
+    await this.watermelon.adapter.batch(batch.listOperations() as BatchOperation[]);
+    for (const [key, setting] of settings) {
+      if (setting && 'value' in setting)
+        this.committedSettings.set(key, JSON.stringify(setting.value));
+    }
+    this.commits.next(new Set(batch.writesByTable.keys()));
   }
 }

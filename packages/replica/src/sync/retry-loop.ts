@@ -5,10 +5,10 @@ const MAX_RETRY_DELAY_MS = 15_000;
 
 export interface RetryLoop {
   /** Ends the current delay, or skips the next one if a step is running. */
-  wake(): void;
+  skipDelay(): void;
   /** Also aborts the running step, whose connection may have died while the app was suspended. */
-  restart(): void;
-  stop(): Promise<void>;
+  restartStep(): void;
+  stopLoop(): Promise<void>;
 }
 
 /** Repeats `runStep`: at once while it returns true, else after a delay that backs off on errors. */
@@ -38,18 +38,18 @@ export function startRetryLoop(
     }
   }
 
-  function restart(): void {
+  function restartStep(): void {
     stepController.abort();
     delayController.abort();
   }
 
   const running = runLoop();
   return {
-    wake: () => delayController.abort(),
-    restart,
-    stop() {
+    skipDelay: () => delayController.abort(),
+    restartStep,
+    stopLoop() {
       isStopped = true;
-      restart();
+      restartStep();
       return running;
     },
   };

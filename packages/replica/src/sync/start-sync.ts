@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit';
 import type { ApiClient } from '../api/api-client.ts';
 import { ApiError } from '../api/transport.ts';
 import type { Replica } from '../replica.ts';
@@ -6,6 +7,8 @@ import { startRetryLoop } from './retry-loop.ts';
 import { Synchronizer } from './synchronizer.ts';
 
 const LONG_POLL_SECONDS = 25;
+/** A push and the two commits that follow it would delay the screen that shows the saved change. */
+const PUSH_DELAY_MS = 100;
 
 /** `offline` means that this device's own requests fail. No reachability service is consulted. */
 export type Connection =
@@ -16,7 +19,7 @@ type LoopConnections = Record<'push' | 'pull', Connection>;
 export interface SyncHandle {
   /** Retries at once. Called when the app returns to the foreground. */
   syncNow(): void;
-  stop(): Promise<void>;
+  stopSync(): Promise<void>;
 }
 
 /** Keeps pushing the outbox and long-polling the server until stopped. */
@@ -41,13 +44,13 @@ export function startSync(
   async function runPushStep(signal: AbortSignal): Promise<boolean> {
     const hasPushed = await synchronizer.pushBatch(signal);
     setConnection('push', 'online');
-    if (hasPushed && connections.pull === 'offline') pullLoop.wake();
+    if (hasPushed && connections.pull === 'offline') pullLoop.skipDelay();
     return hasPushed;
   }
 
   function handlePushError(error: unknown): void {
     // The long poll cannot notice a dead network by itself until it times out.
-    if (combineConnections(connections) === 'online') pullLoop.restart();
+    if (combineConnections(connections) === 'online') pullLoop.restartStep();
     setConnection('push', classifyError(error));
   }
 
@@ -56,7 +59,7 @@ export function startSync(
     await synchronizer.pullPage(wasOnline ? LONG_POLL_SECONDS : 0, signal);
     setConnection('pull', 'online');
     // A push that fails while pulls succeed must keep its backoff.
-    if (!wasOnline || connections.push === 'online') pushLoop.wake();
+    if (!wasOnline || connections.push === 'online') pushLoop.skipDelay();
     void replica.events.sendEvents();
     return true;
   }
@@ -65,18 +68,20 @@ export function startSync(
   const pullLoop = startRetryLoop(runPullStep, (error) =>
     setConnection('pull', classifyError(error)),
   );
+  const schedulePush = debounce(pushLoop.skipDelay, PUSH_DELAY_MS);
   const subscription = replica.database.commits.subscribe((tables) => {
-    if (tables.has('outbox')) pushLoop.wake();
+    if (tables.has('outbox')) schedulePush();
   });
 
   return {
     syncNow() {
-      pushLoop.wake();
-      pullLoop.restart();
+      pushLoop.skipDelay();
+      pullLoop.restartStep();
     },
-    async stop() {
+    async stopSync() {
       subscription.unsubscribe();
-      await Promise.all([pushLoop.stop(), pullLoop.stop()]);
+      schedulePush.cancel();
+      await Promise.all([pushLoop.stopLoop(), pullLoop.stopLoop()]);
     },
   };
 }

@@ -2,10 +2,12 @@ import { formatMoney, getTimeOnDate } from '@books/ledger';
 import { getPriceList } from '@books/replica/queries/bills';
 import { getCustomer } from '@books/replica/queries/customers';
 import type { Customer } from '@books/replica/queries/customers';
+import { listMembers } from '@books/replica/queries/members';
+import { getReceipt } from '@books/replica/queries/receipts';
 import { getSaleView } from '@books/replica/queries/sales';
 import { t } from '@lingui/core/macro';
 import { parseInput, useSingleFlight } from '@/forms';
-import { getCurrentTime, useShop } from '@/shop';
+import { getCurrentTime, usePrefetchShopQuery, useShop } from '@/shop';
 import { confirmAction } from '@/ui';
 import { buildBuyerChanges } from '../../buyer-records/buyer-form';
 import { showSavedReceipt } from '../../documents/show-saved-document';
@@ -29,6 +31,7 @@ export interface SaveBillOptions {
 export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: SaveBillOptions) {
   const { shop, replica } = useShop();
   const { database } = replica;
+  const prefetchQuery = usePrefetchShopQuery();
   const { dateInput } = useDocumentDate();
   const { replaced, defaultDate, saveChanges, setSaveError } = editor;
 
@@ -74,6 +77,7 @@ export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: S
       setSaveError(t`Not saved: this device could not store it. Free some space and try again.`),
     );
     if (!isSaved) return editor.unlockBill();
+    await Promise.all([prefetchQuery(getReceipt, 'sales', bill.id), prefetchQuery(listMembers)]);
     onSaved?.();
     showSavedReceipt('sales', bill.id, editor.replaced !== undefined);
   });
