@@ -24,5 +24,5 @@ export async function deleteRevokedSettings(
     'select * from settings where id glob ? and id not glob ?',
     [`${KEY_PREFIX}*`, getRestrictedKey(getAccessLevel(member), '*')],
   );
-  for (const { id } of revokedSettings) batch.delete('settings', id);
+  for (const { id } of revokedSettings) batch.deleteRecord('settings', id);
 }
