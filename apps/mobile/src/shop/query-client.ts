@@ -1,9 +1,12 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
 import { recordUserActivity } from './user-activity';
 
 /** A form closes as soon as it has saved, and its queries would only delay the next screen's. */
 const REFETCH_DELAY_MS = 50;
+
+// Results that arrive together then cause one render. The default takes a timer for each.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Queries read the local database, so they run offline and go stale only when it commits. */
 export function createQueryClient(): QueryClient {

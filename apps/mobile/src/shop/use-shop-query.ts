@@ -4,6 +4,7 @@ import { findRecord } from '@books/replica/queries/records';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
+import { resolveInBatch } from './query-batch';
 import { refetchStaleQueries } from './query-client';
 import { useShop } from './shop-context';
 
@@ -37,7 +38,7 @@ function useFocusedQuery<Args extends unknown[], Result>(
   );
   return useQuery({
     queryKey: [getQueryId(query), ...args],
-    queryFn: async () => ({ value: await query(database, ...args) }),
+    queryFn: async () => ({ value: await resolveInBatch(query(database, ...args)) }),
     placeholderData: keepPreviousData,
     // useIsFocused would render a whole screen again just as another one opens over it.
     enabled: () => navigation.isFocused(),

@@ -1,18 +1,15 @@
-import { View } from 'react-native';
+import { memoize } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
-import { Column } from './layout';
 import { Text } from './Text';
-import { useTheme } from './theme';
+import { useBackgroundStyles } from './theme';
 import { RADIUS } from './tokens';
 import type { Tone } from './tokens';
 
 export function Badge({ label, tone = 'accent' }: { label: string; tone?: Tone }) {
-  const backgroundColor = useTheme().colors[`${tone}Soft`];
   return (
-    <View
-      style={{ backgroundColor, borderRadius: RADIUS.sm, paddingHorizontal: 6, paddingVertical: 1 }}
-    >
+    <View style={[styles.badge, useBackgroundStyles()[`${tone}Soft`]]}>
       <Text variant="tag" tone={tone}>
         {label}
       </Text>
@@ -30,15 +27,10 @@ interface MonogramProps {
 }
 
 export function Monogram({ name = '', icon, tone = 'accent', isRound, size = 44 }: MonogramProps) {
-  const backgroundColor = useTheme().colors[`${tone}Soft`];
-  const borderRadius = isRound ? RADIUS.full : size * 0.28;
+  const background = useBackgroundStyles()[`${tone}Soft`];
+  const { monogram } = getMonogramStyles(size);
   return (
-    <Column
-      aria-hidden
-      align="center"
-      justify="center"
-      style={{ width: size, height: size, backgroundColor, borderRadius }}
-    >
+    <View aria-hidden style={[monogram, background, isRound && styles.round]}>
       {icon ? (
         <Icon name={icon} tone={tone} size={size * 0.55} />
       ) : (
@@ -46,6 +38,23 @@ export function Monogram({ name = '', icon, tone = 'accent', isRound, size = 44 
           {[...name.trim()][0]}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
+
+const getMonogramStyles = memoize((size: number) =>
+  StyleSheet.create({
+    monogram: {
+      width: size,
+      height: size,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: size * 0.28,
+    },
+  }),
+);
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: RADIUS.sm, paddingHorizontal: 6, paddingVertical: 1 },
+  round: { borderRadius: RADIUS.full },
+});

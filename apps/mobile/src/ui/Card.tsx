@@ -1,21 +1,16 @@
 import { Children, Fragment, isValidElement } from 'react';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Divider, Row } from './layout';
 import type { StackProps } from './layout';
 import { Text } from './Text';
-import { useTheme } from './theme';
+import { useBackgroundStyles } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import type { ColorName } from './tokens';
 
 export function Card({ color = 'surface', style, ...props }: StackProps & { color?: ColorName }) {
-  const backgroundColor = useTheme().colors[color];
-  return (
-    <Column
-      padding="lg"
-      {...props}
-      style={[{ backgroundColor, borderRadius: RADIUS.lg, overflow: 'hidden' }, style]}
-    />
-  );
+  const background = useBackgroundStyles()[color];
+  return <Column padding="lg" {...props} style={[styles.card, background, style]} />;
 }
 
 /** A card of a few ListRows, with dividers between them. Long lists use RecordList. */
@@ -45,7 +40,7 @@ export function Section({
 }) {
   return (
     <Column gap="sm">
-      <Row style={{ paddingLeft: SPACE.xs, marginTop: SPACE.xs }}>
+      <Row style={styles.sectionHeading}>
         <Text role="heading" variant="heading" fill>
           {title}
         </Text>
@@ -55,3 +50,8 @@ export function Section({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.lg, overflow: 'hidden' },
+  sectionHeading: { paddingLeft: SPACE.xs, marginTop: SPACE.xs },
+});

@@ -41,12 +41,12 @@ export function ListRow({
       <Row>
         {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : leading}
         <Column gap="none" fill>
-          <Row gap="none" wrap style={{ columnGap: SPACE.sm }}>
+          <View style={styles.heading}>
             <Text variant={icon ? 'body' : 'strong'} tone={tone}>
               {title}
             </Text>
             {badges}
-          </Row>
+          </View>
           {subtitle ? (
             <Text variant="detail" tone="muted">
               {subtitle}
@@ -117,6 +117,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACE.md,
     backgroundColor: colors.surface,
   },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   trailing: { maxWidth: '55%' },
   detailLabel: { flexShrink: 0, maxWidth: '55%' },
   stat: { flexGrow: 1, flexShrink: 1 },

@@ -1,4 +1,5 @@
 import { formatMoney } from '@books/ledger';
+import { StyleSheet } from 'react-native';
 import { Text } from './Text';
 import type { TextProps } from './Text';
 
@@ -10,8 +11,10 @@ export interface MoneyProps extends Omit<TextProps, 'children'> {
 
 export function Money({ fen, isSigned, style, ...props }: MoneyProps) {
   return (
-    <Text variant="strong" {...props} style={[{ flexShrink: 0, maxWidth: '100%' }, style]}>
+    <Text variant="strong" {...props} style={[styles.money, style]}>
       {`${isSigned && fen > 0 ? '+' : ''}${formatMoney(fen)}`}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ money: { flexShrink: 0, maxWidth: '100%' } });

@@ -1,17 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { NavigationAwareActivity } from 'expo-router';
 import { memo, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
-import { Column, Divider } from './layout';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { createStylesHook } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { KEYBOARD_DISMISS_MODE } from './use-soft-keyboard';
 
 const PAGE_SIZE = 30;
-/** In points. Every row that is drawn beyond the viewport adds to the cost of a keystroke. */
-const DRAW_DISTANCE = 125;
 /** FlashList otherwise fills a new list two rows at a time, with a layout pass for each step. */
-const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
+/** New search results and new documents appear at the top, and must not be scrolled past. */
+const CONTENT_POSITION = { disabled: true };
 
 /** The row limit of a list's query, which grows as the user scrolls. */
 export function usePageLimit(): { limit: number; onEndReached: (itemCount: number) => void } {
@@ -49,6 +50,9 @@ function UnmemoizedRecordList<Item>({
   onEndReached,
   extraData,
 }: RecordListProps<Item>) {
+  const styles = useStyles();
+  const [hasScrolled, setHasScrolled] = useState(false);
+
   function getGroupAt(index: number): string | undefined {
     const item = items?.[index];
     return item === undefined ? undefined : getGroup(item);
@@ -59,36 +63,42 @@ function UnmemoizedRecordList<Item>({
     const isFirst = getGroupAt(index - 1) !== group;
     const isLast = getGroupAt(index + 1) !== group;
     return (
-      <Column gap="sm" style={isLast && { paddingBottom: SPACE.md }}>
-        {isFirst && renderGroupHeader?.(group)}
-        <View style={[{ overflow: 'hidden' }, isFirst && TOP_CORNERS, isLast && BOTTOM_CORNERS]}>
-          {!isFirst && <Divider />}
+      <>
+        {isFirst && renderGroupHeader && (
+          <View style={styles.header}>{renderGroupHeader(group)}</View>
+        )}
+        <View style={[isFirst ? styles.firstRow : styles.laterRow, isLast && styles.lastRow]}>
           {renderItem(item)}
         </View>
-      </Column>
+      </>
     );
   }
 
+  // A covered list is paused. In a browser its rows measure 0, so it would otherwise draw them all.
   return (
-    <FlashList
-      ref={ref}
-      data={items}
-      extraData={extraData}
-      drawDistance={DRAW_DISTANCE}
-      overrideProps={OVERRIDE_PROPS}
-      keyExtractor={getKey}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={{ paddingBottom: SPACE.sm }}
-      ListFooterComponent={footer}
-      ListEmptyComponent={items && empty}
-      onEndReached={() => onEndReached?.(items?.length ?? 0)}
-      contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg }}
-      // New search results and new documents appear at the top, and must not be scrolled past.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-      keyboardShouldPersistTaps="handled"
-    />
+    <NavigationAwareActivity hideWhenNestedAtLevel={1}>
+      <FlashList
+        ref={ref}
+        data={items}
+        extraData={extraData}
+        // Rows beyond the viewport would add to the cost of opening and of every keystroke.
+        drawDistance={hasScrolled ? 250 : 0}
+        onScroll={() => setHasScrolled(true)}
+        overrideProps={OVERRIDE_PROPS}
+        renderScrollComponent={ScrollView}
+        keyExtractor={getKey}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={items && empty}
+        onEndReached={() => onEndReached?.(items?.length ?? 0)}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+        keyboardShouldPersistTaps="handled"
+      />
+    </NavigationAwareActivity>
   );
 }
 
@@ -101,5 +111,15 @@ export const RecordList = memo(
   (_, { isSearching = false }) => isSearching,
 ) as typeof UnmemoizedRecordList;
 
-const TOP_CORNERS = { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg };
-const BOTTOM_CORNERS = { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg };
+const useStyles = createStylesHook(({ colors }) => ({
+  content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  header: { paddingBottom: SPACE.sm },
+  firstRow: { overflow: 'hidden', borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+  laterRow: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
+  lastRow: {
+    overflow: 'hidden',
+    marginBottom: SPACE.md,
+    borderBottomLeftRadius: RADIUS.lg,
+    borderBottomRightRadius: RADIUS.lg,
+  },
+}));

@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import type { ViewProps, ViewStyle } from 'react-native';
-import { useTheme } from './theme';
+import { createStylesHook } from './theme';
 import { SPACE } from './tokens';
 
 export interface StackProps extends ViewProps {
@@ -46,9 +46,9 @@ export function Row({ wrap, ...props }: StackProps & { wrap?: boolean }) {
 }
 
 export function Divider() {
-  return (
-    <View
-      style={{ height: StyleSheet.hairlineWidth, backgroundColor: useTheme().colors.divider }}
-    />
-  );
+  return <View style={useStyles().divider} />;
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.divider },
+}));

@@ -32,6 +32,10 @@ export function createStylesHook<Styles extends Record<string, ViewStyle | TextS
   };
 }
 
+export const useBackgroundStyles = createStylesHook(({ colors }) =>
+  mapValues(colors, (backgroundColor) => ({ backgroundColor })),
+);
+
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_BREAKPOINT;
 }

@@ -2,6 +2,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { findKey } from 'es-toolkit';
 import { router, usePathname } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createStylesHook, Icon, RADIUS, SPACE, Text, Touchable } from '@/ui';
@@ -42,7 +43,6 @@ function openTab(segment: string): void {
 
 /** The bottom tab bar, or the side rail of a wide screen. */
 export function NavigationBar({ isRail }: { isRail?: boolean }) {
-  const { t } = useLingui();
   const styles = useStyles();
   const currentTab = useCurrentTab();
   return (
@@ -51,29 +51,49 @@ export function NavigationBar({ isRail }: { isRail?: boolean }) {
       edges={isRail ? ['top', 'left'] : ['bottom']}
       style={isRail ? styles.rail : styles.bar}
     >
-      {TABS.map(({ segment, label, icon }) => {
-        const isSelected = segment === currentTab;
-        const tone = isSelected ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={segment}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => openTab(segment)}
-            style={[styles.tab, !isRail && styles.barTab]}
-          >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon name={isSelected ? icon : `${icon}-outline`} tone={tone} size={26} />
-            </View>
-            <Text variant="tag" tone={tone} style={styles.label}>
-              {t(label)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <NavigationTab
+          key={tab.segment}
+          tab={tab}
+          isSelected={tab.segment === currentTab}
+          isRail={isRail}
+        />
+      ))}
     </SafeAreaView>
   );
 }
+
+interface NavigationTabProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  isRail?: boolean;
+}
+
+/** Memoized, because the bar renders on every navigation. */
+const NavigationTab = memo(function NavigationTab({
+  tab: { segment, label, icon },
+  isSelected,
+  isRail,
+}: NavigationTabProps) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const tone = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => openTab(segment)}
+      style={[styles.tab, !isRail && styles.barTab]}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <Icon name={isSelected ? icon : `${icon}-outline`} tone={tone} size={26} />
+      </View>
+      <Text variant="tag" tone={tone} style={styles.label}>
+        {t(label)}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   bar: {

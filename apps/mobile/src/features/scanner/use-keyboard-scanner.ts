@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef } from 'react';
 import { subscribeToKeyboardScanner } from '@/platform/keyboard-scanner';
 
 export interface KeyboardScannerOptions {
@@ -13,10 +13,18 @@ export function useKeyboardScanner(
   onScan: (code: string) => unknown,
   { isInSheet = false, isPaused = false }: KeyboardScannerOptions = {},
 ): void {
-  const isListening = useIsFocused() && !isPaused;
-  const handleScan = useEffectEvent(onScan);
+  const latestOnScan = useRef(onScan);
   useEffect(() => {
-    if (!isListening) return;
-    return subscribeToKeyboardScanner({ isInSheet, onScan: (code) => handleScan(code) });
-  }, [isListening, isInSheet]);
+    latestOnScan.current = onScan;
+  });
+  // useIsFocused would render the whole screen again just as another one opens over it.
+  useFocusEffect(
+    useCallback(() => {
+      if (isPaused) return;
+      return subscribeToKeyboardScanner({
+        isInSheet,
+        onScan: (code) => latestOnScan.current(code),
+      });
+    }, [isPaused, isInSheet]),
+  );
 }

@@ -20,18 +20,18 @@ export function GoodsList({ goods, footer, onAddPack }: GoodsListProps) {
   const listRef = useRef<FlashListRef<Product>>(null);
   const highlighted = HAS_HARDWARE_KEYBOARD ? goods.products?.[goods.highlightedIndex] : undefined;
   const scrollIndex = Math.max(goods.highlightedIndex, 0);
+  const firstProductId = goods.products?.[0]?.id;
 
   useShortcut('down', () => goods.moveHighlight(1));
   useShortcut('up', () => goods.moveHighlight(-1));
+  // A new first product also resets the scroll position, so that it is seen.
   useEffect(() => {
     if (scrollIndex === 0) listRef.current?.scrollToTop();
     else void listRef.current?.scrollToIndex({ index: scrollIndex, viewPosition: 0.5 });
-  }, [scrollIndex]);
+  }, [scrollIndex, firstProductId]);
 
   return (
     <RecordList
-      // A new first product resets the scroll position, so that it is seen.
-      key={goods.products?.[0]?.id}
       ref={listRef}
       items={goods.products}
       isSearching={goods.isSearching}
