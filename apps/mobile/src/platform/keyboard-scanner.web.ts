@@ -17,12 +17,16 @@ interface KeySequence {
   initialValue: string;
 }
 
-export const subscribeToKeyboardScanner: SubscribeToKeyboardScanner = ({ isInSheet, onScan }) => {
+export const subscribeToKeyboardScanner: SubscribeToKeyboardScanner = ({
+  isInSheet,
+  isFocused,
+  onScan,
+}) => {
   let sequence: KeySequence | undefined;
 
   function handleKeyDown(event: KeyboardEvent): void {
     const isSheetOpen = document.querySelector('[aria-modal=true]') !== null;
-    if (isSheetOpen !== isInSheet || event.repeat) return;
+    if (!isFocused() || isSheetOpen !== isInSheet || event.repeat) return;
     if (sequence && event.timeStamp - sequence.lastKeyAt > SEQUENCE_TIMEOUT_MS)
       sequence = undefined;
 

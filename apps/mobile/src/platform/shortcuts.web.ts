@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useHotkeys } from 'react-hotkeys-hook';
 import type { UseShortcut } from './types';
 
@@ -6,14 +6,16 @@ import type { UseShortcut } from './types';
 export const HAS_HARDWARE_KEYBOARD = window.matchMedia('(pointer: fine)').matches;
 
 export const useShortcut: UseShortcut = (key, onPress) => {
+  const navigation = useNavigation();
   useHotkeys(key, () => void onPress(), {
-    enabled: useIsFocused(),
     enableOnFormTags: true,
     preventDefault: true,
     // A TextInput stops its key events from bubbling.
     eventListenerOptions: { capture: true },
-    // An open sheet takes the keys, and so does a pinyin input method while it is composing.
+    // A covering screen or sheet takes the keys, and so does a pinyin input method while it is composing.
     ignoreEventWhen: (event) =>
-      event.isComposing || document.querySelector('[aria-modal]') !== null,
+      !navigation.isFocused() ||
+      event.isComposing ||
+      document.querySelector('[aria-modal]') !== null,
   });
 };

@@ -10,6 +10,7 @@ import {
   startSync,
 } from '@books/replica';
 import type { Table } from '@books/replica';
+import { listMembers } from '@books/replica/queries/members';
 import { throttle } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
@@ -26,10 +27,12 @@ const UNQUERIED_TABLES: Table[] = ['settings', 'events'];
 
 export type OpenShop = Awaited<ReturnType<typeof openShop>>;
 
-/** Both are absent until the essentials have been downloaded. */
+/** All are absent until the essentials have been downloaded. */
 export interface ShopIdentity {
   shop?: Visible<'shops'>;
   member?: Visible<'members'>;
+  /** Includes removed members, whom documents still name. */
+  members?: Visible<'members'>[];
 }
 
 /** Opens the device's copy of a shop, starts syncing it, and keeps the UI's stores up to date. */
@@ -93,5 +96,6 @@ async function readIdentity({ database, author }: Replica): Promise<ShopIdentity
   return {
     shop: await database.find('shops', author.shopId),
     member: await database.find('members', author.userId),
+    members: await listMembers(database),
   };
 }

@@ -39,7 +39,7 @@ export async function refreshQueries(queryClient: QueryClient): Promise<void> {
 
 export function refetchStaleQueries(queryClient: QueryClient): Promise<void> {
   return queryClient.refetchQueries(
-    { type: 'active', predicate: ({ state }) => state.isInvalidated || state.status === 'pending' },
+    { type: 'active', predicate: ({ state }) => state.isInvalidated },
     { cancelRefetch: false },
   );
 }

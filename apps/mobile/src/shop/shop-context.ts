@@ -11,11 +11,12 @@ import { getCurrentTime } from './sync-store';
 
 export function createShopContextValue(
   { replica, syncNow }: OpenShop,
-  { shop, member }: Required<ShopIdentity>,
+  { shop, member, members }: Required<ShopIdentity>,
 ) {
   return {
     shop,
     member,
+    members,
     replica,
     syncNow,
     hasPermission: (requirement: Requirement) => hasPermission(member, requirement),

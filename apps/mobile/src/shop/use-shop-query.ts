@@ -41,7 +41,8 @@ function useFocusedQuery<Args extends unknown[], Result>(
     queryFn: async () => ({ value: await resolveInBatch(query(database, ...args)) }),
     placeholderData: keepPreviousData,
     // useIsFocused would render a whole screen again just as another one opens over it.
-    enabled: () => navigation.isFocused(),
+    // A new screen gains the focus only after its first render, when it must already be loading.
+    enabled: ({ state }) => state.status === 'pending' || navigation.isFocused(),
   });
 }
 

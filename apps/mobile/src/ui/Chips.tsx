@@ -1,5 +1,6 @@
+import { Children, useState } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Row } from './layout';
 import { Text } from './Text';
 import { createStylesHook, useTheme } from './theme';
@@ -32,9 +33,11 @@ export function Chip({ label, isSelected, role = 'checkbox', onPress }: ChipProp
   );
 }
 
-/** One line of chips that scrolls sideways. */
+/** One line of chips that scrolls sideways. Until it does, only those that can be in view render. */
 export function ChipScroller({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const maxVisibleCount = Math.ceil(useWindowDimensions().width / TOUCH_SIZE);
   return (
     <ScrollView
       horizontal
@@ -42,8 +45,10 @@ export function ChipScroller({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
+      scrollEventThrottle={100}
+      onScroll={() => setHasScrolled(true)}
     >
-      {children}
+      {Children.toArray(children).slice(0, hasScrolled ? undefined : maxVisibleCount)}
     </ScrollView>
   );
 }

@@ -6,7 +6,7 @@ import { DARK_COLORS, LARGE_TYPE_SCALE, LIGHT_COLORS, TYPE_SCALE, WIDE_BREAKPOIN
 
 export type Theme = ReturnType<typeof createTheme>;
 
-export function createTheme(isDark: boolean, isLargeType: boolean) {
+function createTheme(isDark: boolean, isLargeType: boolean) {
   const scale = isLargeType ? LARGE_TYPE_SCALE : 1;
   const type = mapValues(TYPE_SCALE, ({ fontSize, fontWeight }) => ({
     fontWeight,
@@ -16,7 +16,17 @@ export function createTheme(isDark: boolean, isLargeType: boolean) {
   return { isDark, scale, type, colors: isDark ? DARK_COLORS : LIGHT_COLORS };
 }
 
-export const ThemeContext = createContext(createTheme(false, false));
+const THEMES = {
+  light: { normal: createTheme(false, false), large: createTheme(false, true) },
+  dark: { normal: createTheme(true, false), large: createTheme(true, true) },
+};
+
+/** Always returns the same object for the same arguments, because styles are cached by theme. */
+export function getTheme(isDark: boolean, isLargeType: boolean): Theme {
+  return THEMES[isDark ? 'dark' : 'light'][isLargeType ? 'large' : 'normal'];
+}
+
+export const ThemeContext = createContext(THEMES.light.normal);
 
 export function useTheme(): Theme {
   return use(ThemeContext);

@@ -1,19 +1,18 @@
 import { I18nProvider } from '@lingui/react';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { useSessionStore, useShopsStore } from '@/account/account-store';
 import { i18n } from '@/i18n/setup';
 import { useAppUpdates } from '@/platform/use-app-updates';
 import { usePreferences } from '@/preferences';
-import { createTheme, OverlayHost, ThemeContext } from '@/ui';
+import { getTheme, OverlayHost, ThemeContext } from '@/ui';
 
 export function RootLayout() {
   useAppUpdates();
   const isDark = useColorScheme() === 'dark';
   const isLargeType = usePreferences((preferences) => preferences.isLargeType);
-  const theme = useMemo(() => createTheme(isDark, isLargeType), [isDark, isLargeType]);
+  const theme = getTheme(isDark, isLargeType);
   const isSignedIn = useSessionStore((state) => state.session !== undefined);
   const hasShop = useShopsStore((state) => state.currentShopId !== undefined);
   return (

@@ -1,12 +1,11 @@
 import { plural } from '@lingui/core/macro';
-import { useMemo } from 'react';
 import type { ComponentRef, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { usePreferences } from '@/preferences';
 import {
   Column,
-  createTheme,
+  getTheme,
   LIGHT_COLORS,
   MAX_CONTENT_WIDTH,
   Notice,
@@ -35,7 +34,7 @@ export function countHiddenItems(slip: Slip): number {
 /** Draws a slip as paper. It stays white in dark mode, because `ref` is captured as a picture. */
 export function SlipView({ slip, ref }: { slip: Slip; ref?: Ref<SlipElement> }) {
   const isLargeType = usePreferences((preferences) => preferences.isLargeType);
-  const lightTheme = useMemo(() => createTheme(false, isLargeType), [isLargeType]);
+  const lightTheme = getTheme(false, isLargeType);
   return (
     <ThemeContext value={lightTheme}>
       <View>

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { subscribeToKeyboardScanner } from '@/platform/keyboard-scanner';
 
 export interface KeyboardScannerOptions {
@@ -13,18 +13,14 @@ export function useKeyboardScanner(
   onScan: (code: string) => unknown,
   { isInSheet = false, isPaused = false }: KeyboardScannerOptions = {},
 ): void {
-  const latestOnScan = useRef(onScan);
+  const navigation = useNavigation();
+  const handleScan = useEffectEvent(onScan);
   useEffect(() => {
-    latestOnScan.current = onScan;
-  });
-  // useIsFocused would render the whole screen again just as another one opens over it.
-  useFocusEffect(
-    useCallback(() => {
-      if (isPaused) return;
-      return subscribeToKeyboardScanner({
-        isInSheet,
-        onScan: (code) => latestOnScan.current(code),
-      });
-    }, [isPaused, isInSheet]),
-  );
+    if (isPaused) return;
+    return subscribeToKeyboardScanner({
+      isInSheet,
+      isFocused: () => navigation.isFocused(),
+      onScan: (code) => handleScan(code),
+    });
+  }, [isPaused, isInSheet, navigation]);
 }

@@ -52,10 +52,11 @@ function signOutWhenRevoked(): () => void {
 }
 
 function OpenShopProvider({ openedShop, children }: { openedShop: OpenShop; children: ReactNode }) {
-  const { shop, member } = useStore(openedShop.identityStore);
+  const { shop, member, members } = useStore(openedShop.identityStore);
   const value = useMemo(
-    () => shop && member && createShopContextValue(openedShop, { shop, member }),
-    [openedShop, shop, member],
+    () =>
+      shop && member && members && createShopContextValue(openedShop, { shop, member, members }),
+    [openedShop, shop, member, members],
   );
   if (!value) return <DownloadScreen />;
   return (
