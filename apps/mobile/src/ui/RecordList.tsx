@@ -8,7 +8,7 @@ import { createStylesHook } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { KEYBOARD_DISMISS_MODE } from './use-soft-keyboard';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 /** FlashList otherwise fills a new list two rows at a time, with a layout pass for each step. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 /** New search results and new documents appear at the top, and must not be scrolled past. */
@@ -74,6 +74,7 @@ function UnmemoizedRecordList<Item>({
     );
   }
 
+  if (!items && !header) return null;
   // A covered list is paused. In a browser its rows measure 0, so it would otherwise draw them all.
   return (
     <NavigationAwareActivity hideWhenNestedAtLevel={1}>

@@ -37,6 +37,7 @@ export function CustomersScreen() {
   const [search, setSearch] = useState('');
   const { limit, onEndReached } = usePageLimit();
   const { items: customers, isSearching } = useShopSearch(listCustomers, { search, group, limit });
+  const totals = useShopQuery(getCustomerTotals);
   return (
     <Screen
       isTab
@@ -80,7 +81,9 @@ export function CustomersScreen() {
             onPress={() => router.push(`/customers/${customer.id}`)}
           />
         )}
-        header={search === '' && customers?.length ? <CustomerTotals /> : undefined}
+        header={
+          search === '' && customers?.length ? totals && <TotalsCard {...totals} /> : undefined
+        }
         empty={<NoCustomers isFiltered={search !== ''} group={group} />}
         onEndReached={onEndReached}
       />
@@ -105,11 +108,8 @@ function GroupChoice({ group }: { group: CustomerGroup }) {
   );
 }
 
-function CustomerTotals() {
+function TotalsCard({ debt, debtorCount, credit }: Awaited<ReturnType<typeof getCustomerTotals>>) {
   const { t } = useLingui();
-  const totals = useShopQuery(getCustomerTotals);
-  if (!totals) return null;
-  const { debt, debtorCount, credit } = totals;
   return (
     <Card>
       <Row wrap>
