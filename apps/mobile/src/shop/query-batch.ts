@@ -1,17 +1,25 @@
-import { delay } from 'es-toolkit';
-
 /** The longest time that a result waits for slower queries. */
-const BATCH_TIMEOUT_MS = 100;
+export const BATCH_TIMEOUT_MS = 100;
 
-const runningQueries = new Set<Promise<unknown>>();
+let runningCount = 0;
+const waitingResolvers: (() => void)[] = [];
 
 /**
- * Resolves to the result of `query` once the queries that run beside it have ended too. A screen
- * then renders and lays out once with all of its data, instead of once for each query.
+ * Settles like `query`, but only once the queries that run beside it have ended too. A screen then
+ * renders and lays out once with all of its data, instead of once for each query.
  */
-export async function resolveInBatch<Result>(query: Promise<Result>): Promise<Result> {
-  runningQueries.add(query);
-  const result = await query.finally(() => runningQueries.delete(query));
-  await Promise.race([Promise.allSettled(runningQueries), delay(BATCH_TIMEOUT_MS)]);
-  return result;
+export function resolveInBatch<Result>(query: Promise<Result>): Promise<Result> {
+  runningCount++;
+  return query.finally(() => {
+    runningCount--;
+    return waitForBatchEnd();
+  });
+}
+
+function waitForBatchEnd(): Promise<void> {
+  return new Promise((resolve) => {
+    waitingResolvers.push(resolve);
+    if (runningCount > 0) setTimeout(resolve, BATCH_TIMEOUT_MS);
+    else for (const resolveWaiting of waitingResolvers.splice(0)) resolveWaiting();
+  });
 }

@@ -41,8 +41,8 @@ function useFocusedQuery<Args extends unknown[], Result>(
     queryFn: async () => ({ value: await resolveInBatch(query(database, ...args)) }),
     placeholderData: keepPreviousData,
     // useIsFocused would render a whole screen again just as another one opens over it.
-    // A new screen gains the focus only after its first render, when it must already be loading.
-    enabled: ({ state }) => state.status === 'pending' || navigation.isFocused(),
+    // Only a refetch needs the focus, which a new screen gains after its first render.
+    enabled: ({ state }) => !state.isInvalidated || navigation.isFocused(),
   });
 }
 
