@@ -15,6 +15,7 @@ import {
 import { expect, test as base } from './fixtures.ts';
 
 const BUILD_SCRIPT = path.join(WEB_DIRECTORY, '../../build-service-worker.mts');
+const UPDATE_INTERVAL_MS = 5 * MINUTE_MS;
 
 const test = base.extend({
   /** An app that has cached itself, from a server that the test may stop or deploy to. */
@@ -58,6 +59,22 @@ function deployRelease(webDirectory, releaseName) {
 
 const hasWaitingRelease = (page) =>
   page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
+
+/**
+ * Returns a function that stops the worker that is active now, and never its successor: stopping
+ * that one while it serves the reload leaves the navigation pending forever.
+ */
+async function createActiveWorkerStopper(page) {
+  const devtools = await page.context().newCDPSession(page);
+  const { promise, resolve } = Promise.withResolvers();
+  devtools.on('ServiceWorker.workerVersionUpdated', ({ versions }) => {
+    const activeVersion = versions.find(({ status }) => status === 'activated');
+    if (activeVersion) resolve(activeVersion);
+  });
+  await devtools.send('ServiceWorker.enable');
+  const { versionId } = await promise;
+  return () => devtools.send('ServiceWorker.stopWorker', { versionId });
+}
 
 test('the app restarts and sells with the server stopped', async ({ site }) => {
   await site.app.close();
@@ -109,8 +126,10 @@ test('a tab that stays open updates itself, but not during a sale', async ({ sit
   await app.openPath('/sales/new');
   await tapGoods(app, '复合肥');
   deployRelease(webDirectory, 'second');
-  await page.clock.fastForward(10 * MINUTE_MS);
-  await expect.poll(() => hasWaitingRelease(page)).toBe(true);
+  // A check joins one that is still running, which may have fetched the worker before the deployment.
+  await expect
+    .poll(() => page.clock.fastForward(UPDATE_INTERVAL_MS).then(() => hasWaitingRelease(page)))
+    .toBe(true);
 
   await page.clock.fastForward(HOUR_MS);
   await expectBillTotal(app, '¥80.00');
@@ -118,12 +137,11 @@ test('a tab that stays open updates itself, but not during a sale', async ({ sit
   await waitForReceipt(app);
   expect(await hasWaitingRelease(page)).toBe(true);
 
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('ServiceWorker.enable');
+  const stopOldWorker = await createActiveWorkerStopper(page);
   await expect(async () => {
     // Chromium retires a busy old worker on a real timer, which the page's clock cannot advance.
-    await devtools.send('ServiceWorker.stopAllWorkers');
-    await page.clock.fastForward(10 * MINUTE_MS);
+    await stopOldWorker();
+    await page.clock.fastForward(UPDATE_INTERVAL_MS);
     expect(await page.locator('body').getAttribute('data-release')).toBe('second');
   }).toPass();
 });

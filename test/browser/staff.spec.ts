@@ -82,6 +82,7 @@ test('a refused change is listed with its reason, and can be retried or discarde
     await app.tapButton('添加客户');
     await app.fillFields({ 姓名: name });
     await app.tapButton('保存');
+    await expect(app.getButton(new RegExp(`^${name}`))).toBeVisible();
   }
   await setPermission(false);
   await app.page.unrouteAll();
