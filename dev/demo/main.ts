@@ -23,8 +23,8 @@ async function findOrCreateShop(services: Services, ownerId: string) {
     existing ??
     (await createNextShop(services, { name: DEMO_SHOP_NAME, ownerId, createdAt: getTime() }));
   return shopStore.runTransaction(shopId, async (transaction) => {
-    if (!transaction) throw new Error(`shopId=${shopId} is listed but does not exist`);
-    return (await loadBooks(transaction.readRecords, { shopId, userId: ownerId }, [])).getShop();
+    const books = await loadBooks(transaction.readRecords, { shopId, userId: ownerId }, []);
+    return books.getShop();
   });
 }
 

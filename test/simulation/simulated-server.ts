@@ -39,8 +39,10 @@ export class SimulatedServer {
     const members = [
       createStaffMember({ userId, name: '店员', perms: createPermissions(perms), joinedAt }),
     ];
-    return this.shopStore.runTransaction(this.shopId, (transaction) =>
-      transaction.writeCommit(createCommit(transaction.head, { members }, [], joinedAt)),
+    return this.shopStore.runTransaction(this.shopId, async (transaction) =>
+      transaction.writeCommit(
+        createCommit(await transaction.lockShop(), { members }, [], joinedAt),
+      ),
     );
   }
 

@@ -45,14 +45,12 @@ export class MemoryShopStore {
     return this.runExclusively(async () => {
       const shop = this.shops.get(shopId);
       const commits = [];
-      const result = await action(
-        shop && {
-          head: shop.head,
-          readRecords: async (request) => selectRecords(shop.tables, request),
-          findAcceptedIds: async (ids) => ids.filter((id) => shop.changes.has(id)),
-          writeCommit: async (commit) => commits.push(JSON.parse(JSON.stringify(commit))),
-        },
-      );
+      const result = await action({
+        lockShop: async () => shop?.head,
+        readRecords: async (request) => selectRecords(shop?.tables ?? {}, request),
+        findAcceptedIds: async (ids) => ids.filter((id) => shop?.changes.has(id)),
+        writeCommit: async (commit) => commits.push(JSON.parse(JSON.stringify(commit))),
+      });
       for (const commit of commits) {
         this.applyCommit(shopId, commit);
         this.commits.emit(shopId, commit);

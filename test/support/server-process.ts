@@ -2,11 +2,13 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
+import manifest from '../../package.json' with { type: 'json' };
 import { ApiUser } from './api-user.ts';
 import { SmtpInbox } from './smtp-inbox.ts';
 import { createTestDatabase, TEST_AUTH_SECRET } from './test-server.ts';
 
 const BUILD_DIRECTORY = path.join(import.meta.dirname, '../../apps/server/dist');
+const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 /** A process that runs one entry point of the built server, with only `env` as its environment. */
 class ServerProcess {
@@ -16,7 +18,7 @@ class ServerProcess {
   constructor(entryPoint, env, args = []) {
     this.child = spawn(
       process.execPath,
-      [path.join(BUILD_DIRECTORY, `${entryPoint}.js`), ...args],
+      [...NODE_FLAGS, path.join(BUILD_DIRECTORY, `${entryPoint}.js`), ...args],
       { env },
     );
     for (const stream of [this.child.stdout, this.child.stderr]) {

@@ -42,7 +42,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     forceCloseConnections: true,
   });
   app.setErrorHandler(handleError);
-  await registerSecurityHeaders(app);
+  registerSecurityHeaders(app);
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,

@@ -35,8 +35,11 @@ describe.each([
     await server.dispose();
   });
 
-  const runQuery = (firstQuery, setting = ['app.shop_id', owner.shopId]) =>
-    runScoped({ mode: 'read write', setting, firstQuery }, async (_client, rows) => rows);
+  const runQuery = (text, setting = ['app.shop_id', owner.shopId]) =>
+    runScoped(
+      { mode: 'isolation level read committed', setting },
+      async (client) => (await client.query(text)).rows,
+    );
 
   test("a query without a filter reads only its own shop's rows, in every table", async () => {
     const tables = await server.database.query(

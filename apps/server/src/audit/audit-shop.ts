@@ -26,10 +26,12 @@ export function auditShop(runScoped: ScopedTransactionRunner, shopId: string): P
       // One snapshot, so that trade during the audit is neither blocked nor reported.
       mode: 'isolation level repeatable read read only',
       setting: ['app.shop_id', shopId],
-      // The transaction is idle while the books are being derived.
-      firstQuery: 'set local idle_in_transaction_session_timeout = 0',
     },
-    (client) => compareBooks(client, shopId),
+    async (client) => {
+      // The transaction is idle while the books are being derived.
+      await client.query('set local idle_in_transaction_session_timeout = 0');
+      return compareBooks(client, shopId);
+    },
   );
 }
 

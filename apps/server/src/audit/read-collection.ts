@@ -1,6 +1,6 @@
 import type { AnyRecord, Collection } from '@books/ledger';
 import type { PoolClient } from 'pg';
-import { buildRecordJson, getTableName } from '../postgres/columns.ts';
+import { buildValuesJson, decodeRecord, getTableName } from '../postgres/columns.ts';
 
 /** Reads all of a shop's records in `collection`, soft-deleted ones included. */
 export async function readCollection(
@@ -8,9 +8,9 @@ export async function readCollection(
   shopId: string,
   collection: Collection,
 ): Promise<AnyRecord[]> {
-  const { rows } = await client.query<{ record: AnyRecord }>(
-    `select ${buildRecordJson(collection)} as record from ${getTableName(collection)} t where shop_id = $1`,
+  const { rows } = await client.query<{ values: unknown[] }>(
+    `select ${buildValuesJson(collection)} as values from ${getTableName(collection)} t where shop_id = $1`,
     [shopId],
   );
-  return rows.map(({ record }) => record);
+  return rows.map(({ values }) => decodeRecord(collection, values));
 }

@@ -17,6 +17,7 @@ export async function connectDatabase(url: string): Promise<{ pool: Pool; databa
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    pipeline: true,
     types: typeParsers,
   });
   // Without listeners, a dropped connection would end the process. Its query rejects by itself.

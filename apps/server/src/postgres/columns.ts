@@ -1,7 +1,7 @@
 // SQL fragments generated from the ledger's collection declarations. No user input reaches them.
 
 import { getFields } from '@books/ledger';
-import type { Collection, Field } from '@books/ledger';
+import type { Collection, Field, Stored } from '@books/ledger';
 import { memoize, snakeCase } from 'es-toolkit';
 
 export const SQL_TYPES: Record<Field['kind'], string> = {
@@ -12,20 +12,39 @@ export const SQL_TYPES: Record<Field['kind'], string> = {
   json: 'jsonb',
 };
 
-export const getTableName = memoize((collection: Collection) => snakeCase(collection));
-
-export function listColumns(collection: Collection) {
-  return Object.entries(getFields(collection)).map(([name, { kind }]) => ({
-    column: `"${snakeCase(name)}"`,
-    property: `"${name}"`,
-    type: SQL_TYPES[kind],
-  }));
+export interface Column {
+  field: string;
+  /** The quoted name of the column. */
+  name: string;
+  type: string;
 }
 
-/** Builds an expression that turns the row aliased `t` into its record, as JSON. */
-export const buildRecordJson = memoize((collection: Collection) => {
-  const selections = listColumns(collection).map(
-    ({ column, property }) => `t.${column} as ${property}`,
-  );
-  return `(select json_strip_nulls(to_json(r)) from (select ${selections.join(', ')}) r)`;
+export const getTableName = memoize((collection: Collection) => snakeCase(collection));
+
+export function createColumn(field: string, type: string): Column {
+  return { field, name: `"${snakeCase(field)}"`, type };
+}
+
+export const listColumns = memoize((collection: Collection) =>
+  Object.entries(getFields(collection)).map(([field, { kind }]) =>
+    createColumn(field, SQL_TYPES[kind]),
+  ),
+);
+
+/** Builds a JSON array of the row aliased `t`, so that one result can hold rows of many tables. */
+export const buildValuesJson = memoize((collection: Collection) => {
+  const names = listColumns(collection).map(({ name }) => `t.${name}`);
+  return `json_build_array(${names.join(', ')})`;
 });
+
+/** Turns the result of `buildValuesJson` into a record, in which a null column is absent. */
+export function decodeRecord<Name extends Collection>(
+  collection: Name,
+  values: unknown[],
+): Stored<Name> {
+  const record: Record<string, unknown> = {};
+  listColumns(collection).forEach(({ field }, index) => {
+    if (values[index] !== null) record[field] = values[index];
+  });
+  return record as Stored<Name>;
+}

@@ -2,11 +2,13 @@ import { CATALOG_COLLECTIONS, COLLECTION_NAMES } from '@books/ledger';
 import type { Collection } from '@books/ledger';
 import type { PoolClient } from 'pg';
 import type { PageRow, PageScope, ShopSnapshot } from '../sync/shop-store.ts';
-import { buildRecordJson, getTableName } from './columns.ts';
+import { buildValuesJson, decodeRecord, getTableName } from './columns.ts';
 import { runStatement } from './statement.ts';
 
 /** For each collection, the version of the shop's last commit that wrote to it. */
 export type CollectionVersions = Partial<Record<Collection, number>>;
+
+type EncodedPageRow = Omit<PageRow, 'record'> & { values: unknown[] };
 
 export function createPageReader(
   client: PoolClient,
@@ -20,7 +22,13 @@ export function createPageReader(
     ).flatMap((collection) => buildSelect(scope, collection) ?? []);
     if (selects.length === 0) return [];
     const text = `select * from (${selects.join(' union all ')}) page ${buildOrder(scope)}`;
-    return runStatement<PageRow>(client, text, [shopId, after, upTo, limit]);
+    const rows = await runStatement<EncodedPageRow>(client, text, [shopId, after, upTo, limit]);
+    return rows.map(({ collection, version, updatedAt, values }) => ({
+      collection,
+      version,
+      updatedAt,
+      record: decodeRecord(collection, values),
+    }));
   };
 }
 
@@ -30,7 +38,7 @@ function buildSelect(scope: PageScope, collection: Collection): string | undefin
   if (!condition) return undefined;
   return `(
     select '${collection}' as collection, version, updated_at as "updatedAt",
-      ${buildRecordJson(collection)} as record
+      ${buildValuesJson(collection)} as values
     from ${getTableName(collection)} t
     where shop_id = $1 and version > $2 and version <= $3 and ${condition} ${buildOrder(scope)}
   )`;

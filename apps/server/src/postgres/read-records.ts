@@ -1,7 +1,7 @@
 import { addRecord, listGroups } from '@books/ledger';
-import type { AnyRecord, Collection, ReadRequest, RecordSet } from '@books/ledger';
+import type { Collection, ReadRequest, RecordSet } from '@books/ledger';
 import type { PoolClient } from 'pg';
-import { buildRecordJson, getTableName } from './columns.ts';
+import { buildValuesJson, decodeRecord, getTableName } from './columns.ts';
 import { Parameters, runStatement } from './statement.ts';
 
 /** Answers `request` with one statement. */
@@ -12,23 +12,25 @@ export async function readRecords(
 ): Promise<RecordSet> {
   const parameters = new Parameters();
   const text = buildSelects(parameters, shopId, request).join(' union all ');
-  const rows = await runStatement<{ collection: Collection; record: AnyRecord }>(
+  const rows = await runStatement<{ collection: Collection; values: unknown[] }>(
     client,
     text,
     parameters.values,
   );
   const records: RecordSet = {};
-  for (const { collection, record } of rows) addRecord(records, collection, record);
+  for (const { collection, values } of rows)
+    addRecord(records, collection, decodeRecord(collection, values));
   return records;
 }
 
 function buildSelects(parameters: Parameters, shopId: string, request: ReadRequest): string[] {
   const shop = parameters.bind(shopId, 'uuid');
   // `offset 0` stops the planner from flattening the lateral subquery. Each key is then an index
-  // lookup, also under a cached plan that was made while the shop was small.
+  // lookup, also under a cached plan that was made while the shop was small. An ORDER BY only
+  // selects the index: see PLANNER_SETTINGS.
   const buildLookup = (collection: Collection, keys: string, condition: string) => `
-    select '${collection}' as collection, found.record from ${keys}, lateral (
-      select ${buildRecordJson(collection)} as record from ${getTableName(collection)} t
+    select '${collection}' as collection, found.values from ${keys}, lateral (
+      select ${buildValuesJson(collection)} as values from ${getTableName(collection)} t
       where t.shop_id = ${shop} and ${condition} offset 0
     ) found`;
 
@@ -47,13 +49,15 @@ function buildSelects(parameters: Parameters, shopId: string, request: ReadReque
     );
     const keys = `unnest(${productIds}, ${times}) k(product_id, since)`;
     selects.push(
-      buildLookup('batches', keys, `${ofProduct} and t.qty_left > 0`),
-      buildLookup('stockLines', keys, `${ofProduct} and t.at >= k.since`),
+      buildLookup('batches', keys, `${ofProduct} and t.qty_left > 0 order by t.received_at`),
+      buildLookup('stockLines', keys, `${ofProduct} and t.at >= k.since order by t.at`),
     );
   }
   if (request.shortfallProductIds.length > 0) {
     const keys = `unnest(${parameters.bind(request.shortfallProductIds, 'text[]')}) k(product_id)`;
-    selects.push(buildLookup('batches', keys, `${ofProduct} and t.qty_left < 0`));
+    selects.push(
+      buildLookup('batches', keys, `${ofProduct} and t.qty_left < 0 order by t.received_at`),
+    );
   }
   if (request.includesPromotions) selects.push(buildLookup('promotions', '(select) k', 'true'));
   return selects;

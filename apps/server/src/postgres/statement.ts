@@ -28,6 +28,14 @@ export async function runStatement<Row extends QueryResultRow>(
   return (await client.query<Row>({ name: getStatementName(text), text, values })).rows;
 }
 
+export async function selectIds(
+  client: PoolClient,
+  text: string,
+  values: unknown[],
+): Promise<string[]> {
+  return (await runStatement<{ id: string }>(client, text, values)).map(({ id }) => id);
+}
+
 function getStatementName(text: string): string | undefined {
   if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
     if (useCounts.size >= MAX_COUNTED_STATEMENTS) useCounts.clear();

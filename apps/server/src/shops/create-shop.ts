@@ -30,11 +30,10 @@ export async function createShop(
 ): Promise<ShopSummary | undefined> {
   await shopStore.createShop(shop.id);
   return shopStore.runTransaction(shop.id, async (transaction) => {
-    if (!transaction) throw new Error(`shopId=${shop.id} is missing right after its creation`);
-    if (transaction.head.version > 0) return undefined;
-    await transaction.writeCommit(
-      createCommit(transaction.head, createShopRecords(shop), [], shop.createdAt),
-    );
+    const head = await transaction.lockShop();
+    if (!head) throw new Error(`shopId=${shop.id} is missing right after its creation`);
+    if (head.version > 0) return undefined;
+    await transaction.writeCommit(createCommit(head, createShopRecords(shop), [], shop.createdAt));
     return { id: shop.id, name: shop.name, role: 'owner' };
   });
 }

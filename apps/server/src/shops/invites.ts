@@ -94,7 +94,8 @@ function addMember(
 ): Promise<ShopSummary> {
   const { shopId, userId } = author;
   return shopStore.runTransaction(shopId, async (transaction) => {
-    if (!transaction) throw new Error(`an invite refers to unknown shopId=${shopId}`);
+    const head = await transaction.lockShop();
+    if (!head) throw new Error(`an invite refers to unknown shopId=${shopId}`);
     const books = await loadBooks(transaction.readRecords, author, []);
     if (books.find('members', userId)?.status === 'active') {
       throw new HttpError(
@@ -104,7 +105,7 @@ function addMember(
       );
     }
     const members = [createStaffMember({ userId, name, perms, joinedAt: getTime() })];
-    await transaction.writeCommit(createCommit(transaction.head, { members }, [], getTime()));
+    await transaction.writeCommit(createCommit(head, { members }, [], getTime()));
     return { id: shopId, name: books.getShop().name, role: 'staff' };
   });
 }

@@ -1,4 +1,11 @@
-import { getRecords, loadBooks, parseChange, postChanges, updateHeldChange } from '@books/ledger';
+import {
+  getRecords,
+  isJsonEqual,
+  loadBooks,
+  parseChange,
+  postChanges,
+  updateHeldChange,
+} from '@books/ledger';
 import type { Author, Change, PushResult, RecordSet, Refusal } from '@books/ledger';
 import { isPlainObject, uniqBy } from 'es-toolkit';
 import type { Services } from '../services.ts';
@@ -19,10 +26,9 @@ export async function pushChanges(
     (change) => change.id,
   );
 
-  const refusalsById = await shopStore.runTransaction(author.shopId, (transaction) => {
-    if (!transaction) throw createNotMemberError(author);
-    return commitChanges(transaction, author, changes, getTime());
-  });
+  const refusalsById = await shopStore.runTransaction(author.shopId, (transaction) =>
+    commitChanges(transaction, author, changes, getTime),
+  );
   return parsed.map(({ id, refusal = refusalsById.get(id) }) =>
     refusal ? { id, status: 'refused', ...refusal } : { id, status: 'accepted' },
   );
@@ -32,19 +38,24 @@ async function commitChanges(
   transaction: ShopTransaction,
   author: Author,
   received: Change[],
-  now: number,
+  getTime: () => number,
 ): Promise<Map<string, Refusal | undefined>> {
   const { userId } = author;
-  const acceptedIds = new Set(await transaction.findAcceptedIds(received.map(({ id }) => id)));
-  const { changes, lastAdjustedAt } = adjustFutureStamps(
-    received.filter(({ id }) => !acceptedIds.has(id)),
-    now,
-    transaction.head.lastAdjustedAt,
-  );
-
-  const books = await loadBooks(transaction.readRecords, author, changes);
+  // The books are loaded before the changes are known to be new, to share one round trip.
+  const [head, acceptedIds, receivedBooks] = await Promise.all([
+    transaction.lockShop(),
+    transaction.findAcceptedIds(received.map(({ id }) => id)),
+    loadBooks(transaction.readRecords, author, received),
+  ]);
   // A removed member passes: the ledger refuses their changes, and their trade is held for the owner.
-  if (!books.find('members', userId)) throw createNotMemberError(author);
+  if (!head || !receivedBooks.find('members', userId)) throw createNotMemberError(author);
+
+  const now = getTime();
+  const newChanges = received.filter(({ id }) => !acceptedIds.includes(id));
+  const { changes, lastAdjustedAt } = adjustFutureStamps(newChanges, now, head.lastAdjustedAt);
+  const books = isJsonEqual(changes, received)
+    ? receivedBooks
+    : await loadBooks(transaction.readRecords, author, changes);
   const refusals = postChanges(books, userId, changes);
   for (const [index, change] of changes.entries()) {
     updateHeldChange(books, { ...change, createdBy: userId }, refusals[index]);
@@ -55,8 +66,8 @@ async function commitChanges(
     .filter((_, index) => !refusals[index])
     .map((change) => ({ ...change, userId }));
   const logged = uniqBy([...accepted, ...listReleasedChanges(writes)], (change) => change.id);
-  const commit = createCommit({ ...transaction.head, lastAdjustedAt }, writes, logged, now);
-  if (commit.head.version > transaction.head.version) await transaction.writeCommit(commit);
+  const commit = createCommit({ ...head, lastAdjustedAt }, writes, logged, now);
+  if (commit.head.version > head.version) await transaction.writeCommit(commit);
   return new Map(changes.map(({ id }, index) => [id, refusals[index]]));
 }
 

@@ -52,8 +52,10 @@ export interface PageRow {
   record: AnyRecord;
 }
 
+/** Calls take effect in the order in which they are made, so several can be awaited together. */
 export interface ShopTransaction {
-  head: ShopHead;
+  /** Waits for the shop's other writers, and must be called first. Undefined means an unknown shop. */
+  lockShop(): Promise<ShopHead | undefined>;
   readRecords: RecordReader;
   findAcceptedIds(changeIds: string[]): Promise<string[]>;
   writeCommit(commit: Commit): Promise<void>;
@@ -73,10 +75,9 @@ export interface ShopStore {
   /** Creates the head of a shop that has no records yet, unless the shop exists. */
   createShop(shopId: string): Promise<void>;
   listShops(userId: string): Promise<ShopSummary[]>;
-  /** Runs `action` atomically, one at a time for each shop. It gets undefined for an unknown shop. */
   runTransaction<Result>(
     shopId: string,
-    action: (transaction: ShopTransaction | undefined) => Promise<Result>,
+    action: (transaction: ShopTransaction) => Promise<Result>,
   ): Promise<Result>;
   /** Runs `action` on one consistent view. It gets undefined for an unknown shop. */
   readSnapshot<Result>(

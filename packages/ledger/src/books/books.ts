@@ -73,8 +73,8 @@ export class Books {
 
   put<Name extends Collection>(collection: Name, record: Stored<Name>): void {
     const table = this.getTable(collection);
-    const slot = table.get(record.id) ?? {};
-    table.set(record.id, slot);
+    let slot = table.get(record.id);
+    if (!slot) table.set(record.id, (slot = {}));
     this.undoLog?.push([slot, slot.current]);
     slot.current = record;
   }

@@ -29,7 +29,7 @@ export const CATALOG_SQL = [
      data json not null,
      primary key (shop_id, id)
    );
-   create index on changes (shop_id, user_id, version);
+   create index on changes (shop_id, user_id, version) where version is not null;
    ${buildShopIsolation('changes')}`,
   buildCollectionTable(
     'shops',

@@ -95,7 +95,7 @@ export const DERIVED_SQL = [
      code text not null,
      status text not null`,
   ),
-  `create index open_batches on batches (shop_id, product_id) where qty_left > 0;
-   create index shortfalls on batches (shop_id, product_id) where qty_left < 0;
-   create index on stock_lines (shop_id, product_id, at);`,
+  `create index open_batches on batches (shop_id, product_id, received_at) where qty_left > 0;
+   create index shortfalls on batches (shop_id, product_id, received_at) where qty_left < 0;
+   create index on stock_lines (shop_id, product_id, at) where deleted is null;`,
 ].join('\n');

@@ -13,7 +13,11 @@ export function buildShopIsolation(table: string): string {
       using (shop_id = (select nullif(current_setting('app.shop_id', true), '')::uuid));`;
 }
 
-/** `version` is the shop's counter at the row's last write, and is unique within the shop. */
+/**
+ * `version` is the shop's counter at the row's last write, and is unique within the shop.
+ * Every secondary index is partial, with a predicate that only its own queries imply. The planner
+ * could otherwise answer a lookup by id by scanning all of the shop's entries in that index.
+ */
 export function buildCollectionTable(table: string, columns: string): string {
   return `
     create table ${table} (
@@ -25,7 +29,7 @@ export function buildCollectionTable(table: string, columns: string): string {
       ${columns},
       primary key (shop_id, id)
     );
-    create index on ${table} (shop_id, version);
+    create index on ${table} (shop_id, version) where version is not null;
     ${buildShopIsolation(table)}`;
 }
 
