@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
-import { createStylesHook } from './theme';
+import { createStylesHook, useToneStyles } from './theme';
 import { MAX_SYSTEM_FONT_SCALE } from './tokens';
 import type { ColorName, TextVariant } from './tokens';
 
@@ -44,7 +44,6 @@ export function Text({
 
 // In the browser, registered styles become cached class names, and inline ones are compiled on every render.
 const useVariantStyles = createStylesHook(({ type }) => mapValues(type, (style) => ({ ...style })));
-const useToneStyles = createStylesHook(({ colors }) => mapValues(colors, (color) => ({ color })));
 const styles = StyleSheet.create({
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   left: { textAlign: 'left' },

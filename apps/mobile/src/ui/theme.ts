@@ -42,6 +42,10 @@ export function createStylesHook<Styles extends Record<string, ViewStyle | TextS
   };
 }
 
+export const useToneStyles = createStylesHook(({ colors }) =>
+  mapValues(colors, (color) => ({ color })),
+);
+
 export const useBackgroundStyles = createStylesHook(({ colors }) =>
   mapValues(colors, (backgroundColor) => ({ backgroundColor })),
 );

@@ -8,11 +8,21 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { createStylesHook, Icon, RADIUS, SPACE, Text, Touchable } from '@/ui';
 
 const TABS = [
-  { segment: '', label: msg`Home`, icon: 'home-variant' },
-  { segment: 'products', label: msg`Products`, icon: 'sprout' },
-  { segment: 'customers', label: msg`Customers`, icon: 'account-multiple' },
-  { segment: 'sales', label: msg({ message: 'Sales', context: 'tab' }), icon: 'receipt-text' },
-  { segment: 'more', label: msg`More`, icon: 'view-grid' },
+  { segment: '', label: msg`Home`, icon: 'home-variant-outline', selectedIcon: 'home-variant' },
+  { segment: 'products', label: msg`Products`, icon: 'sprout-outline', selectedIcon: 'sprout' },
+  {
+    segment: 'customers',
+    label: msg`Customers`,
+    icon: 'account-multiple-outline',
+    selectedIcon: 'account-multiple',
+  },
+  {
+    segment: 'sales',
+    label: msg({ message: 'Sales', context: 'tab' }),
+    icon: 'receipt-text-outline',
+    selectedIcon: 'receipt-text',
+  },
+  { segment: 'more', label: msg`More`, icon: 'view-grid-outline', selectedIcon: 'view-grid' },
 ] as const;
 
 /** The first path segments of each tab's screens. Every other screen is reached from More. */
@@ -71,7 +81,7 @@ interface NavigationTabProps {
 
 /** Memoized, because the bar renders on every navigation. */
 const NavigationTab = memo(function NavigationTab({
-  tab: { segment, label, icon },
+  tab: { segment, label, icon, selectedIcon },
   isSelected,
   isRail,
 }: NavigationTabProps) {
@@ -86,7 +96,7 @@ const NavigationTab = memo(function NavigationTab({
       style={[styles.tab, !isRail && styles.barTab]}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        <Icon name={isSelected ? icon : `${icon}-outline`} tone={tone} size={26} />
+        <Icon name={isSelected ? selectedIcon : icon} tone={tone} size={26} />
       </View>
       <Text variant="tag" tone={tone} style={styles.label}>
         {t(label)}

@@ -6,7 +6,7 @@ import { useSessionStore, useShopsStore } from '@/account/account-store';
 import { i18n } from '@/i18n/setup';
 import { useAppUpdates } from '@/platform/use-app-updates';
 import { usePreferences } from '@/preferences';
-import { getTheme, OverlayHost, ThemeContext } from '@/ui';
+import { getTheme, OverlayHost, ThemeContext, useIsIconFontLoading } from '@/ui';
 
 export function RootLayout() {
   useAppUpdates();
@@ -15,6 +15,7 @@ export function RootLayout() {
   const theme = getTheme(isDark, isLargeType);
   const isSignedIn = useSessionStore((state) => state.session !== undefined);
   const hasShop = useShopsStore((state) => state.currentShopId !== undefined);
+  if (useIsIconFontLoading()) return null;
   return (
     <I18nProvider i18n={i18n}>
       <ThemeContext value={theme}>
