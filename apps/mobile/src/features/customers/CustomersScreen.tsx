@@ -3,7 +3,7 @@ import type { CustomerGroup } from '@books/replica/queries/customers';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useShop, useShopQuery, useShopSearch } from '@/shop';
 import {
   Button,
@@ -91,7 +91,7 @@ export function CustomersScreen() {
   );
 }
 
-function GroupChoice({ group }: { group: CustomerGroup }) {
+const GroupChoice = memo(function GroupChoice({ group }: { group: CustomerGroup }) {
   const { t } = useLingui();
   return (
     <ChipScroller>
@@ -106,7 +106,7 @@ function GroupChoice({ group }: { group: CustomerGroup }) {
       ))}
     </ChipScroller>
   );
-}
+});
 
 function TotalsCard({ debt, debtorCount, credit }: Awaited<ReturnType<typeof getCustomerTotals>>) {
   const { t } = useLingui();

@@ -5,6 +5,7 @@ import { Column, Row, ScreenBannerContext, useIsWide, useTheme } from '@/ui';
 import { ShopProvider } from '../sync/ShopProvider';
 import { SyncBanner } from '../sync/SyncBanner';
 import { NavigationBar } from './NavigationBar';
+import './preloaded-screens';
 
 const BANNER = <SyncBanner />;
 
