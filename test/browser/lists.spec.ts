@@ -24,7 +24,7 @@ test('a long list draws what is in view, and the rest as it scrolls', async ({
 
   await test.step('a covered list draws no more rows', async () => {
     await app.tapButton(/商品10/);
-    await expect(app.getButton('编辑商品')).toBeVisible();
+    await expect(app.getButton('修改商品')).toBeVisible();
     expect(await drawnRows.count()).toBeLessThan(10);
     await app.tapButton('返回');
   });
