@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {
   COLLECTION_NAMES,
   getAccessLevel,
-  isHoldable,
+  isHeldOnRefusal,
   MAX_CLOCK_SKEW_MS,
   redactRecord,
 } from '@books/ledger';
@@ -17,7 +17,7 @@ export function assertEndConditions(simulation) {
   for (const phone of phones) {
     assertNothingLost(server, phone);
     assertPhoneEqualsServer(server, phone);
-    assertRefusedTradeIsHeld(server, phone);
+    assertRefusedChangesAreHeld(server, phone);
     assertStampsAreRight(simulation, phone);
   }
 }
@@ -66,8 +66,9 @@ function assertNothingLost(server, phone) {
       );
     } else {
       const isListed = entry?.status === 'failed' && entry.refusal.code !== undefined;
-      const isDismissed = dismissed.some((change) =>
-        type === 'buyerRecord.post' ? change.documentId === saleId : change.id === id,
+      const isDismissed = dismissed.some(
+        (change) =>
+          change.id === id || (type === 'buyerRecord.post' && change.documentId === saleId),
       );
       assert(isListed || (!entry && isDismissed), `${label} is lost`);
     }
@@ -89,10 +90,15 @@ function assertPhoneEqualsServer(server, phone) {
   }
 }
 
-function assertRefusedTradeIsHeld(server, phone) {
-  for (const { id, type, status } of listPhoneRecords(phone, 'outbox')) {
+function assertRefusedChangesAreHeld(server, phone) {
+  for (const { id, type, status, refusal } of listPhoneRecords(phone, 'outbox')) {
     // A phone cannot notice a restore that comes between a refusal and its next pull.
-    if (status !== 'failed' || !isHoldable(type) || server.droppedHeldIds.has(id)) continue;
+    if (
+      status !== 'failed' ||
+      !isHeldOnRefusal(type, refusal.code) ||
+      server.droppedHeldIds.has(id)
+    )
+      continue;
     assert(
       server.findRecord('heldChanges', id),
       `refused ${type} id=${id} is not held for the owner`,

@@ -11,7 +11,7 @@ export { findDocumentCollection, getVoidChangeType } from './changes/document-ha
 export { canWaiveAmount } from './changes/handler.ts';
 export { CHANGE_TYPES, getRequirement } from './changes/handlers.ts';
 export type { Change, ChangeData, ChangeInput, ChangeType } from './changes/handlers.ts';
-export { isHoldable, updateHeldChange } from './changes/held-changes.ts';
+export { isHeldOnRefusal, updateHeldChange } from './changes/held-changes.ts';
 export * from './changes/parse-change.ts';
 export * from './changes/post-changes.ts';
 export {

@@ -1,4 +1,4 @@
-import { DAY_MS, isHoldable } from '@books/ledger';
+import { DAY_MS, isHeldOnRefusal } from '@books/ledger';
 import { uniqBy } from 'es-toolkit';
 import type { Pull } from './apply-pull.ts';
 import { isAcknowledged, listOutbox, requeueEntry } from './outbox.ts';
@@ -51,8 +51,8 @@ function prepareRefill(
     entry.status === 'failed' && entry.refusedAtCursor !== previousCursor;
   if (!hasFailedBeforeRestore)
     return { ...requeueEntry(entry), retryUntil: serverTime + REFILL_PERIOD_MS };
-  // Refused trade is sent once more, since the restore may have dropped it from the owner's list.
-  return isHoldable(entry.type) ? requeueEntry(entry) : entry;
+  // A held change is sent once more, since the restore may have dropped it from the owner's list.
+  return isHeldOnRefusal(entry.type, entry.refusal?.code) ? requeueEntry(entry) : entry;
 }
 
 /** Returns the ids of the entries that the owner has dismissed, and of those sales' buyer records. */

@@ -27,6 +27,7 @@ export const test = base.extend({
   product: ({ owner }, use) => use(owner.seeded.product),
   /** The owner's device, synced. */
   device: async ({ owner }, use) => use(await TestDevice.openSynced(owner)),
+  takeBackup: ({ server }, use) => use(() => takeServerBackup(server)),
   /** A path for a database file, in a directory of its own. */
   async filePath({}, use) {
     const directory = mkdtempSync(path.join(tmpdir(), 'replica-'));
@@ -36,7 +37,7 @@ export const test = base.extend({
 });
 
 /** Backs up the books and till counters of `server`, and returns a function that restores them. */
-export async function takeBackup({ options: { shopStore }, database }) {
+async function takeServerBackup({ options: { shopStore }, database }) {
   const shops = structuredClone(shopStore.shops);
   await database.query('drop table if exists backup; create table backup as table till_counters');
   return async () => {

@@ -3,12 +3,13 @@ import { expect } from 'vitest';
 import {
   buildCustomer,
   buildInput,
+  buildPurchase,
   buildRepayment,
   buildSale,
 } from '../../../test/support/change-builders.ts';
 import { TestDevice } from '../../../test/support/test-device.ts';
 import { toFen } from '../../../test/support/units.ts';
-import { buildGrant, buildRemoval, EMPTY_OUTBOX, takeBackup, test } from './fixtures.ts';
+import { buildGrant, buildRemoval, EMPTY_OUTBOX, test } from './fixtures.ts';
 
 const SYNC_ORDERS = ['012', '021', '102', '120', '201', '210'];
 
@@ -19,11 +20,17 @@ async function saveAndSync(device, ...inputs) {
   return saved;
 }
 
+/** The pull notices the restore, and the push sends what the backup lacks. */
+async function refillServer(device) {
+  await device.pullAll();
+  await device.pushAll();
+}
+
 const getTillNumber = async (device) => (await getSyncState(device.database)).tillNumber;
 
 test.for(SYNC_ORDERS)(
   "devices that depend on each other's changes refill a restore in order %s",
-  async (order, { server, owner, device, product }) => {
+  async (order, { server, takeBackup, owner, device, product }) => {
     const seller = await server.createStaff(owner);
     const cashier = await server.createStaff(owner, { voidSale: true });
     const devices = [
@@ -31,7 +38,7 @@ test.for(SYNC_ORDERS)(
       await TestDevice.openSynced(seller),
       await TestDevice.openSynced(cashier),
     ];
-    const restoreBackup = await takeBackup(server);
+    const restoreBackup = await takeBackup();
     const price = toFen(90);
     await saveAndSync(
       device,
@@ -62,12 +69,13 @@ test.for(SYNC_ORDERS)(
 
 test('a sale refused before its device has noticed the restore is retried', async ({
   server,
+  takeBackup,
   owner,
   device,
   product,
 }) => {
   const staffDevice = await TestDevice.openSynced(await server.createStaff(owner));
-  const restoreBackup = await takeBackup(server);
+  const restoreBackup = await takeBackup();
   await saveAndSync(device, buildInput('product.save', { id: product.id, packPrice: toFen(90) }));
   await staffDevice.pullAll();
   await staffDevice.saveInputs(buildSale(product, 1, toFen(90)));
@@ -84,66 +92,90 @@ test('a sale refused before its device has noticed the restore is retried', asyn
 
 test('a change that failed long before a restore is not revived by it', async ({
   server,
+  takeBackup,
   owner,
 }) => {
   const staff = await server.createStaff(owner, { manageCustomers: true });
   const device = await TestDevice.openSynced(staff);
-  const restoreBackup = await takeBackup(server);
+  const restoreBackup = await takeBackup();
   await owner.saveInputs(buildGrant(staff, { manageCustomers: false }));
   await device.saveInputs(buildCustomer());
   await device.syncAll();
 
   await restoreBackup();
-  await device.pullAll();
-  await device.pushAll();
+  await refillServer(device);
 
   expect(await device.countOutbox()).toEqual({ waitingCount: 0, failedCount: 1 });
 });
 
 test('an accepted sale is sent again when a restore leaves the cursor valid', async ({
-  server,
+  takeBackup,
   owner,
   device,
   product,
 }) => {
-  const restoreBackup = await takeBackup(server);
+  const restoreBackup = await takeBackup();
   await device.saveInputs(buildSale(product, 1));
   await device.pushAll();
 
   await restoreBackup();
-  await device.pullAll();
-  await device.pushAll();
+  await refillServer(device);
 
   expect((await owner.pullBooks()).sales).toHaveLength(1);
 });
 
 test("a removed member's lost sale reaches the owner when the removal is refilled first", async ({
   server,
+  takeBackup,
   owner,
   device,
   product,
 }) => {
   const staff = await server.createStaff(owner);
   const staffDevice = await TestDevice.openSynced(staff);
-  const restoreBackup = await takeBackup(server);
+  const restoreBackup = await takeBackup();
   const [sale] = await saveAndSync(staffDevice, buildSale(product, 1));
   await saveAndSync(device, buildRemoval(staff));
 
   await restoreBackup();
-  await device.pullAll();
-  await device.pushAll();
+  await refillServer(device);
   await expect(staffDevice.pullAll()).rejects.toMatchObject({ code: 'member_removed' });
   await staffDevice.pushAll();
 
   expect((await owner.pullBooks()).heldChanges).toMatchObject([{ data: { id: sale.id } }]);
 });
 
+test('a purchase that a refilled revoke refused is posted once the permission returns', async ({
+  server,
+  takeBackup,
+  owner,
+  device,
+  product,
+}) => {
+  const staff = await server.createStaff(owner, { purchase: true });
+  const staffDevice = await TestDevice.openSynced(staff);
+  const restoreBackup = await takeBackup();
+  const supplierId = owner.seeded.supplier.id;
+  await saveAndSync(staffDevice, buildPurchase(product, 1, toFen(50), { supplierId }));
+  await saveAndSync(device, buildGrant(staff, { purchase: false }));
+
+  await restoreBackup();
+  await refillServer(device);
+  await refillServer(staffDevice);
+  expect(await staffDevice.countOutbox()).toEqual({ waitingCount: 0, failedCount: 1 });
+  await saveAndSync(device, buildGrant(staff, { purchase: true }));
+  await refillServer(staffDevice);
+
+  expect((await owner.pullBooks()).purchases).toHaveLength(3);
+});
+
 test('a member whom the backup lacks refills their sale after joining again', async ({
   server,
+  takeBackup,
   owner,
   product,
 }) => {
-  const restoreBackup = await takeBackup(server);
+  const restoreBackup = await takeBackup();
   const staff = await server.createStaff(owner);
   const device = await TestDevice.open(staff);
   await saveAndSync(device, buildSale(product, 1));
@@ -151,38 +183,37 @@ test('a member whom the backup lacks refills their sale after joining again', as
   await restoreBackup();
   await expect(device.pullAll()).rejects.toMatchObject({ code: 'not_a_member' });
   await staff.joinShop(await owner.createInvite());
-  await device.pullAll();
-  await device.pushAll();
+  await refillServer(device);
 
   expect((await owner.pullBooks()).sales).toHaveLength(1);
 });
 
 test("held trade that a restore dropped returns to the owner's list", async ({
   server,
+  takeBackup,
   owner,
   product,
 }) => {
   const staff = await server.createStaff(owner, { editPrice: true });
   const device = await TestDevice.openSynced(staff);
   await owner.saveInputs(buildGrant(staff, { editPrice: false }));
-  const restoreBackup = await takeBackup(server);
+  const restoreBackup = await takeBackup();
   await device.saveInputs(buildSale(product, 1, toFen(1)));
   await device.syncAll();
 
   await restoreBackup();
-  await device.pullAll();
-  await device.pushAll();
+  await refillServer(device);
 
   expect((await owner.pullBooks()).heldChanges).toMatchObject([{ status: 'pending' }]);
 });
 
 test("an offline device's till number is not reissued after a restore", async ({
-  server,
+  takeBackup,
   owner,
   device,
   product,
 }) => {
-  const restoreBackup = await takeBackup(server);
+  const restoreBackup = await takeBackup();
   const offlineDevice = await TestDevice.openSynced(owner);
   await saveAndSync(device, buildSale(product, 1));
 
@@ -194,11 +225,11 @@ test("an offline device's till number is not reissued after a restore", async ({
 });
 
 test('a till number reissued before any device noticed the restore is replaced', async ({
-  server,
+  takeBackup,
   owner,
   product,
 }) => {
-  const restoreBackup = await takeBackup(server);
+  const restoreBackup = await takeBackup();
   const oldDevice = await TestDevice.open(owner);
   await saveAndSync(oldDevice, buildSale(product, 1));
 

@@ -10,7 +10,7 @@ import {
 } from '../../../test/support/change-builders.ts';
 import { TestDevice } from '../../../test/support/test-device.ts';
 import { toQty } from '../../../test/support/units.ts';
-import { buildGrant, EMPTY_OUTBOX, takeBackup, test } from './fixtures.ts';
+import { buildGrant, EMPTY_OUTBOX, test } from './fixtures.ts';
 
 const buildCustomers = (count) => range(count).map(() => buildCustomer());
 
@@ -85,8 +85,12 @@ test('saving a sale takes no more work behind a large outbox', async ({ device, 
   expect(await measureSale()).toBeLessThanOrEqual(baselineRowCount);
 });
 
-test('more failed changes than fit one push are all retried', async ({ server, owner, device }) => {
-  const restoreBackup = await takeBackup(server);
+test('more failed changes than fit one push are all retried', async ({
+  takeBackup,
+  owner,
+  device,
+}) => {
+  const restoreBackup = await takeBackup();
   const customer = buildCustomer();
   await owner.saveInputs(customer);
   await device.pullAll();

@@ -8,6 +8,8 @@ import { TestDevice } from '../../../../test/support/test-device.ts';
 import { seedEveryCollection } from '../sample-shop.ts';
 import { TradingShop } from './trading-shop.ts';
 
+const SKIP_TILL_NUMBERS_SQL = 'update till_counters set last_number = last_number + 100';
+
 let cluster, deployment, server;
 
 beforeAll(async () => {
@@ -41,6 +43,7 @@ async function restoreBackup(...users) {
     `--dbname=${deployment.database.url}`,
     'books.dump',
   );
+  await cluster.runProgram('psql', deployment.database.url, `--command=${SKIP_TILL_NUMBERS_SQL}`);
   server = await deployment.startServer();
   for (const user of users) user.url = server.url;
 }
@@ -82,6 +85,18 @@ describe('after a restore', () => {
     await sellAndSync();
 
     await shop.expectCompleteBooks();
+  });
+
+  test('a new device gets an unused till number before any old device reconnects', async () => {
+    const owner = await deployment.createOwner(server);
+    const allocateTill = () => owner.request(`/shops/${owner.shopId}/tills`, {});
+    await allocateTill();
+    await createBackup();
+    const { tillNumber } = await allocateTill();
+
+    await restoreBackup(owner);
+
+    expect((await allocateTill()).tillNumber).toBeGreaterThan(tillNumber);
   });
 
   test('an owner who signed up after the backup creates the shop again and gets its books back', async () => {

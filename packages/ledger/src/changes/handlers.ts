@@ -1,25 +1,12 @@
-import { removeMemberHandler, saveMemberHandler } from '../catalog/member.ts';
-import { saveCustomerHandler, saveSupplierHandler } from '../catalog/parties.ts';
-import { saveProductHandler } from '../catalog/product.ts';
-import { savePromotionHandler } from '../catalog/promotion.ts';
-import { createRemoveHandler } from '../catalog/removal.ts';
-import { saveShopHandler } from '../catalog/shop.ts';
 import type { Requirement } from '../permissions.ts';
+import { CATALOG_HANDLERS } from './catalog-handlers.ts';
 import { DOCUMENT_HANDLERS } from './document-handlers.ts';
 import type { ChangeHandler } from './handler.ts';
 import { acceptHeldChangeHandler, dismissHeldChangeHandler } from './held-changes.ts';
 
 const HANDLERS = {
-  'shop.save': saveShopHandler,
-  'member.save': saveMemberHandler,
-  'member.remove': removeMemberHandler,
-  'product.save': saveProductHandler,
-  'product.remove': createRemoveHandler('products', 'manageProducts'),
-  'customer.save': saveCustomerHandler,
-  'customer.remove': createRemoveHandler('customers', 'manageCustomers'),
-  'supplier.save': saveSupplierHandler,
-  'supplier.remove': createRemoveHandler('suppliers', 'purchase'),
-  'promotion.save': savePromotionHandler,
+  ...CATALOG_HANDLERS,
+  ...DOCUMENT_HANDLERS,
   'heldChange.accept': acceptHeldChangeHandler,
   'heldChange.dismiss': dismissHeldChangeHandler,
 

@@ -1,4 +1,4 @@
-import { getPackSize } from '@books/ledger';
+import { findDocumentCollection, getPackSize, getVoidChangeType } from '@books/ledger';
 import type { SaleUnit, Visible } from '@books/ledger';
 import { Q } from '@nozbe/watermelondb';
 import type { OutboxEntry } from '../storage/schema.ts';
@@ -13,6 +13,7 @@ interface RecognizableData {
   purchaseId?: string;
   customerId?: string;
   supplierId?: string;
+  packPrice?: number;
   paid?: number;
   refund?: number;
   amount?: number;
@@ -43,8 +44,18 @@ export function listHeldChanges(
   );
 }
 
-/** Resolves the ids in the `data` of a change that was never posted. */
-export async function getChangeSummary(database: ShopDatabase, data: RecognizableData) {
+/** Resolves the ids in a change that was never posted. A void is described by its document. */
+export async function getChangeSummary(
+  database: ShopDatabase,
+  { type, data }: { type: string; data: RecognizableData },
+) {
+  const collection = findDocumentCollection(type);
+  const isVoid = collection !== undefined && type === getVoidChangeType(collection);
+  const voided = isVoid ? await database.find(collection, data.id) : undefined;
+  return summarizeData(database, voided ?? data);
+}
+
+async function summarizeData(database: ShopDatabase, data: RecognizableData) {
   const sale = await database.find('sales', data.saleId);
   const purchase = await database.find('purchases', data.purchaseId);
   const subject =
@@ -63,6 +74,7 @@ export async function getChangeSummary(database: ShopDatabase, data: Recognizabl
   return {
     name: data.name ?? subject?.name,
     receiptNumber: data.receiptNumber,
+    packPrice: data.packPrice,
     money: data.paid ?? data.refund ?? data.amount,
     lines: lines.map(({ productId, qty, packs = 0, unit = 'pack', price, packCost }) => {
       const product = products[productId];

@@ -21,7 +21,7 @@ interface RefusedChangeCardProps {
 export function RefusedChangeCard({ change, code, authorName, children }: RefusedChangeCardProps) {
   const { t } = useLingui();
   const { shop } = useShop();
-  const summary = useShopQuery(getChangeSummary, change.data);
+  const summary = useShopQuery(getChangeSummary, change);
   return (
     <Card>
       <Column gap="none">
@@ -36,6 +36,11 @@ export function RefusedChangeCard({ change, code, authorName, children }: Refuse
             (price === undefined ? '' : ` × ${formatMoney(price)}`)}
         </DetailRow>
       ))}
+      {summary?.packPrice !== undefined && (
+        <DetailRow label={t`Price`}>
+          <Money fen={summary.packPrice} />
+        </DetailRow>
+      )}
       {summary?.money !== undefined && (
         <DetailRow label={t`Money handed over`}>
           <Money fen={summary.money} />
