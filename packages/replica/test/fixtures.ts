@@ -1,34 +1,18 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { test as base } from 'vitest';
 import { MemoryShopStore } from '../../../test/stand-ins/memory-shop-store.ts';
+import { createShopTest } from '../../../test/support/shop-fixtures.ts';
 import { TestDevice } from '../../../test/support/test-device.ts';
-import { TestServer } from '../../../test/support/test-server.ts';
 
-/* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern. */
-export const test = base.extend({
-  /** The real routes on the in-memory store, which a test can back up and restore. */
-  server: [
-    async ({}, use) => {
-      const server = await TestServer.start({ shopStore: new MemoryShopStore() });
-      await use(server);
-      await server.dispose();
-    },
-    { scope: 'file' },
-  ],
-  async owner({ server }, use) {
-    const owner = await server.createOwner();
-    owner.seeded = await owner.seedStock();
-    await use(owner);
-    server.clockOffset = 0;
-  },
-  /** 20 bags are in stock. */
-  product: ({ owner }, use) => use(owner.seeded.product),
+/** The server runs on the in-memory store, which a test can back up and restore. */
+export const test = createShopTest(new MemoryShopStore()).extend({
   /** The owner's device, synced. */
   device: async ({ owner }, use) => use(await TestDevice.openSynced(owner)),
+  database: ({ device }, use) => use(device.database),
   takeBackup: ({ server }, use) => use(() => takeServerBackup(server)),
   /** A path for a database file, in a directory of its own. */
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads the dependencies from this pattern.
   async filePath({}, use) {
     const directory = mkdtempSync(path.join(tmpdir(), 'replica-'));
     await use(path.join(directory, 'shop.db'));

@@ -12,10 +12,10 @@ import {
   buildProduct,
   buildPurchase,
   buildSupplier,
-} from '../../../test/support/change-builders.ts';
-import { TestDevice } from '../../../test/support/test-device.ts';
-import { TestServer } from '../../../test/support/test-server.ts';
-import { toFen, toQty } from '../../../test/support/units.ts';
+} from '../../../../test/support/change-builders.ts';
+import { TestDevice } from '../../../../test/support/test-device.ts';
+import { TestServer } from '../../../../test/support/test-server.ts';
+import { toFen, toQty } from '../../../../test/support/units.ts';
 
 const MARCH_START = Date.parse('2026-03-01T00:00:00+08:00');
 let server, owner, device, product, supplier;

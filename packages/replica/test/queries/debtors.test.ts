@@ -1,8 +1,8 @@
 import { listDebtors, listVillageDebts } from '@books/replica/queries/debtors';
 import { describe, expect } from 'vitest';
-import { test } from '../../../test/support/credit-shop-fixture.ts';
-import { toFen } from '../../../test/support/units.ts';
-import { getSyncState, putSyncState } from '../src/sync-state.ts';
+import { test } from '../../../../test/support/credit-shop-fixture.ts';
+import { toFen } from '../../../../test/support/units.ts';
+import { getSyncState, putSyncState } from '../../src/sync-state.ts';
 
 async function getDebtor(shop) {
   return (await listDebtors(shop.database, { customerId: shop.customer.id }))[0];

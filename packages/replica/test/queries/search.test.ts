@@ -2,7 +2,7 @@ import { ShopDatabase } from '@books/replica';
 import { listCustomers } from '@books/replica/queries/customers';
 import { listProducts } from '@books/replica/queries/products';
 import { beforeAll, expect, test } from 'vitest';
-import { openNodeSqlDriver } from '../../../test/support/node-sql-driver.ts';
+import { openNodeSqlDriver } from '../../../../test/support/node-sql-driver.ts';
 
 let database;
 

@@ -9,9 +9,9 @@ import { getShopBalances } from '@books/replica/queries/shop-balances';
 import { getStockValueReport, listStockReportRows } from '@books/replica/queries/stock-report';
 import { range, sumBy } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { copyToDatabase } from '../../../test/support/ledger-database.ts';
-import { START_TIME } from '../../../test/support/ledger-shop.ts';
-import { generateHistory } from '../../../test/support/random-history.ts';
+import { copyToDatabase } from '../../../../test/support/ledger-database.ts';
+import { START_TIME } from '../../../../test/support/ledger-shop.ts';
+import { generateHistory } from '../../../../test/support/random-history.ts';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 20);
 const CHANGES_PER_SEED = 120;

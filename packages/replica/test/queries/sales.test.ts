@@ -3,7 +3,7 @@ import { listLastPrices, listTillProducts } from '@books/replica/queries/bills';
 import { listSoldLines } from '@books/replica/queries/sale-returns';
 import { listSalesJournal } from '@books/replica/queries/sales';
 import { beforeAll, expect, test } from 'vitest';
-import { openNodeSqlDriver } from '../../../test/support/node-sql-driver.ts';
+import { openNodeSqlDriver } from '../../../../test/support/node-sql-driver.ts';
 
 let database;
 

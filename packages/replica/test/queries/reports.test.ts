@@ -9,11 +9,11 @@ import { getShopBalances } from '@books/replica/queries/shop-balances';
 import { getProductSales } from '@books/replica/queries/stock';
 import { getStockValueReport, listStockReportRows } from '@books/replica/queries/stock-report';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildRepayment } from '../../../test/support/change-builders.ts';
-import { copyToDatabase } from '../../../test/support/ledger-database.ts';
-import { LedgerShop, START_TIME } from '../../../test/support/ledger-shop.ts';
-import { openNodeSqlDriver } from '../../../test/support/node-sql-driver.ts';
-import { toFen, toQty } from '../../../test/support/units.ts';
+import { buildRepayment } from '../../../../test/support/change-builders.ts';
+import { copyToDatabase } from '../../../../test/support/ledger-database.ts';
+import { LedgerShop, START_TIME } from '../../../../test/support/ledger-shop.ts';
+import { openNodeSqlDriver } from '../../../../test/support/node-sql-driver.ts';
+import { toFen, toQty } from '../../../../test/support/units.ts';
 
 const UTC_OFFSET_MINUTES = 480;
 const MARCH_1 = { start: '2026-03-01', end: '2026-03-01' };
