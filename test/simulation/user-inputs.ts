@@ -32,7 +32,7 @@ export function generateUserInput(random, phone) {
         generateCatalogInput,
         generateCatalogInput,
         generateVoid,
-        generateBargainSale,
+        generateReducedPriceSale,
       ]);
   return generate(random, listRecords, phone.getTime());
 }
@@ -43,7 +43,7 @@ function generateVoid({ pickItem }, listRecords) {
 }
 
 /** Whether its price is allowed depends on a promotion or a permission, and both can change. */
-function generateBargainSale({ nextUuid, pickItem }, listRecords) {
+function generateReducedPriceSale({ nextUuid, pickItem }, listRecords) {
   const item = pickItem(listRecords('promotions'))?.items[0];
   const products = listRecords('products');
   const product = products.find(({ id }) => id === item?.productId) ?? pickItem(products);

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@books/ledger';
 import { buildCustomer, buildProduct, buildSupplier } from './change-builders.ts';
 import { DOCUMENT_GENERATORS } from './random-documents.ts';
 
-/** Few products and awkward pack sizes, so that documents collide and shares need rounding. */
+/** Few products and uneven pack sizes, so that documents share batches and costs need rounding. */
 export function generateCatalog(random) {
   return [
     ...[1, 3, 40].map((perPack) =>

@@ -74,6 +74,13 @@ export class TestDevice {
     await this.pullAll();
   }
 
+  async saveAndSync(...inputs) {
+    await this.pullAll();
+    const saved = await this.saveInputs(...inputs);
+    await this.syncAll();
+    return saved;
+  }
+
   getRecord = (table, { id }) => this.database.find(table, id);
 
   countOutbox = () => countOutbox(this.database);

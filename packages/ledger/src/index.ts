@@ -52,6 +52,12 @@ export * from './records/catalog-collections.ts';
 export * from './records/collections.ts';
 export * from './records/derived-collections.ts';
 export * from './records/document-collections.ts';
+export type {
+  DocumentHeader,
+  MobileChannel,
+  PaymentMethod,
+  Tender,
+} from './records/document-fields.ts';
 export * from './records/equality.ts';
 export type { Field } from './records/fields.ts';
 export * from './records/ids.ts';

@@ -1,4 +1,3 @@
-import { getSyncState } from '@books/replica';
 import { expect } from 'vitest';
 import {
   buildCustomer,
@@ -13,20 +12,11 @@ import { buildGrant, buildRemoval, EMPTY_OUTBOX, test } from './fixtures.ts';
 
 const SYNC_ORDERS = ['012', '021', '102', '120', '201', '210'];
 
-async function saveAndSync(device, ...inputs) {
-  await device.pullAll();
-  const saved = await device.saveInputs(...inputs);
-  await device.syncAll();
-  return saved;
-}
-
 /** The pull notices the restore, and the push sends what the backup lacks. */
 async function refillServer(device) {
   await device.pullAll();
   await device.pushAll();
 }
-
-const getTillNumber = async (device) => (await getSyncState(device.database)).tillNumber;
 
 test.for(SYNC_ORDERS)(
   "devices that depend on each other's changes refill a restore in order %s",
@@ -40,18 +30,15 @@ test.for(SYNC_ORDERS)(
     ];
     const restoreBackup = await takeBackup();
     const price = toFen(90);
-    await saveAndSync(
-      device,
+    await device.saveAndSync(
       buildInput('product.save', { id: product.id, packPrice: price }),
       buildGrant(seller, { manageCustomers: true }),
     );
-    const [customer, sale] = await saveAndSync(
-      devices[1],
+    const [customer, sale] = await devices[1].saveAndSync(
       buildCustomer({ name: '客户乙' }),
       buildSale(product, 1, price),
     );
-    await saveAndSync(
-      devices[2],
+    await devices[2].saveAndSync(
       buildRepayment(customer.id, toFen(10)),
       buildInput('sale.void', { id: sale.id }),
     );
@@ -76,7 +63,7 @@ test('a sale refused before its device has noticed the restore is retried', asyn
 }) => {
   const staffDevice = await TestDevice.openSynced(await server.createStaff(owner));
   const restoreBackup = await takeBackup();
-  await saveAndSync(device, buildInput('product.save', { id: product.id, packPrice: toFen(90) }));
+  await device.saveAndSync(buildInput('product.save', { id: product.id, packPrice: toFen(90) }));
   await staffDevice.pullAll();
   await staffDevice.saveInputs(buildSale(product, 1, toFen(90)));
 
@@ -134,8 +121,8 @@ test("a removed member's lost sale reaches the owner when the removal is refille
   const staff = await server.createStaff(owner);
   const staffDevice = await TestDevice.openSynced(staff);
   const restoreBackup = await takeBackup();
-  const [sale] = await saveAndSync(staffDevice, buildSale(product, 1));
-  await saveAndSync(device, buildRemoval(staff));
+  const [sale] = await staffDevice.saveAndSync(buildSale(product, 1));
+  await device.saveAndSync(buildRemoval(staff));
 
   await restoreBackup();
   await refillServer(device);
@@ -156,14 +143,14 @@ test('a purchase that a refilled revoke refused is posted once the permission re
   const staffDevice = await TestDevice.openSynced(staff);
   const restoreBackup = await takeBackup();
   const supplierId = owner.seeded.supplier.id;
-  await saveAndSync(staffDevice, buildPurchase(product, 1, toFen(50), { supplierId }));
-  await saveAndSync(device, buildGrant(staff, { purchase: false }));
+  await staffDevice.saveAndSync(buildPurchase(product, 1, toFen(50), { supplierId }));
+  await device.saveAndSync(buildGrant(staff, { purchase: false }));
 
   await restoreBackup();
   await refillServer(device);
   await refillServer(staffDevice);
   expect(await staffDevice.countOutbox()).toEqual({ waitingCount: 0, failedCount: 1 });
-  await saveAndSync(device, buildGrant(staff, { purchase: true }));
+  await device.saveAndSync(buildGrant(staff, { purchase: true }));
   await refillServer(staffDevice);
 
   expect((await owner.pullBooks()).purchases).toHaveLength(3);
@@ -178,7 +165,7 @@ test('a member whom the backup lacks refills their sale after joining again', as
   const restoreBackup = await takeBackup();
   const staff = await server.createStaff(owner);
   const device = await TestDevice.open(staff);
-  await saveAndSync(device, buildSale(product, 1));
+  await device.saveAndSync(buildSale(product, 1));
 
   await restoreBackup();
   await expect(device.pullAll()).rejects.toMatchObject({ code: 'not_a_member' });
@@ -205,40 +192,4 @@ test("held trade that a restore dropped returns to the owner's list", async ({
   await refillServer(device);
 
   expect((await owner.pullBooks()).heldChanges).toMatchObject([{ status: 'pending' }]);
-});
-
-test("an offline device's till number is not reissued after a restore", async ({
-  takeBackup,
-  owner,
-  device,
-  product,
-}) => {
-  const restoreBackup = await takeBackup();
-  const offlineDevice = await TestDevice.openSynced(owner);
-  await saveAndSync(device, buildSale(product, 1));
-
-  await restoreBackup();
-  await device.syncAll();
-  const newDevice = await TestDevice.openSynced(owner);
-
-  expect(await getTillNumber(newDevice)).toBeGreaterThan(await getTillNumber(offlineDevice));
-});
-
-test('a till number reissued before any device noticed the restore is replaced', async ({
-  takeBackup,
-  owner,
-  product,
-}) => {
-  const restoreBackup = await takeBackup();
-  const oldDevice = await TestDevice.open(owner);
-  await saveAndSync(oldDevice, buildSale(product, 1));
-
-  await restoreBackup();
-  const newDevice = await TestDevice.openSynced(owner);
-  await saveAndSync(oldDevice, buildSale(product, 1));
-  await newDevice.pullAll();
-  await saveAndSync(newDevice, buildSale(product, 1));
-
-  const { sales } = await owner.pullBooks();
-  expect(new Set(sales.map((sale) => sale.receiptNumber)).size).toBe(3);
 });

@@ -42,7 +42,7 @@ test('a change keeps waiting when the sign-in has expired', async ({ server, dev
   expect(await device.countOutbox()).toEqual({ waitingCount: 1, failedCount: 0 });
 });
 
-test('a waiting sale stays on show through a reset', async ({ server, owner, product }) => {
+test('a waiting sale stays visible through a reset', async ({ server, owner, product }) => {
   const staff = await server.createStaff(owner);
   const device = await TestDevice.openSynced(staff);
   const [sale] = await device.saveInputs(buildSale(product, 1));

@@ -1,4 +1,4 @@
-import { LIMITS, normalizeDigits, parseDecimal } from '@books/ledger';
+import { FEN_SCALE, LIMITS, normalizeDigits, parseDecimal, QUANTITY_SCALE } from '@books/ledger';
 import type { ImportRow, SaleUnit } from '@books/ledger';
 import { normalizeWord } from './headings.ts';
 import type { HeadingParts } from './headings.ts';
@@ -14,8 +14,6 @@ const MONEY_SCALES = new Map([
   ['千元', 5],
   ['分', 0],
 ]);
-const YUAN_SCALE = 2;
-const QUANTITY_SCALE = 3;
 const MEASURE_UNITS = new Set(['kg', 'g', 'ml', 'l', 't', '斤']);
 const UNIT_SYMBOLS = new Map([
   ['公斤', 'kg'],
@@ -60,7 +58,7 @@ export function parseAmount(text: string, headingRemark: string): Parsed {
   const { digits, unit } = splitUnit(bareText);
   if (!MONEY_SCALES.has(unit) && !/^(|元|块|yuan|rmb|cny)$/.test(unit))
     return new CellProblem('invalid_number');
-  return parseNumber(digits, MONEY_SCALES.get(unit || headingRemark) ?? YUAN_SCALE);
+  return parseNumber(digits, MONEY_SCALES.get(unit || headingRemark) ?? FEN_SCALE);
 }
 
 /** Parses the price of one `expectedUnit`. A price per another unit, such as `元/吨`, is a problem. */

@@ -59,7 +59,7 @@ describe.each(STORE_TESTS)('a push on %s', (_storeName, test) => {
     expect((await owner.pullBooks()).sales).toHaveLength(2);
   });
 
-  test('a refused id is judged afresh', async ({ owner }) => {
+  test('a refused id is validated again', async ({ owner }) => {
     const newProduct = buildProduct();
     const change = buildChange(buildSale(newProduct.data, 1));
     expect(listStatuses(await owner.pushChanges([change]))).toEqual(['unknown_reference']);

@@ -26,7 +26,7 @@ export function createRemoveHandler(
   };
 }
 
-/** Notes that a document refers to the record. One deleted meanwhile comes back, archived. */
+/** Sets `hasDocuments`. A deleted record is restored, and stays archived. */
 export function markReferenced(books: Books, collection: RemovableCollection, id: string): void {
   const record = books.get(collection, id);
   if (!record.hasDocuments) {

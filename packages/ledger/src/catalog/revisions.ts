@@ -1,4 +1,4 @@
-import { isUndefined, omitBy, pick } from 'es-toolkit';
+import { isUndefined, omitBy, pick, sortBy } from 'es-toolkit';
 
 interface Revised {
   revisions: { at: number; values: object }[];
@@ -13,7 +13,7 @@ export function addRevision<Row extends Revised, Edits extends object>(
 ): Row {
   const values = omitBy(pick(edits, trackedFields), isUndefined);
   if (Object.keys(values).length === 0) return record;
-  const revisions = [...record.revisions, { at, values }].sort((a, b) => a.at - b.at);
+  const revisions = sortBy([...record.revisions, { at, values }], ['at']);
   return { ...record, revisions };
 }
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { isValidDate } from '../calendar.ts';
 import { isWithinLength, LIMITS } from '../limits.ts';
-import { MOBILE_CHANNELS, PAYMENT_METHODS } from '../records/document-collections.ts';
+import { MOBILE_CHANNELS, PAYMENT_METHODS } from '../records/document-fields.ts';
 
 const UUID_SOURCE = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 export const UUID_PATTERN = new RegExp(`^${UUID_SOURCE}$`, 'i');

@@ -91,7 +91,7 @@ export const adjustmentType: DocumentType<'adjustments', v.InferOutput<typeof sc
   getActivity: () => ({ kind: 'adjustment' }),
 };
 
-/** A stock-take lasts hours while the shop trades, so each count stands at its own time. */
+/** Sales continue during a stock-take, so each line is ordered by its own `countedAt`. */
 function getLineTime(countedAt: number | undefined, documentTime: number): number {
   return Math.min(countedAt ?? documentTime, documentTime);
 }

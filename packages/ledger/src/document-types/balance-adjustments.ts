@@ -5,7 +5,7 @@ import type { PostContext } from '../changes/handler.ts';
 import { normalizeTender } from '../documents/entries.ts';
 import type { Requirement } from '../permissions.ts';
 import type { Stored } from '../records/collections.ts';
-import type { Tender } from '../records/document-collections.ts';
+import type { Tender } from '../records/document-fields.ts';
 import { RefusalError } from '../refusal.ts';
 
 type AdjustmentKind = Stored<'customerAdjustments' | 'supplierAdjustments'>['kind'];

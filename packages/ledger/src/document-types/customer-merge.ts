@@ -10,7 +10,7 @@ const schema = v.object({ ...documentShape, sourceId: idSchema, targetId: idSche
 
 type MergeData = v.InferOutput<typeof schema>;
 
-/** Joins two records of one farmer. Their documents keep their customerId, so a void undoes it. */
+/** Merges two records of one customer. Their documents keep their customerId, so a void undoes it. */
 export const customerMergeType: DocumentType<'customerMerges', MergeData> = {
   collection: 'customerMerges',
   schema,

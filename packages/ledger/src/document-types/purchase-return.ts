@@ -15,6 +15,7 @@ import { setLineFigures } from '../documents/goods.ts';
 import { RefusalError } from '../refusal.ts';
 import {
   assertWithinSource,
+  findReturnedProductId,
   getPostedSource,
   getReturnTime,
   getSourceLineId,
@@ -41,11 +42,10 @@ export const purchaseReturnType: DocumentType<'purchaseReturns', v.InferOutput<t
   planLoad(plan, data, at) {
     const purchase = planSource(plan, 'purchases', data.purchaseId);
     plan.requestRecord('suppliers', (purchase ?? data).supplierId);
-    for (const { line, productId } of data.lines) {
-      const returnedId =
-        purchase && line !== undefined ? purchase.lines[line]?.productId : productId;
-      if (returnedId) plan.requestStock(returnedId, at);
-      plan.requestNamedBatch(getSourceLineId(data.purchaseId, line));
+    for (const line of data.lines) {
+      const productId = findReturnedProductId(line, purchase);
+      if (productId) plan.requestStock(productId, at);
+      plan.requestNamedBatch(getSourceLineId(data.purchaseId, line.line));
     }
   },
 
@@ -103,11 +103,7 @@ export const purchaseReturnType: DocumentType<'purchaseReturns', v.InferOutput<t
 
   planVoid: (plan, { purchaseId }) => plan.requestRecord('purchases', purchaseId),
 
-  afterPost(books, { id, purchaseId }) {
-    if (purchaseId) setReturnLink(books, 'purchases', purchaseId, id, true);
-  },
-
-  afterVoid(books, { id, purchaseId }) {
-    if (purchaseId) setReturnLink(books, 'purchases', purchaseId, id, false);
-  },
+  afterPost: (books, { id, purchaseId }) => setReturnLink(books, 'purchases', purchaseId, id, true),
+  afterVoid: (books, { id, purchaseId }) =>
+    setReturnLink(books, 'purchases', purchaseId, id, false),
 };

@@ -60,6 +60,14 @@ export function getPostedSource<Name extends SourceCollection>(
   return books.get(collection, sourceId);
 }
 
+/** Returns undefined while the line's source is not loaded, and for a line that will be refused. */
+export function findReturnedProductId(
+  { line, productId }: ReturnLineData,
+  source: Source | undefined,
+): string | undefined {
+  return source && line !== undefined ? source.lines[line]?.productId : productId;
+}
+
 export function getSourceLineId(sourceId?: string, line?: number): string | undefined {
   return sourceId && line !== undefined ? getStockLineId(sourceId, line) : undefined;
 }
@@ -115,10 +123,11 @@ export function assertWithinSource(
 export function setReturnLink(
   books: Books,
   collection: SourceCollection,
-  sourceId: string,
+  sourceId: string | undefined,
   returnId: string,
   isLinked: boolean,
 ): void {
+  if (sourceId === undefined) return;
   const source = books.get(collection, sourceId);
   const otherIds = (source.returnIds ?? []).filter((id) => id !== returnId);
   const returnIds = isLinked ? [...otherIds, returnId].sort() : otherIds;

@@ -20,6 +20,7 @@ import { getStockLineId } from '../records/ids.ts';
 import { RefusalError } from '../refusal.ts';
 import {
   assertWithinSource,
+  findReturnedProductId,
   getPostedSource,
   getReturnTime,
   getSourceLineId,
@@ -53,10 +54,10 @@ export const saleReturnType: DocumentType<'saleReturns', SaleReturnData> = {
     plan.requestRecord('customers', (sale ?? data).customerId);
     // A sale that is not stored yet may come earlier in the same push, which requests its stock.
     if (data.saleId && !sale) plan.requestAllShortfalls();
-    for (const { line, productId } of data.lines) {
-      const returnedId = sale && line !== undefined ? sale.lines[line]?.productId : productId;
-      if (returnedId) plan.requestIncomingStock(returnedId, at);
-      plan.requestRecord('stockLines', getSourceLineId(data.saleId, line));
+    for (const line of data.lines) {
+      const productId = findReturnedProductId(line, sale);
+      if (productId) plan.requestIncomingStock(productId, at);
+      plan.requestRecord('stockLines', getSourceLineId(data.saleId, line.line));
     }
   },
 

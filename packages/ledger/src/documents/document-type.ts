@@ -4,7 +4,8 @@ import type { PostContext } from '../changes/handler.ts';
 import type { StockLine } from '../fifo/inventory.ts';
 import type { Requirement } from '../permissions.ts';
 import type { Stored, Visible } from '../records/collections.ts';
-import type { DocumentCollection, DocumentHeader } from '../records/document-collections.ts';
+import type { DocumentCollection } from '../records/document-collections.ts';
+import type { DocumentHeader } from '../records/document-fields.ts';
 import type { Schema } from '../changes/value-schemas.ts';
 
 export type DocumentData = Pick<DocumentHeader, 'id' | 'replaces' | 'receiptNumber' | 'note'> & {
@@ -52,7 +53,7 @@ export interface DocumentType<Name extends DocumentCollection, Data extends Docu
   planLoad(plan: LoadPlan, data: Data, at: number): void;
   /** Checks the rules and returns the record, with costs of 0. */
   createDocument(context: PostContext, data: Data, header: DocumentHeader): Stored<Name>;
-  /** True if `data` says again what the `document` with its id says, so that it can be ignored. */
+  /** True if `data` has the same figures as the `document` with its id, and can be ignored. */
   isRepetition?(document: Stored<Name>, data: Data): boolean;
   listGoods?(document: Stored<Name>): GoodsFacts[];
   listEntries?(document: Stored<Name>): EntryFacts[];

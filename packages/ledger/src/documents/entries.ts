@@ -2,7 +2,7 @@ import type { Books } from '../books/books.ts';
 import { negateInteger } from '../numbers/share.ts';
 import type { Stored } from '../records/collections.ts';
 import type { LedgerAccount } from '../records/derived-collections.ts';
-import type { Tender } from '../records/document-collections.ts';
+import type { Tender } from '../records/document-fields.ts';
 import { getEntryId } from '../records/ids.ts';
 import { addCustomerDebt, addSupplierDebt } from './balances.ts';
 import { getParty } from './document-type.ts';

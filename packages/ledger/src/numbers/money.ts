@@ -6,7 +6,7 @@ import {
 } from './decimal.ts';
 import { calculateShare } from './share.ts';
 
-const FEN_SCALE = 2;
+export const FEN_SCALE = 2;
 
 /** Parses yuan as people type it (`80`, `¥1,200.50`, `８０元`) into fen. */
 export function parseMoney(text: string): number | undefined {

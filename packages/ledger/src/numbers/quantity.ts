@@ -1,6 +1,6 @@
 import { formatShortDecimal, parseDecimal } from './decimal.ts';
 
-const QUANTITY_SCALE = 3;
+export const QUANTITY_SCALE = 3;
 
 /** Quantities are integer thousandths of a loose unit, so that 2.5 kg is exact. */
 export const LOOSE_UNIT_SIZE = 1000;

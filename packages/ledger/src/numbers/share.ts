@@ -1,3 +1,5 @@
+import { sum } from 'es-toolkit';
+
 /**
  * Returns total × part ÷ whole, exact, rounded half up. This is the only rounding in the books.
  * All parameters are non-negative integers, and `whole` is positive.
@@ -13,7 +15,7 @@ export function calculateShare(total: number, part: number, whole: number): numb
 
 /** Splits `amount` in proportion to `weights`. Rounding the running total makes the parts add up. */
 export function spreadAmount(amount: number, weights: readonly number[]): number[] {
-  const totalWeight = weights.reduce((total, weight) => total + weight, 0);
+  const totalWeight = sum(weights);
   let runningWeight = 0;
   let allocated = 0;
   return weights.map((weight) => {

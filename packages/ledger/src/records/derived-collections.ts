@@ -1,6 +1,7 @@
 import type { RefusalCode } from '../refusal.ts';
 import type { CostRate } from './catalog-collections.ts';
-import { DOCUMENT_COLLECTIONS, lotFields, optionalTenderFields } from './document-collections.ts';
+import { DOCUMENT_COLLECTIONS } from './document-collections.ts';
+import { lotFields, optionalTenderFields } from './document-fields.ts';
 import type { DocumentCollection } from './document-collections.ts';
 import {
   costMoney,
@@ -151,7 +152,7 @@ export const DERIVED_COLLECTIONS = {
     { getRowAccess: () => 'owner' },
   ),
 
-  /** Trade that the server refused, kept for the owner to accept or dismiss. Keyed by change id. */
+  /** Changes that the server refused, kept for the owner to accept or dismiss. Keyed by change id. */
   heldChanges: defineCollection(
     {
       type: field.text(),

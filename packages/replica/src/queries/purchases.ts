@@ -1,5 +1,6 @@
 import { calculateCostAtRate, getPackSize } from '@books/ledger';
 import type { Visible } from '@books/ledger';
+import { sortBy } from 'es-toolkit';
 import type { ShopDatabase } from '../storage/shop-database.ts';
 import { createDocumentViews, getSupplierDocument } from './supplier-documents.ts';
 import type { SupplierDocumentView } from './supplier-documents.ts';
@@ -16,7 +17,7 @@ export async function getPurchaseView(
   const view = await getSupplierDocument(database, 'purchases', purchaseId);
   if (!view) return undefined;
   const returns = await database.listByIds('purchaseReturns', view.document.returnIds ?? []);
-  return { ...view, returns: returns.sort((a, b) => a.at - b.at) };
+  return { ...view, returns: sortBy(returns, ['at']) };
 }
 
 /**
