@@ -14,10 +14,13 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved input is left. Returns a function that lifts the guard. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  confirmLeave = confirmDiscard,
+): () => void {
   const [isLifted, setIsLifted] = useState(false);
   const disablePrevention = usePreventRemove(hasUnsavedInput && !isLifted, async ({ repeat }) => {
-    if (!(await confirmDiscard())) return;
+    if (!(await confirmLeave())) return;
     setIsLifted(true);
     repeat();
   });

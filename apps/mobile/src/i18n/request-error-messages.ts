@@ -16,6 +16,13 @@ const REQUEST_ERROR_MESSAGES: Record<string, MessageDescriptor> = {
   invite_invalid: msg`Invite code invalid or expired`,
   already_member: msg`You are already in this shop.`,
   permission_denied: msg`You do not have permission for this. Ask the owner.`,
+  not_a_member: msg`You are no longer a member of this shop.`,
+  member_removed: msg`You are no longer a member of this shop.`,
+  invalid_request: msg`Something is missing or out of range. Check what you entered.`,
+  request_too_large: msg`This is too much to send at once.`,
+  not_found: msg`The server does not offer this. It may need an update.`,
+  server_error: msg`The server has a problem. Try again in a moment.`,
+  database_unavailable: msg`The server has a problem. Try again in a moment.`,
 };
 
 export function describeRequestError(error: unknown): string {

@@ -18,6 +18,7 @@ export * from './RecordList';
 export * from './Screen';
 export * from './SearchField';
 export * from './Sheet';
+export * from './StepList';
 export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';

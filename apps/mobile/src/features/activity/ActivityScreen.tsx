@@ -1,27 +1,26 @@
-import { DOCUMENT_COLLECTIONS, getShopDate } from '@books/ledger';
+import { DOCUMENT_COLLECTIONS } from '@books/ledger';
 import type { ActivityKind } from '@books/ledger';
 import { listActivities } from '@books/replica/queries/activities';
 import type { Activity } from '@books/replica/queries/activities';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { formatDateTime, formatDayHeading } from '@/i18n/formats';
-import { useShop, useShopQuery, useToday, useVisibility } from '@/shop';
-import { Column, EmptyState, RecordList, Section, usePageLimit } from '@/ui';
+import { useShop, useShopQuery, useVisibility } from '@/shop';
+import { Column, EmptyState, RecordList, usePageLimit } from '@/ui';
 import { useMemberName } from '../documents/use-member-name';
+import { useDayGroups } from '../periods/use-day-groups';
 import { usePeriod } from '../periods/use-period';
-import { listSummaryColumns } from '../reports/documents-sheet';
 import { FilterChips } from '../reports/FilterChips';
 import { MemberFilter } from '../reports/MemberFilter';
 import { ReportFrame } from '../reports/ReportFrame';
-import { createColumn, createWorksheet } from '../spreadsheets/worksheet';
 import { ACTIVITY_KINDS } from './activity-kinds';
+import { createActivitySheet } from './activity-sheet';
 import { ActivityRow } from './ActivityRow';
 
 export function ActivityScreen() {
   const { t } = useLingui();
   const { shop, replica } = useShop();
   const { isCostVisible } = useVisibility();
-  const today = useToday();
+  const dayGroups = useDayGroups((activity: Activity) => activity.createdAt);
   const getMemberName = useMemberName();
   const { period, timeRange, setPeriod } = usePeriod('month');
   const { limit, onEndReached } = usePageLimit();
@@ -40,23 +39,8 @@ export function ActivityScreen() {
   }
 
   async function createSheets() {
-    const sheet = createWorksheet<Activity>({
-      name: t`Activity`,
-      rows: await listActivities(replica.database, filter),
-      columns: [
-        createColumn(t`Time`, 'dateTime', (row) => formatDateTime(row.createdAt, shop)),
-        createColumn(t`Done by`, 'text', (row) => getMemberName(row.createdBy)),
-        createColumn(t`Action`, 'text', (row) => t(ACTIVITY_KINDS[row.kind].label)),
-        ...listSummaryColumns(),
-        createColumn(
-          t`Document’s time`,
-          'dateTime',
-          ({ summary }) => summary && formatDateTime(summary.at, shop),
-        ),
-        createColumn(t`Amount`, 'money', getVisibleAmount),
-      ],
-    });
-    return [sheet];
+    const rows = await listActivities(replica.database, filter);
+    return [createActivitySheet(rows, { shop, getMemberName, getVisibleAmount })];
   }
 
   return (
@@ -70,11 +54,14 @@ export function ActivityScreen() {
       <RecordList
         items={activities}
         getKey={(activity) => activity.id}
-        getGroup={(activity) => getShopDate(activity.createdAt, shop.utcOffsetMinutes)}
-        renderGroupHeader={(date) => <Section title={formatDayHeading(date, today)} />}
+        {...dayGroups}
         header={
           <Column gap="none">
-            <FilterChips allLabel={t`All`} options={kindOptions} value={kind} onChange={setKind} />
+            <FilterChips
+              options={[{ value: undefined, label: t`All` }, ...kindOptions]}
+              value={kind}
+              onChange={setKind}
+            />
             <MemberFilter value={createdBy} onChange={setCreatedBy} />
           </Column>
         }

@@ -4,9 +4,9 @@ import { msg } from '@lingui/core/macro';
 import type { Tone } from '@/ui';
 
 export const ACTIVITY_KINDS: Record<ActivityKind, { label: MessageDescriptor; tone: Tone }> = {
-  void: { label: msg`Voiding`, tone: 'danger' },
-  discount: { label: msg`Discounting`, tone: 'debt' },
-  correction: { label: msg`Correcting`, tone: 'accent' },
-  backdating: { label: msg`Back-dating`, tone: 'accent' },
-  adjustment: { label: msg`Adjusting`, tone: 'muted' },
+  void: { label: msg`Void`, tone: 'danger' },
+  discount: { label: msg`Discount`, tone: 'accent' },
+  correction: { label: msg`Correction`, tone: 'debt' },
+  backdating: { label: msg`Back-dated`, tone: 'debt' },
+  adjustment: { label: msg`Adjustment`, tone: 'muted' },
 };

@@ -32,6 +32,7 @@ export function BuyerFields({ control, requirement, hasIdNumber }: BuyerFieldsPr
             name="idNumber"
             label={t`ID number`}
             autoCapitalize="characters"
+            autoCorrect={false}
             hint={
               hasIdNumber
                 ? t`Already on record. Only the owner can see it.`

@@ -3,9 +3,9 @@ import type { BuyerRequirement, ProductKind } from '@books/ledger';
 import { getSaleBuyerView } from '@books/replica/queries/buyers';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { useValidatedForm } from '@/forms';
+import { confirmDiscard, useValidatedForm } from '@/forms';
 import { useShopQuery } from '@/shop';
-import { Button, confirmAction, RowCard, Sheet } from '@/ui';
+import { Button, RowCard, Sheet } from '@/ui';
 import { buyerSchema, createBuyerDetails } from './buyer-form';
 import type { BuyerDetails } from './buyer-form';
 import { BuyerFields } from './BuyerFields';
@@ -77,13 +77,7 @@ function BuyerSheet({ details, onChange, onClose, ...fieldProps }: BuyerSheetPro
   });
 
   async function requestClose() {
-    const confirmation = {
-      title: t`Leave without saving?`,
-      message: t`What you entered will be lost.`,
-      confirmLabel: t`Leave`,
-      isDestructive: true,
-    };
-    if (!isDirty || (await confirmAction(confirmation))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (

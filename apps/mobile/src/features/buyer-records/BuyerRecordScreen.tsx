@@ -1,49 +1,56 @@
 import { getCurrentSaleBuyerView } from '@books/replica/queries/buyers';
+import type { BuyerRecord } from '@books/replica/queries/buyers';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { getDocumentHref } from '@/features/documents/document-links';
-import { DocumentScreen } from '@/features/documents/DocumentScreen';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
 import { useRecord, useShopQuery } from '@/shop';
-import { Card, DetailRow, ListRow } from '@/ui';
+import { Card, Row, Stat, Text } from '@/ui';
+import { getDocumentHref } from '../documents/document-links';
+import { DocumentScreen } from '../documents/DocumentScreen';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { HeroStat } from '../reports/HeroFigure';
+import { RegulatedSaleCard } from './RegulatedSaleCard';
 
 export function BuyerRecordScreen() {
-  const { t } = useLingui();
   const result = useRecord('buyerRecords', useLocalSearchParams<{ id: string }>().id);
   const record = result?.value;
-  const sale = useShopQuery(getCurrentSaleBuyerView, record?.saleId)?.sale;
+  const view = useShopQuery(getCurrentSaleBuyerView, record?.saleId);
   if (!record) return result ? <NotFoundScreen /> : null;
 
-  const details = [
-    [t`Buyer's name`, record.name],
-    [t`Buyer's phone`, record.phone],
-    [t`ID number`, record.hasIdNumber && (record.idNumber ?? t`On record`)],
-    [t`Crop`, record.crop],
-    [t`Purpose`, record.purpose],
-  ] as const;
   return (
-    <DocumentScreen
-      collection="buyerRecords"
-      document={record}
-      actions={
-        sale && (
-          <ListRow
-            icon="receipt-text-outline"
-            title={t`Open the sale`}
-            onPress={() => router.push(getDocumentHref('sales', sale.id))}
-          />
-        )
-      }
-    >
-      <Card>
-        {details.map(([label, value]) =>
-          value ? (
-            <DetailRow key={label} label={label}>
-              {value}
-            </DetailRow>
-          ) : null,
-        )}
-      </Card>
+    <DocumentScreen collection="buyerRecords" document={record}>
+      <BuyerCard {...record} />
+      {view && (
+        <RegulatedSaleCard
+          {...view}
+          onPress={() => router.push(getDocumentHref('sales', view.sale.id))}
+        />
+      )}
     </DocumentScreen>
+  );
+}
+
+function BuyerCard({ name, phone, hasIdNumber, idNumber, crop, purpose }: BuyerRecord) {
+  const { t } = useLingui();
+  const details = [
+    { label: t`Buyer's phone`, text: phone },
+    { label: t`ID number`, text: hasIdNumber ? (idNumber ?? t`On record`) : undefined },
+    { label: t`Crop`, text: crop },
+    { label: t`Purpose`, text: purpose },
+  ].filter(({ text }) => text);
+  return (
+    <Card color="hero">
+      <Stat label={t`Buyer's name`} tone="onHeroMuted">
+        <Text variant="figure" tone="onHero">
+          {name}
+        </Text>
+      </Stat>
+      {details.length > 0 && (
+        <Row wrap>
+          {details.map((detail) => (
+            <HeroStat key={detail.label} {...detail} />
+          ))}
+        </Row>
+      )}
+    </Card>
   );
 }

@@ -2,6 +2,7 @@ import { isBuyerComplete } from '@books/ledger';
 import type { BuyerRequirement } from '@books/ledger';
 import type { Buyer } from '@books/replica/queries/buyers';
 import { t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { joinDetails } from '@/i18n/formats';
 import { ListRow } from '@/ui';
 
@@ -26,6 +27,7 @@ interface BuyerRowProps {
 
 /** Shows the buyer, or what is still missing. It never shows the ID number. */
 export function BuyerRow({ buyer, requirement, onPress }: BuyerRowProps) {
+  const { t } = useLingui();
   const { name = '', phone, crop, purpose } = buyer;
   const isComplete = isBuyerComplete(buyer, requirement);
   return (

@@ -1,9 +1,11 @@
+import { getShopTimeOfDay } from '@books/ledger';
 import { listSalesMissingBuyer } from '@books/replica/queries/buyers';
 import type { SaleBuyerView } from '@books/replica/queries/buyers';
 import { useLingui } from '@lingui/react/macro';
-import { formatDateTime, joinDetails } from '@/i18n/formats';
+import { joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery } from '@/shop';
-import { Badge, EmptyState, ListRow, RecordList, Screen, usePageLimit } from '@/ui';
+import { Badge, EmptyState, ListRow, RecordList, Screen, Text, usePageLimit } from '@/ui';
+import { useDayGroups } from '../periods/use-day-groups';
 import { describeMissingDetails } from './BuyerRow';
 import { openBuyerForm } from './SaleBuyerCard';
 
@@ -12,22 +14,27 @@ export function MissingBuyersScreen() {
   const { shop } = useShop();
   const { limit, onEndReached } = usePageLimit();
   const views = useShopQuery(listSalesMissingBuyer, { limit });
+  const dayGroups = useDayGroups(({ sale }: SaleBuyerView) => sale.at);
 
   function renderSale({ sale, buyer, requirement, products }: SaleBuyerView) {
-    const details = joinDetails(formatDateTime(sale.at, shop), buyer.name ?? t`Walk-in`);
+    const time = getShopTimeOfDay(sale.at, shop.utcOffsetMinutes);
     return (
       <ListRow
         title={joinDetails(...products.map(({ name }) => name))}
         badges={requirement === 'identity' && <Badge tone="debt" label={t`Restricted pesticide`} />}
-        subtitle={`${details}\n${describeMissingDetails(buyer, requirement)}`}
+        subtitle={joinDetails(time, buyer.name ?? t`Walk-in`)}
+        description={describeMissingDetails(buyer, requirement)}
         onPress={() => openBuyerForm(sale.id)}
-      />
+      >
+        <Text variant="strong" tone="accent">{t`Fill in`}</Text>
+      </ListRow>
     );
   }
 
   return (
-    <Screen isList title={t`Buyers to record`}>
+    <Screen isList title={t`Missing buyers`}>
       <RecordList
+        {...dayGroups}
         items={views}
         getKey={({ sale }) => sale.id}
         renderItem={renderSale}

@@ -6,12 +6,12 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { getDocumentHref } from '@/features/documents/document-links';
 import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
 import { FormScreen, useChangeForm } from '@/forms';
-import { formatDateTime, joinDetails } from '@/i18n/formats';
 import { useRecord, useShop, useShopQueryResult } from '@/shop';
-import { Card, ListRow, RowCard } from '@/ui';
+import { Card } from '@/ui';
 import { showSavedDocument } from '../documents/show-saved-document';
 import { buildBuyerRecord, buyerSchema, createBuyerDetails } from './buyer-form';
 import { BuyerFields } from './BuyerFields';
+import { RegulatedSaleCard } from './RegulatedSaleCard';
 
 export function NewBuyerRecordScreen() {
   const { saleId, replaces } = useLocalSearchParams<{ saleId?: string; replaces?: string }>();
@@ -43,7 +43,6 @@ function BuyerRecordForm({
   replaced,
 }: SaleBuyerView & { replaced?: BuyerRecord }) {
   const { t } = useLingui();
-  const { shop } = useShop();
   const form = useChangeForm({
     schema: buyerSchema,
     defaultValues: createBuyerDetails(replaced ?? buyer),
@@ -54,13 +53,7 @@ function BuyerRecordForm({
   });
   return (
     <FormScreen title={t`Buyer details`} form={form}>
-      <RowCard>
-        <ListRow
-          icon="receipt-text-outline"
-          title={joinDetails(...products.map(({ name }) => name)) || t`Sale`}
-          subtitle={joinDetails(formatDateTime(sale.at, shop), sale.receiptNumber)}
-        />
-      </RowCard>
+      <RegulatedSaleCard sale={sale} products={products} />
       <Card>
         <BuyerFields
           control={form.control}

@@ -1,4 +1,5 @@
 import { formatMoneyInput, formatShortDecimal } from '@books/ledger';
+import { range } from 'es-toolkit';
 
 /** `scale` is the number of decimal digits between fen and the unit. */
 const TEN_THOUSAND_YUAN = { scale: 6, suffix: '万' };
@@ -14,6 +15,5 @@ export function formatAxisMoney(fen: number, locale: string): string {
 /** Picks at most `maxLabelCount` evenly spaced bars to label, always with the last one. */
 export function listLabelledIndexes(barCount: number, maxLabelCount: number): number[] {
   const step = Math.ceil(barCount / Math.max(1, maxLabelCount));
-  const indexes = Array.from({ length: barCount }, (_, index) => index);
-  return indexes.filter((index) => (barCount - 1 - index) % step === 0);
+  return range(barCount).filter((index) => (barCount - 1 - index) % step === 0);
 }

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useShop, useShopQuery } from '@/shop';
-import { Notice } from '@/ui';
+import { Notice, useIsWide } from '@/ui';
 import { useMemberName } from '../documents/use-member-name';
 import { usePeriod } from '../periods/use-period';
 import { MemberFilter } from '../reports/MemberFilter';
@@ -14,6 +14,7 @@ import { DayCloseSummary } from './DayCloseSummary';
 export function DayCloseScreen() {
   const { t } = useLingui();
   const { database } = useShop().replica;
+  const isWide = useIsWide();
   const getMemberName = useMemberName();
   const omissionMessage = useOmissionMessage();
   const { period, timeRange, setPeriod } = usePeriod('day');
@@ -31,14 +32,16 @@ export function DayCloseScreen() {
 
   return (
     <ReportFrame
-      title={t`Day close`}
+      title={period.start === period.end ? t`Day close` : t`Cash flow`}
+      isFullWidth={isWide}
+      hasProfitToggle={false}
       period={period}
       onPeriodChange={setPeriod}
       createSheets={createSheets}
     >
       <MemberFilter value={memberId} onChange={setMemberId} />
-      <Notice tone="muted" message={omissionMessage} />
       {rows && <DayCloseSummary rows={rows} period={period} memberId={memberId} />}
+      <Notice tone="muted" message={rows && omissionMessage} />
     </ReportFrame>
   );
 }

@@ -3,8 +3,9 @@ import { t } from '@lingui/core/macro';
 import { createMoneySheet } from '../reports/money-sheet';
 import { createColumn, createWorksheet } from '../spreadsheets/worksheet';
 import type { SheetColumn, Worksheet } from '../spreadsheets/worksheet';
-import { getSourceName, getTenderLabel, groupMoney, sumBills, sumMoney } from './day-close';
+import { groupMoney, sumMoney } from './day-close';
 import type { MoneyGroup } from './day-close';
+import { getSourceName, getTenderLabel, listBillLines } from './day-close-text';
 
 export function createDayCloseSheets(
   rows: DayCloseRow[],
@@ -40,11 +41,6 @@ export function createDayCloseSheets(
     });
   }
 
-  const { billed, onAccount } = sumBills(rows);
-  const billLines = [
-    { label: t`Billed`, fen: billed },
-    { label: t`Of that, put on account`, fen: onAccount },
-  ];
   return [
     createGroupSheet(t`By payment method`, tenderGroups, getTenderLabel),
     createGroupSheet(
@@ -54,6 +50,6 @@ export function createDayCloseSheets(
       tenderColumns,
     ),
     createGroupSheet(t`By member`, groupMoney(rows, 'createdBy'), getMemberName, tenderColumns),
-    createMoneySheet(t`Bills and credit`, billLines, titleLines),
+    createMoneySheet(t`Bills and credit`, listBillLines(rows), titleLines),
   ];
 }

@@ -1,13 +1,6 @@
 import { negateInteger } from '@books/ledger';
-import type { DocumentCollection } from '@books/ledger';
 import type { DayCloseAccount, DayCloseRow } from '@books/replica/queries/day-close';
-import { i18n } from '@lingui/core';
-import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
 import { groupBy, orderBy, sumBy } from 'es-toolkit';
-import { getDocumentName } from '../documents/document-links';
-import { createTender, getTenderName } from '../documents/tenders';
-import type { TenderChoice } from '../documents/tenders';
 
 /** `received` and `paid` are both positive. */
 export interface MoneyTotals {
@@ -17,32 +10,11 @@ export interface MoneyTotals {
 }
 
 export type GroupField = 'tender' | 'collection' | 'createdBy';
+export type GroupKey<Field extends GroupField> = NonNullable<DayCloseRow[Field]>;
 
 export interface MoneyGroup<Key> extends MoneyTotals {
   key: Key;
   rows: DayCloseRow[];
-}
-
-const SOURCE_NAMES: Partial<Record<DocumentCollection, MessageDescriptor>> = {
-  sales: msg`Received on sales`,
-  repayments: msg`Repayments and prepayments`,
-  saleReturns: msg`Refunds to customers`,
-  customerAdjustments: msg`Prepayments paid back`,
-  purchases: msg`Paid on purchases`,
-  supplierPayments: msg`Payments to suppliers`,
-  purchaseReturns: msg`Refunds on supplier returns`,
-  supplierAdjustments: msg`Money back from suppliers`,
-  expenses: msg`Expenses`,
-};
-
-/** Names the money that changed hands on the documents of `collection`. */
-export function getSourceName(collection: DocumentCollection): string {
-  const name = SOURCE_NAMES[collection];
-  return name ? i18n._(name) : getDocumentName(collection);
-}
-
-export function getTenderLabel(tender: TenderChoice): string {
-  return getTenderName(createTender(tender));
 }
 
 const isMoney = (row: DayCloseRow) => row.account === 'money';
@@ -58,10 +30,10 @@ export function sumMoney(rows: DayCloseRow[]): MoneyTotals {
 export function groupMoney<Field extends GroupField>(
   rows: DayCloseRow[],
   field: Field,
-): MoneyGroup<NonNullable<DayCloseRow[Field]>>[] {
+): MoneyGroup<GroupKey<Field>>[] {
   const rowsByKey = groupBy(rows.filter(isMoney), (row) => String(row[field]));
   const groups = Object.entries(rowsByKey).map(([key, groupRows]) => ({
-    key: key as NonNullable<DayCloseRow[Field]>,
+    key: key as GroupKey<Field>,
     rows: groupRows,
     ...sumMoney(groupRows),
   }));
@@ -73,4 +45,9 @@ export function sumBills(rows: DayCloseRow[]): { billed: number; onAccount: numb
   const sumAccount = (account: DayCloseAccount) =>
     sumBy(rows, (row) => (row.collection === 'sales' && row.account === account ? row.amount : 0));
   return { billed: negateInteger(sumAccount('sales')), onAccount: sumAccount('receivable') };
+}
+
+/** Write-offs and opening balances yield rows too, but none that the day close shows. */
+export function hasTrade(rows: DayCloseRow[]): boolean {
+  return rows.some(isMoney) || sumBills(rows).billed > 0;
 }

@@ -10,6 +10,7 @@ import {
   RecordList,
   Screen,
   showToast,
+  Text,
   usePageLimit,
 } from '@/ui';
 import { useMemberName } from '../documents/use-member-name';
@@ -48,6 +49,11 @@ export function HeldChangesScreen() {
         items={heldChanges}
         getKey={(held) => held.id}
         getGroup={(held) => held.id}
+        header={
+          heldChanges?.length ? (
+            <Text variant="detail" tone="muted">{t`Not in the books until you accept them`}</Text>
+          ) : undefined
+        }
         renderItem={(held) => (
           <RefusedChangeCard
             change={held}

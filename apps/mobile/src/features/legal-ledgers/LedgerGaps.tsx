@@ -1,56 +1,29 @@
-import type { ProductKind, Visible } from '@books/ledger';
+import type { ProductKind } from '@books/ledger';
 import { countSalesMissingBuyer } from '@books/replica/queries/buyers';
 import type { LedgerFilter } from '@books/replica/queries/legal-ledgers';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useShop, useShopQuery } from '@/shop';
 import { EmptyState, ListRow, RecordList, RowCard, Sheet } from '@/ui';
-import { hasLedgerDetails, isPesticide } from './ledger-kinds';
+import { listIncompleteRecords } from './incomplete-records';
+import type { IncompleteRecord, LedgerRecords } from './incomplete-records';
 
-interface LedgerGapsProps {
+interface LedgerGapsProps extends LedgerRecords {
   kind: ProductKind;
   filter: LedgerFilter;
-  products: Visible<'products'>[];
-  suppliers: Visible<'suppliers'>[];
 }
 
 /** Leads to what an inspector would find missing, before the ledger is printed. */
 export function LedgerGaps({ kind, filter, products, suppliers }: LedgerGapsProps) {
   const { t } = useLingui();
-  const { canMakeChange } = useShop();
   const [isOpen, setIsOpen] = useState(false);
-  const soldKinds = filter.side === 'sales' ? filter.productKinds : [];
-  const saleCount =
-    useShopQuery(countSalesMissingBuyer, filter.range.from, filter.range.to, soldKinds) ?? 0;
-  const productHint =
-    kind === 'seed'
-      ? t`Needs manufacturer, origin and quality`
-      : t`Needs spec, registration number, manufacturer and their contact`;
-  const records = [
-    ...products
-      .filter((product) => !hasLedgerDetails(product, filter.side))
-      .map(({ id, name }) => ({
-        name,
-        hint: productHint,
-        href: `/products/edit?id=${id}`,
-        canEdit: canMakeChange('product.save'),
-      })),
-    ...suppliers
-      .filter(({ phone, note }) => isPesticide(kind) && !phone && !note)
-      .map(({ id, name }) => ({
-        name,
-        hint: t`Needs a phone number`,
-        href: `/suppliers/edit?id=${id}`,
-        canEdit: canMakeChange('supplier.save'),
-      })),
-  ];
+  const { side, range, productKinds } = filter;
+  const soldKinds = side === 'sales' ? productKinds : [];
+  const saleCount = useShopQuery(countSalesMissingBuyer, range.from, range.to, soldKinds) ?? 0;
+  const records = listIncompleteRecords({ products, suppliers }, kind, side);
   const recordCount = records.length;
-
-  function openRecord(href: string) {
-    setIsOpen(false);
-    router.push(href);
-  }
 
   if (saleCount + recordCount === 0 && !isOpen) return null;
   return (
@@ -60,7 +33,7 @@ export function LedgerGaps({ kind, filter, products, suppliers }: LedgerGapsProp
           <ListRow
             icon="account-alert-outline"
             tone="debt"
-            title={t`Missing buyers: ${saleCount}`}
+            title={t`${plural(saleCount, { one: '# sale lacks', other: '# sales lack' })} buyer details`}
             onPress={() => router.push('/buyer-records')}
           />
         )}
@@ -68,33 +41,51 @@ export function LedgerGaps({ kind, filter, products, suppliers }: LedgerGapsProp
           <ListRow
             icon="alert-outline"
             tone="debt"
-            title={t`Incomplete products or suppliers: ${recordCount}`}
+            title={t`${plural(recordCount, { one: '# product or supplier lacks', other: '# products or suppliers lack' })} details`}
             onPress={() => setIsOpen(true)}
           />
         )}
       </RowCard>
-      {isOpen && (
-        <Sheet isList title={t`Details to complete`} onClose={() => setIsOpen(false)}>
-          <RecordList
-            items={records}
-            getKey={({ href }) => href}
-            renderItem={({ name, hint, href, canEdit }) => (
-              <ListRow
-                title={name}
-                subtitle={hint}
-                onPress={canEdit ? () => openRecord(href) : undefined}
-              />
-            )}
-            empty={
-              <EmptyState
-                icon="check"
-                title={t`Nothing is missing`}
-                message={t`The ledger is ready to print.`}
-              />
-            }
-          />
-        </Sheet>
-      )}
+      {isOpen && <IncompleteRecordsSheet records={records} onClose={() => setIsOpen(false)} />}
     </>
+  );
+}
+
+function IncompleteRecordsSheet({
+  records,
+  onClose,
+}: {
+  records: IncompleteRecord[];
+  onClose: () => void;
+}) {
+  const { t } = useLingui();
+  const { canMakeChange } = useShop();
+
+  function openRecord(href: string) {
+    onClose();
+    router.push(href);
+  }
+
+  return (
+    <Sheet isList title={t`Details to complete`} onClose={onClose}>
+      <RecordList
+        items={records}
+        getKey={({ href }) => href}
+        renderItem={({ name, hint, href, changeType }) => (
+          <ListRow
+            title={name}
+            subtitle={hint}
+            onPress={canMakeChange(changeType) ? () => openRecord(href) : undefined}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="check"
+            title={t`Nothing is missing`}
+            message={t`The ledger is ready to print.`}
+          />
+        }
+      />
+    </Sheet>
   );
 }

@@ -1,134 +1,72 @@
-import { getMonthStart, getShopDate, getTimeRange } from '@books/ledger';
-import type { ProductKind } from '@books/ledger';
-import {
-  getLedgerSummary,
-  listLegalLedgerRows,
-  readLedgerPages,
-} from '@books/replica/queries/legal-ledgers';
-import type { LedgerSide } from '@books/replica/queries/legal-ledgers';
+import { getTimeRange } from '@books/ledger';
+import { getLedgerSummary, listLegalLedgerRows } from '@books/replica/queries/legal-ledgers';
+import type { LegalLedgerRow } from '@books/replica/queries/legal-ledgers';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { useState } from 'react';
-import { useMemberName } from '@/features/documents/use-member-name';
-import { PeriodPicker } from '@/features/periods/PeriodPicker';
-import { getKindName } from '@/features/products/product-kinds';
-import { DownloadNotice } from '@/features/spreadsheets/DownloadNotice';
-import { createPagedWorksheet } from '@/features/spreadsheets/worksheet';
-import { formatDayHeading, joinDetails } from '@/i18n/formats';
+import { StyleSheet } from 'react-native';
 import { useShop, useShopQuery, useToday } from '@/shop';
-import {
-  Chip,
-  ChipScroller,
-  Column,
-  EmptyState,
-  IconButton,
-  RecordList,
-  Screen,
-  Section,
-  SegmentedChoice,
-  Text,
-  usePageLimit,
-} from '@/ui';
-import { listLedgerColumns } from './ledger-columns';
-import { LEDGER_KINDS, listProductKinds } from './ledger-kinds';
+import { Column, EmptyState, RecordList, Screen, SPACE, Text, usePageLimit } from '@/ui';
+import { getCalendarPeriod } from '../periods/periods';
+import { useDayGroups } from '../periods/use-day-groups';
+import { DownloadNotice } from '../sync/DownloadNotice';
+import { listProductKinds } from './ledger-kinds';
+import { LEDGER_DISCLAIMER, LedgerActions } from './LedgerActions';
 import { LedgerGaps } from './LedgerGaps';
 import { LedgerRowItem } from './LedgerRowItem';
-import { WorksheetActions } from './WorksheetActions';
+import { LedgerSelector } from './LedgerSelector';
+import type { LedgerSelection } from './LedgerSelector';
 
 export function LegalLedgersScreen() {
   const { t } = useLingui();
-  const { shop, replica, hasPermission } = useShop();
-  const { utcOffsetMinutes } = shop;
+  const { shop } = useShop();
   const today = useToday();
-  const getMemberName = useMemberName();
-  const [side, setSide] = useState<LedgerSide>('sales');
-  const [kind, setKind] = useState<ProductKind>('pesticide');
-  const [period, setPeriod] = useState({ start: getMonthStart(today), end: today });
+  const [selection, setSelection] = useState<LedgerSelection>({
+    side: 'sales',
+    kind: 'pesticide',
+    period: getCalendarPeriod('month', today, today),
+  });
   const { limit, onEndReached } = usePageLimit();
+  const dayGroups = useDayGroups(({ line }: LegalLedgerRow) => line.at);
 
   const filter = {
-    side,
-    productKinds: listProductKinds(kind),
-    range: getTimeRange(period, utcOffsetMinutes),
+    side: selection.side,
+    productKinds: listProductKinds(selection.kind),
+    range: getTimeRange(selection.period, shop.utcOffsetMinutes),
   };
   const rows = useShopQuery(listLegalLedgerRows, filter, limit);
   const summary = useShopQuery(getLedgerSummary, filter);
   const rowCount = summary?.rowCount ?? 0;
-  const kindName = getKindName(kind);
-  const title = side === 'sales' ? t`${kindName} sales ledger` : t`${kindName} purchase ledger`;
-  const disclaimer = t`The shop's own record. It does not replace any filing that your local authority requires.`;
 
-  const createSheet = () =>
-    createPagedWorksheet({
-      name: title,
-      titleLines: [
-        title,
-        joinDetails(shop.name, shop.address, shop.phone, `${period.start} – ${period.end}`),
-        disclaimer,
-      ],
-      pages: readLedgerPages(replica.database, filter),
-      columns: listLedgerColumns({
-        side,
-        kind,
-        utcOffsetMinutes,
-        getMemberName,
-        isOwner: hasPermission('owner'),
-      }),
-    });
-
-  const sides = [
-    { value: 'sales', label: t`Sales ledger` },
-    { value: 'purchases', label: t`Purchase ledger` },
-  ] as const;
-  const header = (
-    <Column gap="sm">
-      <Column gap="xs">
-        <SegmentedChoice label={t`Legal ledgers`} options={sides} value={side} onChange={setSide} />
-        <ChipScroller>
-          {LEDGER_KINDS.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={getKindName(value)}
-              isSelected={value === kind}
-              onPress={() => setKind(value)}
-            />
-          ))}
-        </ChipScroller>
-        <PeriodPicker value={period} onChange={setPeriod} />
-      </Column>
-      <DownloadNotice />
-      {summary && <LedgerGaps kind={kind} filter={filter} {...summary} />}
-      <Text variant="detail" tone="muted">
-        {joinDetails(t`Entries: ${rowCount}`, disclaimer)}
-      </Text>
-    </Column>
-  );
   return (
     <Screen
       isList
       title={t`Legal ledgers`}
       headerActions={
-        <IconButton
-          icon="account-edit-outline"
-          label={t`Buyers to record`}
-          onPress={() => router.push('/buyer-records')}
-        />
+        rowCount > 0 && (
+          <Text variant="detail" tone="muted" style={styles.rowCount}>
+            {t`${plural(rowCount, { one: '# entry', other: '# entries' })}`}
+          </Text>
+        )
       }
-      footer={
-        <WorksheetActions
-          fileName={`${title} ${period.start} ${period.end}`}
-          rowCount={rowCount}
-          createSheet={createSheet}
-        />
-      }
+      footer={<LedgerActions {...selection} filter={filter} rowCount={rowCount} />}
     >
       <RecordList
+        {...dayGroups}
         items={rows}
-        header={header}
         getKey={({ line }) => line.id}
-        getGroup={({ line }) => getShopDate(line.at, utcOffsetMinutes)}
-        renderGroupHeader={(date) => <Section title={formatDayHeading(date, today)} />}
+        header={
+          <Column gap="sm">
+            <LedgerSelector value={selection} onChange={setSelection} />
+            <DownloadNotice />
+            {summary && <LedgerGaps kind={selection.kind} filter={filter} {...summary} />}
+          </Column>
+        }
+        footer={
+          <Text variant="detail" tone="muted" align="center">
+            {t(LEDGER_DISCLAIMER)}
+          </Text>
+        }
         renderItem={(row) => <LedgerRowItem {...row} />}
         onEndReached={onEndReached}
         empty={
@@ -142,3 +80,5 @@ export function LegalLedgersScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ rowCount: { marginHorizontal: SPACE.md } });

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { useIsHistoryComplete } from '@/features/spreadsheets/DownloadNotice';
-import { exportWorkbook } from '@/features/spreadsheets/export-workbook';
-import type { PagedWorksheet, Worksheet } from '@/features/spreadsheets/export-workbook';
 import { Button, Notice, Row, Text } from '@/ui';
+import { exportWorkbook } from '../spreadsheets/export-workbook';
 import { useExport } from '../spreadsheets/use-export';
+import type { PagedWorksheet, Worksheet } from '../spreadsheets/worksheet';
+import { useIsHistoryComplete } from '../sync/DownloadNotice';
 import { printWorksheet } from './print-worksheet';
 
 /** About 200 pages. The print service lays all of them out in memory. */

@@ -1,15 +1,25 @@
-import type { Requirement } from '@books/ledger';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useShop } from '@/shop';
-import { Screen, Section, Tile, TileGrid } from '@/ui';
-import type { IconName } from '@/ui';
-
-type MenuItem = [href: string, label: MessageDescriptor, icon: IconName, requirement: Requirement];
+import { Button, Screen, Section } from '@/ui';
+import { filterPermittedItems, MenuGrid } from './MenuGrid';
+import type { MenuItem } from './MenuGrid';
+import { ShopCard } from './ShopCard';
 
 const MENU: { title: MessageDescriptor; items: MenuItem[] }[] = [
+  {
+    title: msg`Money`,
+    items: [
+      ['/day-close', msg`Day close`, 'cash-register', 'member'],
+      ['/reports', msg`Reports`, 'chart-box-outline', 'member'],
+      ['/collections', msg`Collect debts`, 'bell-ring-outline', 'member'],
+      ['/village-slips', msg`Village slips`, 'printer-outline', 'member'],
+      ['/expenses', msg`Expenses`, 'wallet-outline', 'owner'],
+      ['/activity', msg`Activity`, 'history', 'owner'],
+    ],
+  },
   {
     title: msg`Buying and stock`,
     items: [
@@ -22,50 +32,44 @@ const MENU: { title: MessageDescriptor; items: MenuItem[] }[] = [
     ],
   },
   {
-    title: msg`Money`,
-    items: [
-      ['/collections', msg`Collect debts`, 'bell-ring-outline', 'member'],
-      ['/village-slips', msg`Village slips`, 'printer-outline', 'member'],
-      ['/day-close', msg`Day close`, 'cash-register', 'member'],
-      ['/reports', msg`Reports`, 'chart-box-outline', 'member'],
-      ['/expenses', msg`Expenses`, 'wallet-outline', 'owner'],
-      ['/activity', msg`Activity`, 'history', 'owner'],
-    ],
-  },
-  {
-    title: msg`Records`,
+    title: msg`Records and staff`,
     items: [
       ['/legal-ledgers', msg`Legal ledgers`, 'book-open-outline', 'member'],
+      ['/buyer-records', msg`Missing buyers`, 'card-account-details-outline', 'member'],
       ['/recall', msg`Recall`, 'magnify-scan', 'member'],
       ['/spreadsheets', msg`Import and export`, 'file-excel-outline', 'member'],
-    ],
-  },
-  {
-    title: msg`Shop`,
-    items: [
       ['/staff', msg`Staff`, 'account-key-outline', 'owner'],
       ['/held-changes', msg`To review`, 'inbox-outline', 'owner'],
-      ['/settings', msg`Settings`, 'cog-outline', 'member'],
     ],
   },
 ];
+const ALL_ITEMS = MENU.flatMap(({ items }) => items);
+/** Split into sections, so few tiles would leave some alone in their card. */
+const MAX_UNGROUPED_ITEM_COUNT = 12;
 
 export function MoreScreen() {
   const { t } = useLingui();
-  const { hasPermission } = useShop();
+  const itemCount = filterPermittedItems(ALL_ITEMS, useShop().hasPermission).length;
+  const settingsButton = (
+    <Button
+      variant="plain"
+      icon="cog-outline"
+      label={t`Settings`}
+      onPress={() => router.push('/settings')}
+    />
+  );
   return (
-    <Screen isTab title={t`More`}>
-      {MENU.map(({ title, items }) => (
-        <Section key={title.id} title={t(title)}>
-          <TileGrid>
-            {items
-              .filter(([, , , requirement]) => hasPermission(requirement))
-              .map(([href, label, icon]) => (
-                <Tile key={href} icon={icon} label={t(label)} onPress={() => router.push(href)} />
-              ))}
-          </TileGrid>
-        </Section>
-      ))}
+    <Screen isTab title={t`More`} headerActions={settingsButton}>
+      <ShopCard />
+      {itemCount <= MAX_UNGROUPED_ITEM_COUNT ? (
+        <MenuGrid items={ALL_ITEMS} />
+      ) : (
+        MENU.map(({ title, items }) => (
+          <Section key={title.id} title={t(title)}>
+            <MenuGrid items={items} />
+          </Section>
+        ))
+      )}
     </Screen>
   );
 }

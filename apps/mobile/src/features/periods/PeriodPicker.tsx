@@ -1,15 +1,13 @@
 import type { DateRange } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { joinDetails } from '@/i18n/formats';
 import { useToday } from '@/shop';
 import { createStylesHook, Icon, IconButton, RADIUS, Row, Text, TOUCH_SIZE, Touchable } from '@/ui';
-import { formatPeriod } from './format-period';
+import { formatPeriod, formatPreset } from './format-period';
 import { findCalendarUnit, shiftPeriod } from './periods';
 import type { CalendarUnit } from './periods';
 import { PeriodSheet } from './PeriodSheet';
-import { listPeriodPresets } from './presets';
+import { findPeriodPreset } from './presets';
 
 interface PeriodPickerProps {
   value: DateRange;
@@ -25,11 +23,8 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps) {
   const [preferredUnit, setPreferredUnit] = useState<CalendarUnit>();
 
   const unit = findCalendarUnit(value, today, preferredUnit);
-  const preset = listPeriodPresets(today).find(
-    (candidate) => candidate.unit === unit && isEqual(candidate.period, value),
-  );
-  const label =
-    preset && !unit ? preset.label : joinDetails(preset?.label, formatPeriod(value, unit, today));
+  const preset = findPeriodPreset(value, today, unit);
+  const label = preset ? formatPreset(preset, today) : formatPeriod(value, unit, today);
 
   function selectPeriod(period: DateRange, selectedUnit?: CalendarUnit): void {
     setPreferredUnit(selectedUnit);
@@ -58,7 +53,12 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps) {
         onPress={() => selectPeriod(shiftPeriod(value, 1, unit, today), unit)}
       />
       {isOpen && (
-        <PeriodSheet value={value} onChange={selectPeriod} onClose={() => setIsOpen(false)} />
+        <PeriodSheet
+          value={value}
+          preferredUnit={unit}
+          onChange={selectPeriod}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Row>
   );

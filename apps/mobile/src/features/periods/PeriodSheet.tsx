@@ -2,18 +2,21 @@ import type { DateRange } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useToday } from '@/shop';
-import { Button, Chip, DateField, Row, Sheet, SPACE } from '@/ui';
+import { Button, DateField, Sheet } from '@/ui';
 import { isSelectableDate } from './periods';
 import type { CalendarUnit } from './periods';
-import { listPeriodPresets } from './presets';
+import { PresetGrid } from './PresetGrid';
+import { findPeriodPreset, listPeriodPresets } from './presets';
 
 interface PeriodSheetProps {
   value: DateRange;
+  /** Tells which preset `value` is, when it equals two. */
+  preferredUnit?: CalendarUnit;
   onChange: (period: DateRange, unit?: CalendarUnit) => void;
   onClose: () => void;
 }
 
-export function PeriodSheet({ value, onChange, onClose }: PeriodSheetProps) {
+export function PeriodSheet({ value, preferredUnit, onChange, onClose }: PeriodSheetProps) {
   const { t } = useLingui();
   const today = useToday();
   const [start, setStart] = useState(value.start);
@@ -42,11 +45,11 @@ export function PeriodSheet({ value, onChange, onClose }: PeriodSheetProps) {
         />
       }
     >
-      <Row gap="none" wrap style={{ columnGap: SPACE.sm }}>
-        {listPeriodPresets(today).map(({ label, period, unit }) => (
-          <Chip key={label} label={label} onPress={() => selectPeriod(period, unit)} />
-        ))}
-      </Row>
+      <PresetGrid
+        presets={listPeriodPresets(today)}
+        selectedLabel={findPeriodPreset(value, today, preferredUnit)?.label}
+        onSelect={({ period, unit }) => selectPeriod(period, unit)}
+      />
       <DateField
         label={t`Start date`}
         value={start}

@@ -1,6 +1,7 @@
 import type { DateRange } from '@books/ledger';
-import { formatDate, formatDayHeading } from '@/i18n/formats';
+import { formatDate, formatDayHeading, joinDetails } from '@/i18n/formats';
 import type { CalendarUnit } from './periods';
+import type { PeriodPreset } from './presets';
 
 /** Formats both dates in full: `2026-03-01 ~ 2026-03-31`, or one date for a single day. */
 export function formatDateRange({ start, end }: DateRange): string {
@@ -28,4 +29,10 @@ const AXIS_DATE_PARTS = {
 /** Formats a period for a chart's axis: `3/1`, `3月`, `2026年`. */
 export function formatAxisPeriod(period: DateRange, unit: CalendarUnit): string {
   return formatDate(period.start, AXIS_DATE_PARTS[unit]);
+}
+
+/** Formats a preset with the day, month or year that it stands for: `本月 · 3月`. */
+export function formatPreset({ label, period, unit }: PeriodPreset, today: string): string {
+  if (unit === 'day') return joinDetails(label, formatDayHeading(period.start, today));
+  return joinDetails(label, unit && formatAxisPeriod(period, unit));
 }

@@ -1,7 +1,8 @@
 import { addDays, addMonths } from '@books/ledger';
 import type { DateRange } from '@books/ledger';
 import { t } from '@lingui/core/macro';
-import { getCalendarPeriod } from './periods';
+import { isEqual } from 'es-toolkit';
+import { findCalendarUnit, getCalendarPeriod } from './periods';
 import type { CalendarUnit } from './periods';
 
 export interface PeriodPreset {
@@ -24,4 +25,16 @@ export function listPeriodPresets(today: string): PeriodPreset[] {
     { label: t`Last 7 days`, period: { start: addDays(today, -6), end: today } },
     { label: t`Last 30 days`, period: { start: addDays(today, -29), end: today } },
   ];
+}
+
+/** Returns the preset that equals `period`, if any. `preferredUnit` breaks a tie. */
+export function findPeriodPreset(
+  period: DateRange,
+  today: string,
+  preferredUnit?: CalendarUnit,
+): PeriodPreset | undefined {
+  const unit = findCalendarUnit(period, today, preferredUnit);
+  return listPeriodPresets(today).find(
+    (preset) => preset.unit === unit && isEqual(preset.period, period),
+  );
 }

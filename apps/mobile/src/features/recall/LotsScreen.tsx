@@ -1,34 +1,29 @@
-import { getShopDate } from '@books/ledger';
 import { searchLots } from '@books/replica/queries/recall';
 import type { Lot } from '@books/replica/queries/recall';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { DownloadNotice } from '@/features/spreadsheets/DownloadNotice';
-import { joinDetails } from '@/i18n/formats';
-import { useShop, useShopQuery } from '@/shop';
-import { Badge, EmptyState, ListRow, RecordList, Screen, SearchField, usePageLimit } from '@/ui';
+import { useShopSearch } from '@/shop';
+import {
+  Badge,
+  EmptyState,
+  ListRow,
+  Monogram,
+  RecordList,
+  Screen,
+  SearchField,
+  Text,
+  usePageLimit,
+} from '@/ui';
+import { useDayGroups } from '../periods/use-day-groups';
+import { DownloadNotice } from '../sync/DownloadNotice';
 
 export function LotsScreen() {
   const { t } = useLingui();
-  const { shop } = useShop();
   const [search, setSearch] = useState('');
   const { limit, onEndReached } = usePageLimit();
-  const lots = useShopQuery(searchLots, { search, limit });
-
-  function renderLot({ batch, product }: Lot) {
-    const date = getShopDate(batch.receivedAt, shop.utcOffsetMinutes);
-    return (
-      <ListRow
-        title={product.name}
-        badges={
-          <Badge tone={batch.lot ? 'accent' : 'muted'} label={batch.lot || t`No lot number`} />
-        }
-        subtitle={joinDetails(product.spec, t`Came in on ${date}`)}
-        onPress={() => router.push(`/recall/${encodeURIComponent(batch.id)}`)}
-      />
-    );
-  }
+  const lots = useShopSearch(searchLots, { search, limit });
+  const dayGroups = useDayGroups(({ batch }: Lot) => batch.receivedAt);
 
   const toolbar = (
     <>
@@ -36,21 +31,45 @@ export function LotsScreen() {
       <DownloadNotice />
     </>
   );
+  const hint = (
+    <Text variant="detail" tone="muted">
+      {t`Lots by the day they came in. Tap one to see who bought it.`}
+    </Text>
+  );
   return (
     <Screen isList title={t`Recall`} toolbar={toolbar}>
       <RecordList
-        items={lots}
+        {...lots}
+        {...dayGroups}
         getKey={({ batch }) => batch.id}
-        renderItem={renderLot}
+        header={!search && lots.items?.length ? hint : undefined}
+        renderItem={(lot) => <LotRow {...lot} />}
         onEndReached={onEndReached}
         empty={
           <EmptyState
             icon="magnify-scan"
-            title={t`No lot found`}
-            message={t`Try the product's name. Enter lot numbers on purchases, so that you can see who bought each one.`}
+            title={search ? t`No lot found` : t`No lots yet`}
+            message={
+              search
+                ? t`Check the lot number, or search by the product’s name.`
+                : t`Enter lot numbers on your purchases, and this page shows who bought each lot.`
+            }
           />
         }
       />
     </Screen>
+  );
+}
+
+function LotRow({ batch: { id, lot }, product }: Lot) {
+  const { t } = useLingui();
+  return (
+    <ListRow
+      leading={<Monogram name={product.name} tone={lot ? 'accent' : 'muted'} />}
+      title={product.name}
+      badges={lot ? <Badge label={t`Lot ${lot}`} /> : null}
+      subtitle={product.spec}
+      onPress={() => router.push(`/recall/${encodeURIComponent(id)}`)}
+    />
   );
 }

@@ -21,6 +21,7 @@ export function BalancesCard() {
             <FigureRow
               key={label}
               title={label}
+              titleVariant="body"
               fen={fen}
               tone={isDebt && fen > 0 ? 'debt' : 'text'}
               onPress={hasPermission(requirement) ? () => router.navigate(href) : undefined}

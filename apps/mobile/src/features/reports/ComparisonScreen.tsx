@@ -3,7 +3,7 @@ import type { DateRange } from '@books/ledger';
 import type { SalesTotals } from '@books/replica/queries/sales-totals';
 import { useLingui } from '@lingui/react/macro';
 import { useShop, useShopQuery, useToday, useVisibility } from '@/shop';
-import { Card, Row, RowCard } from '@/ui';
+import { Card, EmptyState, Row, RowCard } from '@/ui';
 import { formatPeriod } from '../periods/format-period';
 import { getSamePeriodLastYear } from '../periods/periods';
 import { usePeriod } from '../periods/use-period';
@@ -13,7 +13,7 @@ import { HeroFigure, HeroStat } from './HeroFigure';
 import { PeriodChart } from './PeriodChart';
 import { PeriodSalesRow } from './PeriodSalesRow';
 import { ReportFrame } from './ReportFrame';
-import { getSalesComparison } from './sales-series';
+import { getSalesComparison, hasSales } from './sales-series';
 import type { SalesComparison } from './sales-series';
 import { createComparisonSheet } from './sales-sheets';
 import { formatGrowth } from './sales-text';
@@ -37,14 +37,31 @@ export function ComparisonScreen() {
       onPeriodChange={setPeriod}
       createSheets={createSheets}
     >
-      {comparison && (
-        <>
-          <GrowthCard {...comparison} />
-          <TotalsCard {...comparison} period={period} />
-          {comparison.rows.length > 1 && <ComparisonBreakdown {...comparison} />}
-        </>
-      )}
+      {comparison && <Comparison comparison={comparison} period={period} />}
     </ReportFrame>
+  );
+}
+
+function Comparison({ comparison, period }: { comparison: SalesComparison; period: DateRange }) {
+  const { t } = useLingui();
+  if (!hasSales(comparison.lastYearTotals)) {
+    return (
+      <>
+        <TotalsCard {...comparison} period={period} />
+        <EmptyState
+          icon="compare-horizontal"
+          title={t`Nothing to compare with`}
+          message={t`No sales were recorded on these dates a year earlier. Choose other dates at the top.`}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <GrowthCard {...comparison} />
+      <TotalsCard {...comparison} period={period} />
+      {comparison.rows.length > 1 && <ComparisonBreakdown {...comparison} />}
+    </>
   );
 }
 

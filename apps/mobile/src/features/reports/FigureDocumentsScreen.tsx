@@ -1,12 +1,12 @@
-import { getShopDate } from '@books/ledger';
 import { getFigureTotal, listFigureDocuments } from '@books/replica/queries/figure-documents';
+import type { FigureDocument } from '@books/replica/queries/figure-documents';
 import type { Figure } from '@books/replica/queries/figure-sources';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { formatDayHeading } from '@/i18n/formats';
-import { useRecord, useShop, useShopQuery, useToday, useVisibility } from '@/shop';
-import { Card, RecordList, Section, usePageLimit } from '@/ui';
+import { useRecord, useShop, useShopQuery, useVisibility } from '@/shop';
+import { Card, RecordList, usePageLimit } from '@/ui';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { useDayGroups } from '../periods/use-day-groups';
 import { usePeriod } from '../periods/use-period';
 import { CostHiddenState } from './CostHiddenState';
 import { createDocumentsSheet } from './documents-sheet';
@@ -19,7 +19,7 @@ import { ReportFrame } from './ReportFrame';
 /** Lists the documents behind one figure of a report, each with its part of that figure. */
 export function FigureDocumentsScreen() {
   const { t } = useLingui();
-  const { title = t`Document list`, ...parameters } = useLocalSearchParams<{ title?: string }>();
+  const { title = t`Documents`, ...parameters } = useLocalSearchParams<{ title?: string }>();
   const figure = parseFigure(parameters);
   return figure ? <FigureDocuments title={title} figure={figure} /> : <NotFoundScreen />;
 }
@@ -34,7 +34,7 @@ function FigureDocuments({ title, figure }: { title: string; figure: Figure }) {
   const { t } = useLingui();
   const { shop, replica } = useShop();
   const { isProfitVisible, isCostVisible } = useVisibility();
-  const today = useToday();
+  const dayGroups = useDayGroups((row: FigureDocument) => row.at);
   const { period, timeRange, setPeriod } = usePeriod('day');
   const { limit, onEndReached } = usePageLimit();
   const product = useRecord('products', getProductId(figure))?.value;
@@ -66,8 +66,7 @@ function FigureDocuments({ title, figure }: { title: string; figure: Figure }) {
       <RecordList
         items={documents}
         getKey={(row) => row.documentId}
-        getGroup={(row) => getShopDate(row.at, shop.utcOffsetMinutes)}
-        renderGroupHeader={(date) => <Section title={formatDayHeading(date, today)} />}
+        {...(period.start !== period.end && dayGroups)}
         header={
           isAmountShown ? (
             <Card color="hero">

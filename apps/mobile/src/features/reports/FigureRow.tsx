@@ -1,54 +1,84 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Column, Icon, ListRow, Money, SPACE, Text } from '@/ui';
-import type { ListRowProps, MoneyProps } from '@/ui';
+import { View } from 'react-native';
+import { createStylesHook, Icon, Money, SPACE, Text, Touchable } from '@/ui';
+import type { MoneyProps, TextVariant } from '@/ui';
+import { ShareBar } from '../charts/ShareBar';
+import type { Share } from '../charts/ShareBar';
 
-interface FigureRowProps
-  extends
-    Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'onPress'>,
-    Pick<MoneyProps, 'fen' | 'isSigned' | 'tone' | 'variant'> {
+const CHEVRON_SIZE = 20;
+/** The distance from a row's right edge to its amount. */
+export const AMOUNT_INSET = SPACE.sm + CHEVRON_SIZE;
+
+interface FigureRowProps extends Pick<MoneyProps, 'fen' | 'isSigned' | 'tone' | 'variant'> {
+  title: string;
+  titleVariant?: TextVariant;
+  subtitle?: string;
+  leading?: ReactNode;
   /** Shown below the amount. */
   detail?: string | false;
-  /** Drawn along the bottom edge. */
-  bar?: ReactNode;
+  /** Drawn as a bar below the text. */
+  share?: Share;
+  onPress?: () => void;
 }
 
 /** A row of a report. Amounts line up whether or not the row opens anything. */
 export function FigureRow({
-  fen,
-  isSigned,
-  tone,
-  variant = 'strong',
+  title,
+  titleVariant = 'strong',
+  subtitle,
+  leading,
   detail,
-  bar,
-  ...rowProps
+  share,
+  onPress,
+  ...moneyProps
 }: FigureRowProps) {
+  const styles = useStyles();
+  const style = [styles.row, share && styles.rowWithBar, !onPress && styles.rowWithoutChevron];
+  const content = (
+    <>
+      {leading}
+      <View style={[styles.names, leading !== undefined && styles.namesAfterLeading]}>
+        <Text variant={titleVariant}>{title}</Text>
+        {subtitle ? (
+          <Text variant="detail" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.figures}>
+        <Money {...moneyProps} />
+        {detail ? (
+          <Text variant="detail" tone="muted" align="right">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {share && <ShareBar {...share} style={styles.bar} />}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <View>
-      <ListRow {...rowProps}>
-        <Column gap="none" align="flex-end" style={styles.figures}>
-          <Money fen={fen} isSigned={isSigned} tone={tone} variant={variant} />
-          {detail ? (
-            <Text variant="detail" tone="muted" align="right">
-              {detail}
-            </Text>
-          ) : null}
-        </Column>
-      </ListRow>
-      {rowProps.onPress && (
-        <View style={styles.chevron}>
-          <Icon name="chevron-right" tone="outline" size={20} />
-        </View>
-      )}
-      {bar ? <View style={styles.bar}>{bar}</View> : null}
-    </View>
+    <Touchable style={style} onPress={onPress}>
+      {content}
+      <Icon name="chevron-right" tone="outline" size={CHEVRON_SIZE} />
+    </Touchable>
   );
 }
 
-const OVERLAY = { position: 'absolute', pointerEvents: 'none' } as const;
-
-const styles = StyleSheet.create({
-  figures: { paddingRight: SPACE.md, maxWidth: '100%' },
-  chevron: { ...OVERLAY, top: 0, bottom: 0, right: 6, justifyContent: 'center' },
-  bar: { ...OVERLAY, left: SPACE.lg, right: SPACE.lg + SPACE.md, bottom: 5 },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.md,
+    backgroundColor: colors.surface,
+  },
+  rowWithBar: { paddingBottom: SPACE.xl },
+  rowWithoutChevron: { paddingRight: AMOUNT_INSET },
+  names: { flex: 1, marginRight: SPACE.sm },
+  namesAfterLeading: { marginLeft: SPACE.md },
+  figures: { alignItems: 'flex-end', maxWidth: '60%' },
+  bar: { position: 'absolute', left: SPACE.lg, right: AMOUNT_INSET, bottom: SPACE.md },
+}));

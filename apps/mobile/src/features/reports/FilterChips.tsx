@@ -2,22 +2,20 @@ import { Chip, ChipScroller } from '@/ui';
 import type { Option } from '@/ui';
 
 interface FilterChipsProps<Value> {
-  /** Names the first chip, which clears the filter. */
-  allLabel: string;
   options: Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
+  value: Value;
+  onChange: (value: Value) => void;
 }
 
-export function FilterChips<Value extends string>({
-  allLabel,
+/** One of several options, on a line that scrolls sideways. */
+export function FilterChips<Value extends string | undefined>({
   options,
   value,
   onChange,
 }: FilterChipsProps<Value>) {
   return (
     <ChipScroller>
-      {[{ value: undefined, label: allLabel }, ...options].map((option) => (
+      {options.map((option) => (
         <Chip
           key={option.value ?? ''}
           role="radio"

@@ -17,5 +17,7 @@ export function MemberFilter(props: MemberFilterProps) {
   const getMemberName = useMemberName();
   if (members.length < 2) return null;
   const options = members.map(({ id }) => ({ value: id, label: getMemberName(id) }));
-  return <FilterChips {...props} allLabel={t`Everyone`} options={options} />;
+  return (
+    <FilterChips {...props} options={[{ value: undefined, label: t`Everyone` }, ...options]} />
+  );
 }

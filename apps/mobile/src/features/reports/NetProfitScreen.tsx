@@ -3,17 +3,17 @@ import type { DateRange } from '@books/ledger';
 import { getNetProfitReport } from '@books/replica/queries/net-profit';
 import type { NetProfitReport } from '@books/replica/queries/net-profit';
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import { useShop, useShopQuery, useVisibility } from '@/shop';
-import { Card, Notice, Row, RowCard } from '@/ui';
+import { Card, ListRow, Notice, Row, RowCard } from '@/ui';
 import { usePeriod } from '../periods/use-period';
 import { CostHiddenState } from './CostHiddenState';
-import { openFigureDocuments } from './figure-links';
-import { FigureRow } from './FigureRow';
 import { HeroFigure, HeroStat } from './HeroFigure';
+import { LineItemsCard } from './LineItemsCard';
 import { createNetProfitSheet, listProfitSections } from './net-profit-lines';
+import { NoTradeState } from './NoTradeState';
 import { ReportFrame } from './ReportFrame';
 import { listProfitCaveats } from './sales-text';
-import { SubtotalRow } from './SubtotalRow';
 
 export function NetProfitScreen() {
   const { t } = useLingui();
@@ -39,6 +39,9 @@ export function NetProfitScreen() {
 
 function NetProfitStatement({ report, period }: { report: NetProfitReport; period: DateRange }) {
   const { t } = useLingui();
+  const { canMakeChange } = useShop();
+  if (Object.values(report.amounts).every((fen) => fen === 0)) return <NoTradeState />;
+
   const netSales = report.amounts.sales + report.amounts.saleReturns;
   return (
     <>
@@ -51,20 +54,23 @@ function NetProfitStatement({ report, period }: { report: NetProfitReport; perio
       </Card>
       <Notice tone="debt" message={listProfitCaveats(report).join(' ')} />
       {listProfitSections(report).map(({ lines, subtotal }) => (
-        <RowCard key={subtotal.label}>
-          {lines.map(({ line, label, fen }) => (
-            <FigureRow
-              key={line}
-              title={label}
-              fen={fen}
-              isSigned
-              tone={fen === 0 ? 'muted' : 'text'}
-              onPress={() => openFigureDocuments(label, { report: 'netProfit', line }, period)}
-            />
-          ))}
-          <SubtotalRow {...subtotal} />
-        </RowCard>
+        <LineItemsCard
+          key={subtotal.label}
+          lines={lines.filter(({ fen }) => fen !== 0)}
+          subtotal={subtotal}
+          period={period}
+        />
       ))}
+      {canMakeChange('expense.post') && (
+        <RowCard>
+          <ListRow
+            icon="wallet-plus-outline"
+            title={t`Record an expense`}
+            subtitle={t`Rent and wages count once recorded`}
+            onPress={() => router.push('/expenses/new')}
+          />
+        </RowCard>
+      )}
     </>
   );
 }

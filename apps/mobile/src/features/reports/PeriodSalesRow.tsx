@@ -1,7 +1,7 @@
 import type { PeriodTotals } from '@books/replica/queries/sales-totals';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useVisibility } from '@/shop';
-import { ShareBar } from '../charts/ShareBar';
 import { openSalesDocuments } from './figure-links';
 import { FigureRow } from './FigureRow';
 import { formatProfit } from './sales-text';
@@ -20,10 +20,10 @@ export function PeriodSalesRow({ title, totals, maxTotal }: PeriodSalesRowProps)
   return (
     <FigureRow
       title={title}
-      subtitle={t`Bills: ${saleCount}`}
+      subtitle={t`${plural(saleCount, { one: '# bill', other: '# bills' })}`}
       fen={total}
       detail={isProfitVisible && formatProfit(profit)}
-      bar={<ShareBar value={total} max={maxTotal} />}
+      share={{ value: total, max: maxTotal }}
       onPress={() => openSalesDocuments(period)}
     />
   );

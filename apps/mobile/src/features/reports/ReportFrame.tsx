@@ -1,9 +1,10 @@
 import type { DateRange } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { compact } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@/i18n/formats';
 import { useShop } from '@/shop';
-import { Button, Notice, Screen } from '@/ui';
+import { Button, Notice, Screen, SPACE, useIsWide } from '@/ui';
 import type { ScreenProps } from '@/ui';
 import { formatDateRange } from '../periods/format-period';
 import { PeriodPicker } from '../periods/PeriodPicker';
@@ -13,11 +14,16 @@ import { useExport } from '../spreadsheets/use-export';
 import type { Worksheet } from '../spreadsheets/worksheet';
 import { IncompleteNotice, useIncompleteMessage } from './IncompleteNotice';
 
-interface ReportFrameProps extends Pick<ScreenProps, 'title' | 'isList' | 'toolbar' | 'children'> {
+interface ReportFrameProps extends Pick<
+  ScreenProps,
+  'title' | 'isList' | 'isFullWidth' | 'children'
+> {
   period: DateRange;
   onPeriodChange: (period: DateRange) => void;
   /** Builds the export: all rows of the report, with only what the screen may show. */
   createSheets?: () => Promise<Worksheet[]>;
+  /** False for a report that hiding the profit does not change. */
+  hasProfitToggle?: boolean;
 }
 
 /** The frame of every report: its period, its export, and the warning of incomplete totals. */
@@ -25,12 +31,13 @@ export function ReportFrame({
   period,
   onPeriodChange,
   createSheets,
-  toolbar,
+  hasProfitToggle = true,
   ...props
 }: ReportFrameProps) {
   const { t } = useLingui();
   const { shop } = useShop();
   const { runExport, isBusy, error } = useExport();
+  const isWide = useIsWide();
   const incompleteMessage = useIncompleteMessage();
 
   async function exportReport(reportSheets: Worksheet[]): Promise<void> {
@@ -42,12 +49,14 @@ export function ReportFrame({
     await exportWorkbook(`${props.title} ${dates}`, sheets);
   }
 
+  const periodPicker = <PeriodPicker value={period} onChange={onPeriodChange} />;
   return (
     <Screen
       {...props}
       headerActions={
         <>
-          <ProfitToggle />
+          {isWide && <View style={styles.headerPicker}>{periodPicker}</View>}
+          {hasProfitToggle && <ProfitToggle />}
           {createSheets && (
             <Button
               variant="plain"
@@ -60,8 +69,7 @@ export function ReportFrame({
       }
       toolbar={
         <>
-          <PeriodPicker value={period} onChange={onPeriodChange} />
-          {toolbar}
+          {!isWide && periodPicker}
           <IncompleteNotice />
           <Notice message={error} />
         </>
@@ -69,3 +77,7 @@ export function ReportFrame({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  headerPicker: { width: 360, margin: SPACE.sm },
+});

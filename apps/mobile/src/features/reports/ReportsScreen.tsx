@@ -3,7 +3,7 @@ import { listSalesGroups, SALES_DIMENSIONS } from '@books/replica/queries/sales-
 import { getShopBalances } from '@books/replica/queries/shop-balances';
 import { useLingui } from '@lingui/react/macro';
 import { useShop, useShopQuery, useToday, useVisibility } from '@/shop';
-import { Card } from '@/ui';
+import { Card, useIsWide } from '@/ui';
 import { usePeriod } from '../periods/use-period';
 import type { Worksheet } from '../spreadsheets/worksheet';
 import { listBalanceLines } from './balance-lines';
@@ -11,9 +11,10 @@ import { BalancesCard } from './BalancesCard';
 import { createMoneySheet } from './money-sheet';
 import { createNetProfitSheet } from './net-profit-lines';
 import { SalesChart } from './PeriodChart';
-import { ReportMenu } from './ReportMenu';
+import { ReportColumns } from './ReportColumns';
 import { ReportFrame } from './ReportFrame';
-import { getSalesSeries } from './sales-series';
+import { ReportMenu } from './ReportMenu';
+import { getSalesSeries, hasSales } from './sales-series';
 import { createGroupsSheet, createSeriesSheet } from './sales-sheets';
 import { SalesSummary } from './SalesSummary';
 
@@ -22,6 +23,7 @@ export function ReportsScreen() {
   const { shop, replica } = useShop();
   const { isProfitVisible, isCostVisible } = useVisibility();
   const today = useToday();
+  const isWide = useIsWide();
   const { period, timeRange, setPeriod } = usePeriod('month');
   const series = useShopQuery(getSalesSeries, period, shop.utcOffsetMinutes);
 
@@ -46,23 +48,31 @@ export function ReportsScreen() {
     ];
   }
 
+  const chart = series && series.rows.length > 1 && hasSales(series.totals) && (
+    <SalesChart rows={series.rows} unit={series.unit} />
+  );
   return (
     <ReportFrame
+      isFullWidth={isWide}
       title={t`Reports`}
       period={period}
       onPeriodChange={setPeriod}
       createSheets={createSheets}
     >
-      <Card color="hero">
-        <SalesSummary period={period} totals={series?.totals} />
-      </Card>
-      <ReportMenu period={period} />
-      {series && (
-        <>
-          {series.rows.length > 1 && <SalesChart rows={series.rows} unit={series.unit} />}
-          <BalancesCard />
-        </>
-      )}
+      <ReportColumns
+        secondary={
+          <>
+            <ReportMenu period={period} />
+            {!isWide && chart}
+            {series && <BalancesCard />}
+          </>
+        }
+      >
+        <Card color="hero">
+          <SalesSummary period={period} totals={series?.totals} />
+        </Card>
+        {isWide && chart}
+      </ReportColumns>
     </ReportFrame>
   );
 }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { maxBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useShop, useShopQuery, useToday, useVisibility } from '@/shop';
-import { Card, Column, RecordList, SegmentedChoice } from '@/ui';
+import { RecordList, SegmentedChoice } from '@/ui';
 import { formatPeriod } from '../periods/format-period';
 import { chooseChartUnit } from '../periods/periods';
 import type { CalendarUnit } from '../periods/periods';
@@ -10,9 +10,9 @@ import { usePeriod } from '../periods/use-period';
 import { NoTradeState } from './NoTradeState';
 import { PeriodSalesRow } from './PeriodSalesRow';
 import { ReportFrame } from './ReportFrame';
-import { getSalesSeries } from './sales-series';
+import { getSalesSeries, hasSales } from './sales-series';
 import { createSeriesSheet } from './sales-sheets';
-import { SalesSummary } from './SalesSummary';
+import { SalesListHeader } from './SalesSummary';
 
 export function SalesByDateScreen() {
   const { t } = useLingui();
@@ -22,9 +22,7 @@ export function SalesByDateScreen() {
   const { period, setPeriod } = usePeriod('month');
   const [unit = chooseChartUnit(period), setUnit] = useState<CalendarUnit>();
   const series = useShopQuery(getSalesSeries, period, shop.utcOffsetMinutes, unit);
-  const rows = series?.rows
-    .filter((row) => row.saleCount > 0 || row.total !== 0 || row.profit !== 0)
-    .reverse();
+  const rows = series?.rows.filter(hasSales).reverse();
   const maxTotal = maxBy(rows ?? [], (row) => row.total)?.total ?? 0;
   const unitOptions = [
     { value: 'day', label: t`By day` },
@@ -49,17 +47,15 @@ export function SalesByDateScreen() {
         items={rows}
         getKey={(row) => row.period.start}
         header={
-          <Column>
-            <Card color="hero">
-              <SalesSummary period={period} totals={series?.totals} />
-            </Card>
+          <SalesListHeader totals={series?.totals}>
             <SegmentedChoice
-              label={t`Length of a row`}
+              background="hero"
+              label={t`Group by`}
               options={unitOptions}
               value={unit}
               onChange={setUnit}
             />
-          </Column>
+          </SalesListHeader>
         }
         renderItem={(row) => (
           <PeriodSalesRow

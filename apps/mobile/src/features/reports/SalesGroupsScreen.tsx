@@ -1,27 +1,19 @@
-import { formatMargin } from '@books/ledger';
 import { listSalesGroups, SALES_DIMENSIONS } from '@books/replica/queries/sales-groups';
-import type {
-  SalesDimension,
-  SalesGroup,
-  SalesGroupOrder,
-} from '@books/replica/queries/sales-groups';
+import type { SalesDimension, SalesGroupOrder } from '@books/replica/queries/sales-groups';
 import { getSalesTotals } from '@books/replica/queries/sales-totals';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { formatStock, joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery, useVisibility } from '@/shop';
-import { Card, Column, RecordList, SegmentedChoice, usePageLimit } from '@/ui';
-import { ShareBar } from '../charts/ShareBar';
+import { RecordList, SegmentedChoice, usePageLimit } from '@/ui';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { usePeriod } from '../periods/use-period';
-import { openFigureDocuments } from './figure-links';
-import { FigureRow } from './FigureRow';
 import { NoTradeState } from './NoTradeState';
 import { ReportFrame } from './ReportFrame';
 import { createGroupsSheet } from './sales-sheets';
-import { DIMENSION_LABELS, formatProfit, getGroupName, listProfitCaveats } from './sales-text';
-import { SalesSummary } from './SalesSummary';
+import { DIMENSION_LABELS, listProfitCaveats } from './sales-text';
+import { SalesGroupRow } from './SalesGroupRow';
+import { SalesListHeader } from './SalesSummary';
 
 export function SalesGroupsScreen() {
   const parameters = useLocalSearchParams();
@@ -52,25 +44,6 @@ function SalesRanking({ dimension }: { dimension: SalesDimension }) {
     return [{ ...createGroupsSheet(dimension, allGroups, isProfitVisible), titleLines }];
   }
 
-  function renderGroup(group: SalesGroup) {
-    const name = getGroupName(group);
-    const share = formatMargin(group.total, totals?.total ?? 0);
-    const figure = { report: 'sales', dimension, groupKey: group.key } as const;
-    return (
-      <FigureRow
-        title={name}
-        subtitle={joinDetails(
-          group.detail,
-          group.product ? formatStock(group.qty, group.product) : t`${share} of sales`,
-        )}
-        fen={group.total}
-        detail={isProfitVisible && formatProfit(group.profit)}
-        bar={<ShareBar value={group[order]} max={groups?.[0]?.[order] ?? 0} />}
-        onPress={() => openFigureDocuments(name, figure, period)}
-      />
-    );
-  }
-
   return (
     <ReportFrame
       isList
@@ -80,24 +53,29 @@ function SalesRanking({ dimension }: { dimension: SalesDimension }) {
       createSheets={createSheets}
     >
       <RecordList
-        items={groups}
-        getKey={(group) => group.key}
+        items={groups?.map((group, index) => ({ group, rank: index + 1 }))}
+        getKey={({ group }) => group.key}
         header={
-          <Column>
-            <Card color="hero">
-              <SalesSummary period={period} totals={totals} />
-            </Card>
+          <SalesListHeader totals={totals}>
             {isProfitVisible && (
               <SegmentedChoice
+                background="hero"
                 label={t`Ranking`}
                 options={orderOptions}
                 value={order}
                 onChange={setOrder}
               />
             )}
-          </Column>
+          </SalesListHeader>
         }
-        renderItem={renderGroup}
+        renderItem={(item) => (
+          <SalesGroupRow
+            {...item}
+            share={{ value: item.group[order], max: groups?.[0]?.[order] ?? 0 }}
+            period={period}
+            periodTotal={totals?.total ?? 0}
+          />
+        )}
         empty={<NoTradeState />}
         onEndReached={onEndReached}
       />

@@ -1,60 +1,66 @@
+import type { DateRange } from '@books/ledger';
 import type { StockReportRow } from '@books/replica/queries/stock-report';
 import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
 import { formatStock } from '@/i18n/formats';
 import { useVisibility } from '@/shop';
-import { Column, createStylesHook, Money, RADIUS, Row, SPACE, Text, Touchable } from '@/ui';
+import { createStylesHook, Money, RADIUS, Row, SPACE, Text, Touchable } from '@/ui';
+import { openFigureDocuments } from './figure-links';
 
-/** One product's stock at the start of a period, what came in and went out, and what was left. */
-export function StockMovementRow({ row, onPress }: { row: StockReportRow; onPress: () => void }) {
+/** One product's stock at the start of `period`, what came in and went out, and what was left. */
+export function StockMovementRow({ row, period }: { row: StockReportRow; period: DateRange }) {
   const { t } = useLingui();
   const styles = useStyles();
   const { isCostVisible } = useVisibility();
-  const quantities = [
+  const cells = [
     { label: t`At start`, qty: row.openingQty },
     { label: t`In`, qty: row.inQty },
     { label: t`Out`, qty: row.outQty },
-    { label: t`At end`, qty: row.closingQty },
+    { label: t`At end`, qty: row.closingQty, isResult: true },
   ];
   return (
-    <Touchable style={styles.row} onPress={onPress}>
+    <Touchable
+      style={styles.row}
+      onPress={() => openFigureDocuments(row.name, { report: 'stock', productId: row.id }, period)}
+    >
       <Row>
-        <Column gap="none" fill>
-          <Text variant="strong">{row.name}</Text>
-          {row.spec !== '' && (
-            <Text variant="detail" tone="muted">
-              {row.spec}
-            </Text>
-          )}
-        </Column>
-        {isCostVisible && row.closingValue !== null && (
-          <Column gap="none" align="flex-end">
-            <Money fen={row.closingValue} />
-            <Text variant="detail" tone="muted">{t`Value at the end`}</Text>
-          </Column>
-        )}
+        <Text variant="strong" fill>
+          {row.name}
+        </Text>
+        {isCostVisible && row.closingValue !== null && <Money fen={row.closingValue} />}
       </Row>
-      <Row gap="sm" padding="sm" align="flex-start" style={styles.quantities}>
-        {quantities.map(({ label, qty }) => (
-          <Column key={label} gap="none" fill>
-            <Text variant="detail" tone="muted">
+      {row.spec !== '' && (
+        <Text variant="detail" tone="muted">
+          {row.spec}
+        </Text>
+      )}
+      <View style={styles.cells}>
+        {cells.map(({ label, qty, isResult }) => (
+          <View key={label} style={[styles.cell, isResult && styles.resultCell]}>
+            <Text variant="detail" tone="muted" align="center">
               {label}
             </Text>
-            <Text variant="detail" tone={qty < 0 ? 'debt' : 'text'}>
+            <Text variant="detail" tone={qty < 0 ? 'debt' : 'text'} align="center">
               {formatStock(qty, row)}
             </Text>
-          </Column>
+          </View>
         ))}
-      </Row>
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    backgroundColor: colors.surface,
+  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, backgroundColor: colors.surface },
+  // With large type a whole cell wraps, so that no number is parted from its unit.
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: SPACE.sm },
+  cell: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minWidth: '20%',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.background,
   },
-  quantities: { backgroundColor: colors.background, borderRadius: RADIUS.sm },
+  resultCell: { backgroundColor: colors.accentSoft },
 }));

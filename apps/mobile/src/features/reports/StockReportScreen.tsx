@@ -1,18 +1,15 @@
-import type { DateRange } from '@books/ledger';
 import { getStockValueReport, listStockReportRows } from '@books/replica/queries/stock-report';
-import type { StockValueReport } from '@books/replica/queries/stock-report';
 import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
 import { useShop, useShopQuery, useVisibility } from '@/shop';
-import { RecordList, RowCard, usePageLimit } from '@/ui';
+import { Card, RecordList, SegmentedChoice, usePageLimit } from '@/ui';
 import { usePeriod } from '../periods/use-period';
-import { openFigureDocuments } from './figure-links';
-import { FigureRow } from './FigureRow';
-import { createMoneySheet } from './money-sheet';
+import { HeroFigure } from './HeroFigure';
+import { LineItemsCard } from './LineItemsCard';
 import { NoTradeState } from './NoTradeState';
 import { ReportFrame } from './ReportFrame';
-import { createStockSheet, getStockValueSection } from './stock-sheets';
+import { createStockSheet, createStockValueSheet, getStockValueSection } from './stock-sheets';
 import { StockMovementRow } from './StockMovementRow';
-import { SubtotalRow } from './SubtotalRow';
 
 export function StockReportScreen() {
   const { t } = useLingui();
@@ -20,64 +17,56 @@ export function StockReportScreen() {
   const { isCostVisible } = useVisibility();
   const { period, timeRange, setPeriod } = usePeriod('month');
   const { limit, onEndReached } = usePageLimit();
+  const [tab, setTab] = useState<'products' | 'value'>('products');
   const values = useShopQuery(getStockValueReport, timeRange);
   const rows = useShopQuery(listStockReportRows, timeRange, limit);
+  const isProductList = tab === 'products' || !isCostVisible;
 
   async function createSheets() {
-    const stockSheet = createStockSheet(
-      await listStockReportRows(database, timeRange),
-      isCostVisible,
-    );
-    if (!isCostVisible) return [stockSheet];
-    const { lines, subtotal } = getStockValueSection(
-      await getStockValueReport(database, timeRange),
-    );
-    return [stockSheet, createMoneySheet(t`Stock value`, [...lines, subtotal])];
+    const sheet = createStockSheet(await listStockReportRows(database, timeRange), isCostVisible);
+    if (!isCostVisible) return [sheet];
+    return [sheet, createStockValueSheet(await getStockValueReport(database, timeRange))];
   }
 
+  const tabs = [
+    { value: 'products', label: t`By product` },
+    { value: 'value', label: t`By value` },
+  ] as const;
+  const header = isCostVisible ? (
+    <Card color="hero">
+      <SegmentedChoice
+        background="hero"
+        label={t`Stock flow`}
+        options={tabs}
+        value={tab}
+        onChange={setTab}
+      />
+      <HeroFigure label={t`Value at the end`} fen={values?.closingValue} />
+    </Card>
+  ) : undefined;
   return (
     <ReportFrame
-      isList
+      isList={isProductList}
       title={t`Stock flow`}
       period={period}
       onPeriodChange={setPeriod}
       createSheets={createSheets}
     >
-      {values && (
+      {isProductList ? (
         <RecordList
           items={rows}
           getKey={(row) => row.id}
-          header={isCostVisible ? <StockValueCard report={values} period={period} /> : undefined}
-          renderItem={(row) => (
-            <StockMovementRow
-              row={row}
-              onPress={() =>
-                openFigureDocuments(row.name, { report: 'stock', productId: row.id }, period)
-              }
-            />
-          )}
+          header={header}
+          renderItem={(row) => <StockMovementRow row={row} period={period} />}
           empty={<NoTradeState />}
           onEndReached={onEndReached}
         />
+      ) : (
+        <>
+          {header}
+          {values && <LineItemsCard {...getStockValueSection(values)} period={period} />}
+        </>
       )}
     </ReportFrame>
-  );
-}
-
-function StockValueCard({ report, period }: { report: StockValueReport; period: DateRange }) {
-  const { lines, subtotal } = getStockValueSection(report);
-  return (
-    <RowCard>
-      {lines.map(({ label, fen, flow }) => (
-        <FigureRow
-          key={label}
-          title={label}
-          fen={fen}
-          isSigned={flow !== undefined}
-          onPress={flow && (() => openFigureDocuments(label, { report: 'stock', flow }, period))}
-        />
-      ))}
-      <SubtotalRow {...subtotal} />
-    </RowCard>
   );
 }

@@ -3,10 +3,10 @@ import type { Product } from '@books/replica/queries/products';
 import { t } from '@lingui/core/macro';
 import { formatDateTime } from '@/i18n/formats';
 import { getDocumentName } from '../documents/document-links';
+import { getStockUnit } from '../spreadsheets/stock-unit';
 import { createColumn, createWorksheet } from '../spreadsheets/worksheet';
 import type { SheetColumn, Worksheet } from '../spreadsheets/worksheet';
 import { describeContents } from './document-text';
-import { getStockUnit } from './stock-sheets';
 
 /** What the screen and the export show of each document behind a figure. */
 export interface DocumentColumns {
@@ -33,7 +33,7 @@ export function createDocumentsSheet(
   shop: { utcOffsetMinutes: number },
 ): Worksheet {
   return createWorksheet<FigureDocument>({
-    name: t`Document list`,
+    name: t`Documents`,
     titleLines: [title],
     rows,
     columns: [

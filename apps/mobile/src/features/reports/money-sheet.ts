@@ -1,3 +1,4 @@
+import type { Figure } from '@books/replica/queries/figure-sources';
 import { t } from '@lingui/core/macro';
 import { createColumn, createWorksheet } from '../spreadsheets/worksheet';
 import type { Worksheet } from '../spreadsheets/worksheet';
@@ -5,6 +6,13 @@ import type { Worksheet } from '../spreadsheets/worksheet';
 export interface MoneyLine {
   label: string;
   fen: number;
+  /** Set when the amount is a sum of documents. */
+  figure?: Figure;
+}
+
+export interface MoneySection {
+  lines: MoneyLine[];
+  subtotal: MoneyLine;
 }
 
 /** A sheet of named amounts. */

@@ -5,7 +5,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 import type { Worksheet } from '../spreadsheets/worksheet';
 import { createMoneySheet } from './money-sheet';
-import type { MoneyLine } from './money-sheet';
+import type { MoneyLine, MoneySection } from './money-sheet';
 import { listProfitCaveats } from './sales-text';
 
 const LINE_LABELS: Record<ProfitLine, MessageDescriptor> = {
@@ -23,21 +23,23 @@ const LINE_LABELS: Record<ProfitLine, MessageDescriptor> = {
   expenses: msg`Expenses`,
 };
 
-interface ProfitSection {
-  lines: (MoneyLine & { line: ProfitLine })[];
-  subtotal: MoneyLine;
-}
-
 /** Lists the lines that lead to gross profit, then those that lead from there to net profit. */
-export function listProfitSections(report: NetProfitReport): ProfitSection[] {
+export function listProfitSections(report: NetProfitReport): MoneySection[] {
   const { amounts, grossProfit, netProfit } = report;
-  const listLines = (lines: readonly ProfitLine[]) =>
+  const listLines = (lines: readonly ProfitLine[]): MoneyLine[] =>
     lines
       // Most shops never have this line, and it would only puzzle them.
       .filter((line) => line !== 'transfers' || amounts.transfers !== 0)
-      .map((line) => ({ line, label: i18n._(LINE_LABELS[line]), fen: amounts[line] }));
+      .map((line) => ({
+        label: i18n._(LINE_LABELS[line]),
+        fen: amounts[line],
+        figure: { report: 'netProfit', line },
+      }));
   return [
-    { lines: listLines(GROSS_PROFIT_LINES), subtotal: { label: t`Profit`, fen: grossProfit } },
+    {
+      lines: listLines(GROSS_PROFIT_LINES),
+      subtotal: { label: t`Gross profit`, fen: grossProfit },
+    },
     { lines: listLines(OTHER_PROFIT_LINES), subtotal: { label: t`Net profit`, fen: netProfit } },
   ];
 }

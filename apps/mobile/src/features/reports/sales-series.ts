@@ -25,6 +25,11 @@ export interface SalesComparison extends SalesSeries {
   lastYearTotals: SalesTotals;
 }
 
+/** A period with only a return has no sale, but does have a total. */
+export function hasSales({ saleCount, total, profit }: SalesTotals): boolean {
+  return saleCount > 0 || total !== 0 || profit !== 0;
+}
+
 export async function getSalesSeries(
   database: ShopDatabase,
   period: DateRange,

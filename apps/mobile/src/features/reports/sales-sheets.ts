@@ -3,6 +3,7 @@ import type { PeriodTotals } from '@books/replica/queries/sales-totals';
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { formatDateRange } from '../periods/format-period';
+import { getStockUnit } from '../spreadsheets/stock-unit';
 import { createColumn, createWorksheet } from '../spreadsheets/worksheet';
 import type { SheetColumn, Worksheet } from '../spreadsheets/worksheet';
 import type { ComparisonRow, SalesComparison, SalesSeries } from './sales-series';
@@ -13,7 +14,6 @@ import {
   getGroupName,
   listProfitCaveats,
 } from './sales-text';
-import { getStockUnit } from './stock-sheets';
 
 function listSalesColumns<Row extends { total: number; profit: number }>(
   isProfitVisible: boolean,
@@ -57,8 +57,7 @@ export function createGroupsSheet(
       dimension === 'customer' && createColumn(t`Village`, 'text', (group) => group.detail),
       isByProduct && createColumn(t`Spec`, 'text', (group) => group.detail),
       isByProduct && createColumn(t`Quantity`, 'quantity', (group) => group.qty),
-      isByProduct &&
-        createColumn(t`Unit`, 'text', ({ product }) => product && getStockUnit(product)),
+      isByProduct && createColumn(t`Unit`, 'text', ({ product }) => getStockUnit(product)),
       ...listSalesColumns(isProfitVisible),
     ],
   });

@@ -3,9 +3,11 @@ import type { StockReportRow, StockValueReport } from '@books/replica/queries/st
 import { i18n } from '@lingui/core';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
+import { getStockUnit } from '../spreadsheets/stock-unit';
 import { createColumn, createWorksheet } from '../spreadsheets/worksheet';
 import type { Worksheet } from '../spreadsheets/worksheet';
-import type { MoneyLine } from './money-sheet';
+import { createMoneySheet } from './money-sheet';
+import type { MoneyLine, MoneySection } from './money-sheet';
 
 const FLOW_LABELS: Record<StockFlow, MessageDescriptor> = {
   opening: msg`Opening stock entered`,
@@ -20,19 +22,21 @@ const FLOW_LABELS: Record<StockFlow, MessageDescriptor> = {
 };
 
 /** Returns the value at the start and each flow that changed it, with the value at the end. */
-export function getStockValueSection({ openingValue, flows, closingValue }: StockValueReport) {
-  const lines: (MoneyLine & { flow?: StockFlow })[] = [
-    { label: t`Value at the start`, fen: openingValue },
-    ...flows.map(({ flow, value }) => ({ flow, label: i18n._(FLOW_LABELS[flow]), fen: value })),
-  ];
-  return { lines, subtotal: { label: t`Value at the end`, fen: closingValue } };
+export function getStockValueSection(report: StockValueReport): MoneySection {
+  const flowLines = report.flows.map(({ flow, value }): MoneyLine => ({
+    label: i18n._(FLOW_LABELS[flow]),
+    fen: value,
+    figure: { report: 'stock', flow },
+  }));
+  return {
+    lines: [{ label: t`Value at the start`, fen: report.openingValue }, ...flowLines],
+    subtotal: { label: t`Value at the end`, fen: report.closingValue },
+  };
 }
 
-/** Returns the unit that a product's quantities are stored in. */
-export function getStockUnit(
-  product: Pick<StockReportRow, 'perPack' | 'packUnit' | 'looseUnit'>,
-): string {
-  return product.perPack === 1 ? product.packUnit : product.looseUnit;
+export function createStockValueSheet(report: StockValueReport): Worksheet {
+  const { lines, subtotal } = getStockValueSection(report);
+  return createMoneySheet(t`Stock value`, [...lines, subtotal]);
 }
 
 export function createStockSheet(rows: StockReportRow[], isCostVisible: boolean): Worksheet {

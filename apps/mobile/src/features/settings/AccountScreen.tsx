@@ -1,14 +1,11 @@
-import type { Account } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { fetchAccount, signOutDevice } from '@/account/actions';
-import { useRequest } from '@/forms';
-import { formatDateTime } from '@/i18n/formats';
+import { fetchAccount } from '@/account/actions';
 import { describeRequestError } from '@/i18n/request-error-messages';
-import { useShop } from '@/shop';
-import { Badge, Button, confirmAction, ListRow, Notice, RowCard, Screen, Section } from '@/ui';
+import { Button, EmptyState, ListRow, Notice, RowCard, Screen } from '@/ui';
 import { ContactSheet } from './ContactSheet';
+import { DeviceList } from './DeviceList';
 
 export function AccountScreen() {
   const { t } = useLingui();
@@ -21,9 +18,15 @@ export function AccountScreen() {
   const editContact = () => setIsEditingContact(true);
   return (
     <Screen title={t`Sign-in and devices`}>
-      <Notice message={error ? describeRequestError(error) : undefined}>
-        <Button variant="plain" label={t`Try again`} onPress={() => refetch()} />
-      </Notice>
+      {error && (
+        <EmptyState
+          icon="cloud-off-outline"
+          title={t`This page needs the server`}
+          message={describeRequestError(error)}
+        >
+          <Button variant="secondary" label={t`Try again`} onPress={() => refetch()} />
+        </EmptyState>
+      )}
       <Notice tone="muted" message={!account && !error && t`Asking the server…`} />
       {account && (
         <>
@@ -41,6 +44,13 @@ export function AccountScreen() {
               onPress={editContact}
             />
           </RowCard>
+          <Notice
+            tone="muted"
+            message={
+              !(account.phone && account.email) &&
+              t`Add both, so that you can still sign in if you lose one.`
+            }
+          />
           <DeviceList devices={account.devices} onChanged={refetch} />
         </>
       )}
@@ -48,52 +58,5 @@ export function AccountScreen() {
         <ContactSheet onSaved={refetch} onClose={() => setIsEditingContact(false)} />
       )}
     </Screen>
-  );
-}
-
-function DeviceList({
-  devices,
-  onChanged,
-}: {
-  devices: Account['devices'];
-  onChanged: () => Promise<unknown>;
-}) {
-  const { t } = useLingui();
-  const { shop } = useShop();
-  const { runRequest, error } = useRequest();
-
-  async function confirmDeviceSignOut(deviceId: string) {
-    const isConfirmed = await confirmAction({
-      title: t`Sign out that device?`,
-      message: t`It can no longer sync until someone signs in on it with a new code.`,
-      confirmLabel: t`Sign it out`,
-      isDestructive: true,
-    });
-    if (isConfirmed) await runRequest(() => signOutDevice(deviceId).then(() => onChanged()));
-  }
-
-  return (
-    <Section title={t`Signed-in devices`}>
-      <Notice message={error} />
-      <RowCard>
-        {devices.map(({ id, name, lastSeenAt, isCurrent }) => (
-          <ListRow
-            key={id}
-            title={name || t`Unnamed device`}
-            subtitle={formatDateTime(lastSeenAt, shop)}
-          >
-            {isCurrent ? (
-              <Badge label={t`This device`} />
-            ) : (
-              <Button
-                variant="danger"
-                label={t`Sign it out`}
-                onPress={() => confirmDeviceSignOut(id)}
-              />
-            )}
-          </ListRow>
-        ))}
-      </RowCard>
-    </Section>
   );
 }

@@ -4,7 +4,7 @@ import { deselectShop } from '@/account/actions';
 import { LANGUAGE_NAMES, usePreferences } from '@/preferences';
 import { useShop } from '@/shop';
 import { Card, Field, ListRow, RowCard, Screen, Section, SegmentedChoice, SwitchRow } from '@/ui';
-import { SyncStatusRow } from '../sync/SyncStatusRow';
+import { useSyncStatus } from '../sync/use-sync-status';
 import { confirmSignOut } from './confirm-sign-out';
 
 const LANGUAGE_OPTIONS = (['zh', 'en'] as const).map((value) => ({
@@ -15,11 +15,11 @@ const LANGUAGE_OPTIONS = (['zh', 'en'] as const).map((value) => ({
 export function SettingsScreen() {
   const { t } = useLingui();
   const { shop, canMakeChange } = useShop();
-  const { language, isLargeType } = usePreferences();
+  const syncStatus = useSyncStatus();
   return (
     <Screen title={t`Settings`}>
       <RowCard>
-        <SyncStatusRow onPress={() => router.push('/settings/sync')} />
+        <ListRow {...syncStatus} onPress={() => router.push('/settings/sync')} />
         {canMakeChange('shop.save') && (
           <ListRow
             icon="storefront-outline"
@@ -30,21 +30,7 @@ export function SettingsScreen() {
         )}
       </RowCard>
       <Section title={t`Display`}>
-        <Card>
-          <SwitchRow
-            label={t`Large type`}
-            value={isLargeType}
-            onChange={(value) => usePreferences.setState({ isLargeType: value })}
-          />
-          <Field label={t`Language`}>
-            <SegmentedChoice
-              label={t`Language`}
-              options={LANGUAGE_OPTIONS}
-              value={language}
-              onChange={(value) => usePreferences.setState({ language: value })}
-            />
-          </Field>
-        </Card>
+        <DisplayCard />
       </Section>
       <Section title={t`My account`}>
         <RowCard>
@@ -58,5 +44,36 @@ export function SettingsScreen() {
         </RowCard>
       </Section>
     </Screen>
+  );
+}
+
+function DisplayCard() {
+  const { t } = useLingui();
+  const { hasPermission } = useShop();
+  const { language, isLargeType, isProfitHidden } = usePreferences();
+  return (
+    <Card>
+      <SwitchRow
+        label={t`Large type`}
+        value={isLargeType}
+        onChange={(value) => usePreferences.setState({ isLargeType: value })}
+      />
+      {hasPermission('viewProfit') && (
+        <SwitchRow
+          label={t`Hide profit`}
+          hint={t`The eye at the top of a page does this too`}
+          value={isProfitHidden}
+          onChange={(value) => usePreferences.setState({ isProfitHidden: value })}
+        />
+      )}
+      <Field label={t`Language`}>
+        <SegmentedChoice
+          label={t`Language`}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={(value) => usePreferences.setState({ language: value })}
+        />
+      </Field>
+    </Card>
   );
 }

@@ -48,15 +48,17 @@ export function ShopSettingsScreen() {
           <FormTextField control={control} name="address" label={t`Address`} />
         </Card>
       </Section>
-      <Card>
-        <FormTextField
-          control={control}
-          name="roundOffLimit"
-          kind="money"
-          label={t`Round-off limit for staff`}
-          hint={t`Any staff member may take up to this much off a bill or a repayment.`}
-        />
-      </Card>
+      <Section title={t`At the counter`}>
+        <Card>
+          <FormTextField
+            control={control}
+            name="roundOffLimit"
+            kind="money"
+            label={t`Round-off limit for staff`}
+            hint={t`Any staff member may take up to this much off a bill or a repayment.`}
+          />
+        </Card>
+      </Section>
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { signOut } from '@/account/actions';
 import { useSyncStore } from '@/shop';
 import { confirmAction } from '@/ui';
@@ -9,7 +9,11 @@ export async function confirmSignOut(): Promise<void> {
     title: t`Sign out?`,
     message:
       waitingCount > 0
-        ? t`Changes not yet synced: ${waitingCount}. They stay on this device, and sync when you sign in here again.`
+        ? plural(waitingCount, {
+            one: '# change has not synced yet. It stays on this device, and syncs when you sign in here again.',
+            other:
+              '# changes have not synced yet. They stay on this device, and sync when you sign in here again.',
+          })
         : t`Signing in again needs a connection and a new code.`,
     confirmLabel: t`Sign out`,
     isDestructive: true,

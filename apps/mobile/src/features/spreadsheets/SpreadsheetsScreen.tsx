@@ -4,8 +4,19 @@ import { listCatalog } from '@books/replica/queries/pages';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useShop } from '@/shop';
-import { Button, Card, ListRow, Notice, RowCard, Screen, Section, Text } from '@/ui';
-import { DownloadNotice, useIsHistoryComplete } from './DownloadNotice';
+import {
+  Button,
+  Card,
+  Icon,
+  ListRow,
+  Monogram,
+  Notice,
+  RowCard,
+  Screen,
+  Section,
+  Text,
+} from '@/ui';
+import { DownloadNotice, useIsHistoryComplete } from '../sync/DownloadNotice';
 import { exportWorkbook } from './export-workbook';
 import { createCatalogSheet } from './export/catalog-sheets';
 import { listShopSheets } from './export/shop-workbook';
@@ -43,7 +54,7 @@ export function SpreadsheetsScreen() {
             {importKinds.map((kind) => (
               <ListRow
                 key={kind}
-                icon={KIND_LABELS[kind].icon}
+                leading={<Monogram icon={KIND_LABELS[kind].icon} />}
                 title={t(KIND_LABELS[kind].importTitle)}
                 subtitle={t(KIND_LABELS[kind].contents)}
                 onPress={() => router.push(`/spreadsheets/${kind}`)}
@@ -55,7 +66,7 @@ export function SpreadsheetsScreen() {
       <Section title={t`To a spreadsheet`}>
         <DownloadNotice />
         <Card>
-          <Text tone="muted">{t`Everything that you may see, in one Excel file. It needs no connection, and a large shop can take a few minutes.`}</Text>
+          <Text tone="muted">{t`All the books you can see, in one Excel file. It works offline, and takes a few minutes in a large shop.`}</Text>
           <Button
             icon="file-excel-outline"
             label={t`Export the whole shop`}
@@ -68,10 +79,12 @@ export function SpreadsheetsScreen() {
           {exportKinds.map((kind) => (
             <ListRow
               key={kind}
-              icon="tray-arrow-down"
+              icon={KIND_LABELS[kind].icon}
               title={t(KIND_LABELS[kind].exportTitle)}
               onPress={() => runExport(() => exportCatalog(kind))}
-            />
+            >
+              <Icon name="tray-arrow-down" tone="muted" />
+            </ListRow>
           ))}
         </RowCard>
       </Section>

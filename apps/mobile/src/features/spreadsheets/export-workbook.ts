@@ -3,8 +3,6 @@ import { saveFile } from '@/platform/files';
 import type { PagedWorksheet, Worksheet } from './worksheet';
 import type * as WorkbookWriter from './write-workbook';
 
-export * from './worksheet';
-
 const XLSX_TYPE = {
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   UTI: 'org.openxmlformats.spreadsheetml.sheet',

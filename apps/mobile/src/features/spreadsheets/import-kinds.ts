@@ -12,13 +12,13 @@ export const KIND_LABELS: Record<ImportKind, KindLabels> = {
     importTitle: msg`Import products`,
     exportTitle: msg`Export products`,
     contents: msg`With prices, stock and cost`,
-    icon: 'package-variant-closed',
+    icon: 'sprout-outline',
   },
   customers: {
     importTitle: msg`Import customers`,
     exportTitle: msg`Export customers`,
     contents: msg`With phones, villages and debts`,
-    icon: 'account-group-outline',
+    icon: 'account-multiple-outline',
   },
   suppliers: {
     importTitle: msg`Import suppliers`,

@@ -1,23 +1,36 @@
-import { createPermissions } from '@books/ledger';
+import { createPermissions, PERMISSIONS } from '@books/ledger';
+import type { Permission, Permissions } from '@books/ledger';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { setStringAsync } from 'expo-clipboard';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { createInvite } from '@/account/actions';
 import { useRequest } from '@/forms';
-import { formatDateTime } from '@/i18n/formats';
 import { useShop } from '@/shop';
-import { Button, Card, Notice, Screen, showToast, Stat, Text } from '@/ui';
+import { Button, Notice, Screen, Section, SegmentedChoice } from '@/ui';
+import { InviteCodeScreen } from './InviteCodeScreen';
+import type { Invite } from './InviteCodeScreen';
 import { PermissionSwitches } from './PermissionSwitches';
 
-type Invite = Awaited<ReturnType<typeof createInvite>>;
+function grantPermissions(granted: readonly Permission[]): Permissions {
+  return createPermissions(Object.fromEntries(granted.map((permission) => [permission, true])));
+}
+
+const PRESET_NAMES = ['cashier', 'stockKeeper', 'manager'] as const;
+/** A preset only sets the switches. The invite carries their values, not its name. */
+const PRESETS = {
+  cashier: { label: msg`Cashier`, perms: grantPermissions([]) },
+  stockKeeper: { label: msg`Stock clerk`, perms: grantPermissions(['purchase', 'manageProducts']) },
+  manager: { label: msg`Manager`, perms: grantPermissions(PERMISSIONS) },
+};
 
 export function InviteScreen() {
   const { t } = useLingui();
   const { shop } = useShop();
-  const [perms, setPerms] = useState(() => createPermissions());
+  const [perms, setPerms] = useState(PRESETS.cashier.perms);
   const [invite, setInvite] = useState<Invite>();
   const { runRequest, isBusy, error } = useRequest();
-  if (invite) return <InviteCodeScreen invite={invite} />;
+  if (invite) return <InviteCodeScreen {...invite} />;
 
   const footer = (
     <>
@@ -31,38 +44,17 @@ export function InviteScreen() {
   );
   return (
     <Screen title={t`Invite staff`} footer={footer}>
+      <Section title={t`Their job`}>
+        <SegmentedChoice
+          label={t`Their job`}
+          options={PRESET_NAMES.map((value) => ({ value, label: t(PRESETS[value].label) }))}
+          value={PRESET_NAMES.find((name) => isEqual(PRESETS[name].perms, perms))}
+          onChange={(name) => setPerms(PRESETS[name].perms)}
+        />
+      </Section>
       <PermissionSwitches
         perms={perms}
         onChange={(changed) => setPerms({ ...perms, ...changed })}
-      />
-    </Screen>
-  );
-}
-
-function InviteCodeScreen({ invite: { code, expiresAt } }: { invite: Invite }) {
-  const { t } = useLingui();
-  const expiry = formatDateTime(expiresAt, useShop().shop);
-
-  async function copyCode() {
-    if (await setStringAsync(code)) showToast(t`Invite code copied`);
-  }
-
-  return (
-    <Screen
-      title={t`Invite staff`}
-      footer={<Button icon="content-copy" label={t`Copy invite code`} onPress={copyCode} />}
-    >
-      <Card color="hero" padding="xl">
-        <Stat label={t`Invite code`} tone="onHeroMuted">
-          <Text selectable variant="display" tone="onHero" style={{ letterSpacing: 6 }}>
-            {code}
-          </Text>
-        </Stat>
-        <Text tone="onHeroMuted">{t`For one person, until ${expiry}`}</Text>
-      </Card>
-      <Notice
-        tone="muted"
-        message={t`They sign in on their own phone, choose “I have an invite”, and enter this code.`}
       />
     </Screen>
   );

@@ -26,7 +26,13 @@ export function MemberNameSheet({
       onClose={onClose}
       footer={<Button label={t`Save`} onPress={saveName} />}
     >
-      <FormTextField control={control} name="name" label={t`Name`} autoFocus />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t`Name`}
+        autoFocus
+        onSubmitEditing={() => saveName()}
+      />
       <Notice message={error} />
     </Sheet>
   );

@@ -1,7 +1,7 @@
+import { getShopDate } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { formatDateTime } from '@/i18n/formats';
 import { useRecord, useSaveChanges, useShop } from '@/shop';
 import {
   confirmAction,
@@ -28,7 +28,7 @@ export function MemberScreen() {
   const [isRenaming, setIsRenaming] = useState(false);
   const member = result?.value;
   if (!member) return result && <NotFoundScreen />;
-  const joinedTime = formatDateTime(member.joinedAt, shop);
+  const date = getShopDate(member.joinedAt, shop.utcOffsetMinutes);
 
   async function removeMember() {
     const isConfirmed = await confirmAction({
@@ -48,7 +48,7 @@ export function MemberScreen() {
       <RowCard>
         <ListRow
           title={name}
-          subtitle={t`Joined ${joinedTime}`}
+          subtitle={t`Joined on ${date}`}
           leading={<Monogram name={name} isRound />}
         >
           <IconButton

@@ -1,32 +1,8 @@
 import { hasPermission, PERMISSIONS } from '@books/ledger';
 import type { Permission, Permissions } from '@books/ledger';
-import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Card, Section, SwitchRow, Text } from '@/ui';
-
-export const PERMISSION_TEXTS: Record<
-  Permission,
-  { name: MessageDescriptor; hint: MessageDescriptor }
-> = {
-  viewProfit: { name: msg`See profit`, hint: msg`The cost and profit of sales` },
-  viewCost: {
-    name: msg`See purchase costs`,
-    hint: msg`What goods were bought for, and what suppliers are owed`,
-  },
-  editPrice: { name: msg`Change prices`, hint: msg`Other prices, discounts and gifts on a bill` },
-  purchase: { name: msg`Record purchases`, hint: msg`Purchases, suppliers and payments to them` },
-  manageProducts: {
-    name: msg`Manage products`,
-    hint: msg`Add and edit products, count stock, record losses`,
-  },
-  manageCustomers: { name: msg`Manage customers`, hint: msg`Add, edit and delete customers` },
-  voidSale: {
-    name: msg`Void and return`,
-    hint: msg`Void or correct sales and repayments, take returns`,
-  },
-  promotions: { name: msg`Manage promotions`, hint: msg`Set up and stop promotions` },
-};
+import { PERMISSION_TEXTS } from './permission-text';
 
 interface PermissionSwitchesProps {
   perms: Permissions;

@@ -1,27 +1,15 @@
-import { hasPermission, PERMISSIONS } from '@books/ledger';
-import type { Visible } from '@books/ledger';
 import { listMembers } from '@books/replica/queries/members';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { joinDetails } from '@/i18n/formats';
 import { useShopQuery } from '@/shop';
-import { Button, EmptyState, ListRow, Monogram, RowCard, Screen } from '@/ui';
+import { Badge, Button, EmptyState, ListRow, Monogram, RowCard, Screen } from '@/ui';
 import { useMemberName } from '../documents/use-member-name';
-import { PERMISSION_TEXTS } from './PermissionSwitches';
+import { describePermissions } from './permission-text';
 
 export function StaffScreen() {
   const { t } = useLingui();
   const getMemberName = useMemberName();
   const members = useShopQuery(listMembers)?.filter((member) => member.status === 'active');
-
-  function describePermissions(member: Visible<'members'>): string {
-    if (member.role === 'owner') return t`All permissions`;
-    const granted = PERMISSIONS.filter((permission) => hasPermission(member, permission));
-    return joinDetails(
-      t`Sell and take repayments`,
-      ...granted.map((permission) => t(PERMISSION_TEXTS[permission].name)),
-    );
-  }
 
   return (
     <Screen
@@ -39,6 +27,7 @@ export function StaffScreen() {
           <ListRow
             key={member.id}
             title={getMemberName(member.id)}
+            badges={member.role === 'owner' && member.name !== '' && <Badge label={t`Owner`} />}
             subtitle={describePermissions(member)}
             leading={<Monogram name={getMemberName(member.id)} isRound />}
             onPress={() => router.push(`/staff/${member.id}`)}

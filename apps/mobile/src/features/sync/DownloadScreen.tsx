@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { deselectShop, signOut } from '@/account/actions';
 import { useSyncStore } from '@/shop';
@@ -36,7 +37,10 @@ export function DownloadScreen() {
         tone="debt"
         message={
           waitingCount > 0 &&
-          t`Changes not yet synced: ${waitingCount}. They are kept on this device.`
+          plural(waitingCount, {
+            one: '# change has not synced yet. It is kept on this device.',
+            other: '# changes have not synced yet. They are kept on this device.',
+          })
         }
       />
       <Button variant="secondary" label={t`Switch or add a shop`} onPress={deselectShop} />

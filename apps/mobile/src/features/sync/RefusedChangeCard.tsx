@@ -42,7 +42,7 @@ export function RefusedChangeCard({ change, code, authorName, children }: Refuse
         </DetailRow>
       )}
       {summary?.money !== undefined && (
-        <DetailRow label={t`Money handed over`}>
+        <DetailRow label={t`Money paid`}>
           <Money fen={summary.money} />
         </DetailRow>
       )}

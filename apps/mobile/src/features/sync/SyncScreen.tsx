@@ -2,41 +2,65 @@ import type { OutboxEntry } from '@books/replica';
 import { listFailedChanges } from '@books/replica/queries/changes';
 import { useLingui } from '@lingui/react/macro';
 import { useShop, useShopQuery } from '@/shop';
-import { Button, confirmAction, EmptyState, RecordList, RowCard, Screen, usePageLimit } from '@/ui';
+import {
+  Button,
+  Card,
+  confirmAction,
+  Monogram,
+  Notice,
+  RecordList,
+  Screen,
+  ScreenBannerContext,
+  Text,
+  usePageLimit,
+} from '@/ui';
 import { RefusedChangeCard } from './RefusedChangeCard';
-import { SyncStatusRow } from './SyncStatusRow';
+import { useSyncStatus } from './use-sync-status';
 
 export function SyncScreen() {
   const { t } = useLingui();
   const { syncNow } = useShop();
   const { limit, onEndReached } = usePageLimit();
   const failedChanges = useShopQuery(listFailedChanges, limit);
+  // The banner would repeat this screen's status, and link to this screen.
   return (
-    <Screen
-      isList
-      title={t`Sync`}
-      footer={<Button icon="sync" label={t`Sync now`} onPress={syncNow} />}
-    >
-      <RecordList
-        items={failedChanges}
-        getKey={(entry) => entry.id}
-        getGroup={(entry) => entry.id}
-        renderItem={(entry) => <FailedChange entry={entry} />}
-        header={
-          <RowCard>
-            <SyncStatusRow />
-          </RowCard>
-        }
-        empty={
-          <EmptyState
-            icon="shield-check-outline"
-            title={t`No failed changes`}
-            message={t`Everything is saved on this device first, and syncs by itself whenever there is a connection.`}
-          />
-        }
-        onEndReached={onEndReached}
-      />
-    </Screen>
+    <ScreenBannerContext value={null}>
+      <Screen
+        isList
+        title={t`Sync`}
+        footer={<Button icon="sync" label={t`Sync now`} onPress={syncNow} />}
+      >
+        <RecordList
+          items={failedChanges}
+          getKey={(entry) => entry.id}
+          getGroup={(entry) => entry.id}
+          renderItem={(entry) => <FailedChange entry={entry} />}
+          header={<SyncStatusCard />}
+          empty={
+            <Notice
+              tone="muted"
+              message={t`Everything is saved on this device first, and syncs by itself whenever there is a connection.`}
+            />
+          }
+          onEndReached={onEndReached}
+        />
+      </Screen>
+    </ScreenBannerContext>
+  );
+}
+
+function SyncStatusCard() {
+  const { icon, tone, title, subtitle } = useSyncStatus();
+  return (
+    <Card role="status" align="center" gap="xs">
+      <Monogram icon={icon} tone={tone} size={64} isRound />
+      <Text variant="heading" tone={tone} align="center">
+        {title}
+      </Text>
+      <Text variant="detail" tone="muted" align="center">
+        {subtitle}
+      </Text>
+    </Card>
   );
 }
 

@@ -17,7 +17,10 @@ export function useSyncSummary(): SyncSummary | undefined {
     useShallow(({ connection, waitingCount, failedCount, download }): SyncSummary | undefined => {
       const percent = download?.percent;
       if (connection === 'offline') {
-        const message = t`Offline – ${plural(waitingCount, { one: '# change', other: '# changes' })} waiting`;
+        const message =
+          waitingCount === 0
+            ? t`Offline – you can keep working`
+            : t`Offline – ${plural(waitingCount, { one: '# change', other: '# changes' })} waiting`;
         return { message, icon: 'cloud-off-outline', tone: 'debt' };
       }
       if (connection === 'forbidden')
@@ -32,7 +35,7 @@ export function useSyncSummary(): SyncSummary | undefined {
         );
       if (download)
         return {
-          message: t`Downloading history: ${percent}%`,
+          message: t`Downloading older records… ${percent}%`,
           icon: 'cloud-download-outline',
           tone: 'muted',
         };

@@ -2,6 +2,7 @@ import type { DocumentHeader, Tender, Visible } from '@books/ledger';
 import { t } from '@lingui/core/macro';
 import { getTenderName } from '@/features/documents/tenders';
 import { formatDateTime } from '@/i18n/formats';
+import { getStockUnit } from '../stock-unit';
 import { createColumn } from '../worksheet';
 import type { SheetColumn } from '../worksheet';
 
@@ -63,10 +64,7 @@ export function createSharedColumns({
   const stockUnit: SheetColumn<{ productId: string }> = createColumn(
     t`Unit`,
     'text',
-    ({ productId }) => {
-      const { perPack, packUnit, looseUnit } = products[productId] ?? {};
-      return perPack === 1 ? packUnit : looseUnit;
-    },
+    ({ productId }) => getStockUnit(products[productId]),
   );
   const lot: SheetColumn<Pick<Visible<'batches'>, 'lot' | 'producedOn' | 'expiresOn'>>[] = [
     createColumn(t`Lot`, 'text', (line) => line.lot),

@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS } from '@books/ledger';
 import type { ImportColumn, ImportField, ImportKind, ImportPreview } from '@books/ledger';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { joinDetails } from '@/i18n/formats';
@@ -21,26 +22,11 @@ export function ColumnList({ kind, source, preview }: ColumnListProps) {
   const { t } = useLingui();
   const { language } = useSheetOptions();
   const [editedIndex, setEditedIndex] = useState(-1);
-  const { sheets, columns, headingRow, ignoredRows } = preview;
+  const { sheets, columns } = preview;
   const editedColumn = columns[editedIndex];
-  const rowNumbers =
-    ignoredRows.slice(0, MAX_LISTED_ROWS).join(', ') +
-    (ignoredRows.length > MAX_LISTED_ROWS ? '…' : '');
   return (
     <>
-      <RowCard>
-        <ListRow
-          icon="file-table-outline"
-          title={source.fileName}
-          subtitle={joinDetails(
-            t`Headings in row ${headingRow}`,
-            rowNumbers && t`Totals and notes skipped in rows ${rowNumbers}`,
-          )}
-          onPress={source.pickFile}
-        >
-          <Text tone="accent">{t`Other file`}</Text>
-        </ListRow>
-      </RowCard>
+      <FileCard source={source} preview={preview} />
       {sheets.length > 1 && (
         <Section title={t`Sheet to import`}>
           <ChipChoice
@@ -83,6 +69,30 @@ export function ColumnList({ kind, source, preview }: ColumnListProps) {
         />
       )}
     </>
+  );
+}
+
+function FileCard({ source, preview }: Omit<ColumnListProps, 'kind'>) {
+  const { t } = useLingui();
+  const { headingRow, ignoredRows } = preview;
+  const ignoredCount = ignoredRows.length;
+  const rowNumbers =
+    ignoredRows.slice(0, MAX_LISTED_ROWS).join(', ') + (ignoredCount > MAX_LISTED_ROWS ? '…' : '');
+  return (
+    <RowCard>
+      <ListRow
+        icon="file-table-outline"
+        title={source.fileName}
+        description={joinDetails(
+          t`Headings in row ${headingRow}`,
+          ignoredCount > 0 &&
+            t`Totals and notes skipped in ${plural(ignoredCount, { one: 'row', other: 'rows' })} ${rowNumbers}`,
+        )}
+        onPress={source.pickFile}
+      >
+        <Text tone="accent">{t`Change file`}</Text>
+      </ListRow>
+    </RowCard>
   );
 }
 

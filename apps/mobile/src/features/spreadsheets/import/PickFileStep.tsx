@@ -1,6 +1,6 @@
 import type { ImportKind } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { Button, ListRow, Monogram, Notice, RowCard, Screen } from '@/ui';
+import { Button, ListRow, Notice, RowCard, Screen, StepList } from '@/ui';
 import { exportWorkbook } from '../export-workbook';
 import { createTemplateSheet } from '../export/catalog-sheets';
 import { useSheetOptions } from '../export/use-sheet-options';
@@ -24,7 +24,7 @@ export function PickFileStep({ kind, source }: { kind: ImportKind; source: Impor
     },
     {
       title: t`Confirm the import`,
-      subtitle: t`What the shop already has is skipped, so importing again doubles nothing.`,
+      subtitle: t`What the shop already has is skipped, never added twice.`,
     },
   ];
   const footer = (
@@ -40,15 +40,7 @@ export function PickFileStep({ kind, source }: { kind: ImportKind; source: Impor
   );
   return (
     <Screen title={t(KIND_LABELS[kind].importTitle)} footer={footer}>
-      <RowCard>
-        {steps.map((step, index) => (
-          <ListRow
-            key={step.title}
-            leading={<Monogram isRound size={36} name={String(index + 1)} />}
-            {...step}
-          />
-        ))}
-      </RowCard>
+      <StepList steps={steps} />
       <RowCard>
         <ListRow
           icon="file-download-outline"

@@ -1,5 +1,6 @@
 import type { ImportKind, ImportPreview } from '@books/ledger';
 import { listAllRecords } from '@books/replica/queries/pages';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState } from 'react';
 import { useShopQuery } from '@/shop';
@@ -42,15 +43,19 @@ export function PreviewStep({ scope, source, preview, saveError, onImport }: Pre
   }
 
   const tabs = [
-    { value: 'summary', label: t`Check totals` },
-    { value: 'rows', label: t`All rows` },
-    { value: 'problems', label: t`Problems ${problemCount}` },
+    { value: 'summary', label: t({ message: 'Totals', context: 'import' }) },
+    { value: 'rows', label: t({ message: 'Rows', context: 'import' }) },
+    { value: 'problems', label: t`Problems (${problemCount})` },
   ] as const;
   const footer = (
     <>
       <Notice message={source.error ?? saveError} />
       <Button
-        label={plan && pendingCount === 0 ? t`Nothing to import` : t`Import rows: ${pendingCount}`}
+        label={
+          plan && pendingCount === 0
+            ? t`Nothing to import`
+            : t`Import ${plural(pendingCount, { one: '# row', other: '# rows' })}`
+        }
         isDisabled={pendingCount === 0}
         isBusy={source.isBusy}
         onPress={confirmImport}

@@ -1,7 +1,10 @@
 import type { ImportKind } from '@books/ledger';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { View } from 'react-native';
-import { Button, Card, EmptyState, goBack, RADIUS, Screen, SPACE, useTheme } from '@/ui';
+import { StyleSheet } from 'react-native';
+import { useDiscardGuard } from '@/forms';
+import { Button, Card, confirmAction, EmptyState, goBack, Screen, SPACE } from '@/ui';
+import { ShareBar } from '../../charts/ShareBar';
 import { KIND_LABELS } from '../import-kinds';
 import type { ImportProgress } from './use-import-run';
 
@@ -17,10 +20,15 @@ export function ProgressStep({
   onStop,
 }: ProgressStepProps) {
   const { t } = useLingui();
-  const { colors } = useTheme();
   const isFinished = savedCount === rowCount;
   const title = isFinished ? t`Import finished` : t`Importing`;
-  const bar = { height: SPACE.md, borderRadius: RADIUS.full };
+  useDiscardGuard(!isFinished, () =>
+    confirmAction({
+      title: t`Pause the import?`,
+      message: t`The rows saved so far stay. Import the same file again to add the rest.`,
+      confirmLabel: t`Pause the import`,
+    }),
+  );
   return (
     <Screen
       title={t(KIND_LABELS[kind].importTitle)}
@@ -36,26 +44,23 @@ export function ProgressStep({
         <EmptyState
           icon={isFinished ? 'check' : 'tray-arrow-up'}
           title={title}
-          message={t`Rows saved: ${savedCount} of ${rowCount}`}
+          message={t`${savedCount} of ${plural(rowCount, { one: '# row', other: '# rows' })} saved`}
         >
-          <View
+          <ShareBar
             accessible
             role="progressbar"
             aria-label={title}
             aria-valuemin={0}
             aria-valuemax={rowCount}
             aria-valuenow={savedCount}
-            style={[bar, { alignSelf: 'stretch', backgroundColor: colors.mutedSoft }]}
-          >
-            <View
-              style={[
-                bar,
-                { width: `${(100 * savedCount) / rowCount}%`, backgroundColor: colors.accent },
-              ]}
-            />
-          </View>
+            value={savedCount}
+            max={rowCount}
+            style={styles.bar}
+          />
         </EmptyState>
       </Card>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ bar: { alignSelf: 'stretch', height: SPACE.md } });
