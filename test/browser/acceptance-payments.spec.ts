@@ -30,7 +30,7 @@ test('5. Credit sale: ¥300 with ¥100 paid adds ¥200 and a ledger row', async 
 
   await app.tapTab('客户');
   await app.tapButton('客户甲 ¥200.00 欠款');
-  await expect(app.getButton(/\+¥200.00 余额 ¥200.00 复合肥/)).toBeVisible();
+  await expect(app.getButton(/\+¥200.00 .*日 余额 ¥200.00 复合肥/)).toBeVisible();
 });
 
 test('6. Repayment: ¥150 against ¥200 leaves a running balance of ¥50', async ({
@@ -47,8 +47,8 @@ test('6. Repayment: ¥150 against ¥200 leaves a running balance of ¥50', async
   await app.tapButton('保存');
   await app.tapButton('完成');
 
-  await expect(app.getButton(/^还款 .* -¥150.00 余额 ¥50.00/)).toBeVisible();
-  await expect(app.getButton(/^销售单 .* \+¥200.00 余额 ¥200.00/)).toBeVisible();
+  await expect(app.getButton(/^还款 -¥150.00 .*日 余额 ¥50.00/)).toBeVisible();
+  await expect(app.getButton(/^销售单 \+¥200.00 .*日 余额 ¥200.00/)).toBeVisible();
   await app.expectFigures({ 欠款: '¥50.00' });
 });
 

@@ -23,7 +23,7 @@ test('the owner copies debts and prepayments out of a paper book', async ({ owne
   await app.tapOption('有欠款');
   await expect(app.getButton(/客户乙/)).toBeHidden();
   await app.tapButton(/客户甲/);
-  await expect(app.getButton(/期初旧账.*2024-05-01.*\+¥1,200.00/)).toBeVisible();
+  await expect(app.getButton(/期初旧账 \+¥1,200.00 2024年5月1日/)).toBeVisible();
   await expect(app.getText('已超额度 ¥1,000.00')).toBeVisible();
 });
 
@@ -67,7 +67,7 @@ test('a merge joins two ledgers, and its void parts them', async ({ owner, openA
   await app.tapButton('选择客户');
   await app.tapButton(/老甲/);
   await app.tapButton('合并');
-  await expect(app.getButton(/\+¥50.00 余额 ¥250.00 复合肥 1袋/)).toBeVisible();
+  await expect(app.getButton(/\+¥50.00 .*日 余额 ¥250.00 复合肥 1袋/)).toBeVisible();
   await app.tapOption('购买记录');
   await expect(app.getButton(/赊.*复合肥 1袋/)).toHaveCount(2);
 
@@ -89,7 +89,7 @@ test('a surcharge and a write-off move the balance, and can be corrected', async
   await app.tapButton('加收费用');
   await app.fillFields({ 金额: 20, 备注: '运费' });
   await app.tapButton('保存');
-  await expect(app.getButton(/加收费用.*运费.*\+¥20.00/)).toBeVisible();
+  await expect(app.getButton(/加收费用 \+¥20.00.*运费/)).toBeVisible();
 
   await app.tapButton('更多');
   await app.tapButton('减免欠款');

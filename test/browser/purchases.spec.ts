@@ -43,7 +43,7 @@ test('a back-dated purchase by the tonne, with freight and a lot, is partly paid
 
   const yesterday = addDays(getShopDate(Date.now(), DEFAULT_UTC_OFFSET_MINUTES), -1);
   await expect(app.getFigure('时间')).toContainText(`${yesterday} 09:00`);
-  await app.expectFigures({ 本次付款: '¥900.00', 本单欠款: '¥2,000.00' });
+  await app.expectFigures({ '本次付款 · 微信': '¥900.00', 本单欠款: '¥2,000.00' });
   await expect(app.getButton(/复合肥/)).toContainText(/20袋 × ¥142.50.*¥145.00.*A1.*2027-03-31/s);
   await app.tapButton('返回');
   await expect(app.getButton(/供应商乙/)).toContainText('¥2,900.00');
@@ -178,6 +178,31 @@ test('a buyer without viewCost enters a cost and sees no stored one', async ({
     .toContain(toFen(210));
 });
 
+test('revoking viewCost removes the costs from an open purchase', async ({
+  server,
+  owner,
+  openApp,
+}) => {
+  const { product } = await owner.seedStock();
+  const buyer = await server.createStaff(owner, {
+    purchase: true,
+    viewProfit: true,
+    viewCost: true,
+  });
+  const app = await openApp(buyer, { path: `/products/${product.id}` });
+  await expect(app.getButton(/进货单/)).toHaveCount(2);
+  await app.tapButton('进货');
+  await app.fillFields({ 数量: 3 });
+  await expect(app.getField('进价')).toHaveValue('60');
+
+  await owner.saveInputs({
+    type: 'member.save',
+    data: { userId: buyer.userId, perms: { viewCost: false } },
+  });
+
+  await expect(app.getField('进价')).toHaveValue('');
+});
+
 test('part of a purchase goes back, and the return is corrected and voided', async ({
   owner,
   openApp,
@@ -192,12 +217,12 @@ test('part of a purchase goes back, and the return is corrected and voided', asy
   await app.fillFields({ 数量: 5 });
   await app.tapButton('下一步');
   await expect(app.getFigure('复合肥').getByRole('alert')).toBeVisible();
-  await app.fillFields({ 数量: 1, 另加零头: 5 });
+  await app.fillFields({ 数量: 1, '数量（零头）': 5 });
   await settleAndSave(app, '抵货款');
   await expect(app.getButton(/供应商甲/)).toContainText('¥1,380.00');
 
   await app.tapButton('更正');
-  await app.fillFields({ 数量: 4, 另加零头: '', 退货单价: 90 });
+  await app.fillFields({ 数量: 4, '数量（零头）': '', 退货单价: 90 });
   await settleAndSave(app, '抵货款');
   await app.expectFigures({ 与成本的差额: '-¥40.00', 冲抵货款: '¥360.00' });
 
@@ -212,12 +237,12 @@ test('goods without a purchase on record go back at a typed price', async ({ own
 
   await app.tapButton('更多');
   await app.tapButton('退货给供应商');
-  await app.tapControl('checkbox', '选择商品');
+  await app.tapControl('checkbox', '按商品');
   await app.tapButton(/复合肥/);
   await expect(app.getButton(/复合肥 10袋/)).toHaveCount(2);
   await app.tapButton('没有原单，直接退货');
   await app.fillFields({ 数量: 2, 退货单价: 55 });
   await settleAndSave(app, '全额退钱');
 
-  await app.expectFigures({ 收到退款: '¥110.00', 与成本的差额: '+¥10.00' });
+  await app.expectFigures({ '收到退款 · 现金': '¥110.00', 与成本的差额: '+¥10.00' });
 });

@@ -65,5 +65,6 @@ test('a correction moves a repayment to another customer and date', async ({ own
   await app.expectFigures({ 客户: '客户乙', 实收: '¥150.00' });
   await expect(app.getFigure('时间')).toContainText('2025-03-01');
   await app.tapButton('完成');
-  await expect(app.getButton(/还款.*已更正.*余额 ¥200.00/)).toBeVisible();
+  await expect(app.getButton(/还款.*已更正/)).toBeVisible();
+  await app.expectFigures({ 欠款: '¥200.00' });
 });

@@ -70,6 +70,19 @@ test('a stock-take survives a restart and allows for a sale made meanwhile', asy
   await app.expectFigures({ 损耗金额: '¥50.00' });
 });
 
+test('a product whose count is left empty stays uncounted', async ({ owner, openApp }) => {
+  await owner.seedStock();
+  await owner.saveInputs(buildProduct({ name: '尿素' }));
+  const app = await openApp(owner, { path: '/stock-take' });
+  await expect(app.getButton(/账面/)).toHaveCount(2);
+
+  await app.tapButton('开始盘点');
+  await app.tapButton('和账面一样');
+  await app.tapButton('完成');
+
+  await expect(app.getButton(/复合肥|尿素/)).toHaveText([/账实相符/, /账面/]);
+});
+
 test('correcting one line of a long count keeps the lines that are not shown', async ({
   owner,
   openApp,

@@ -168,7 +168,7 @@ const SHEETS = [
   {
     path: '/stock-take',
     sheetName: 'count',
-    buttonNames: [/账面|Books/],
+    buttonNames: [/账面|In the books/],
     isOwnerOnly: true,
     needsRecords: true,
   },

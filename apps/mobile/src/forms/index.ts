@@ -2,6 +2,7 @@ export * from './changed-fields';
 export * from './field-schemas';
 export * from './fields';
 export * from './FormScreen';
+export * from './FormSheet';
 export * from './parse-input';
 export * from './use-archiving';
 export * from './use-async-action';

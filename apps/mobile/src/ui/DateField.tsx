@@ -59,7 +59,7 @@ export function DateField({
           ))}
           {canSetTime && (
             <Chip
-              label={t`Set the time`}
+              label={t`Hour`}
               isSelected={time !== undefined}
               onPress={() => setTime(time ? undefined : DEFAULT_TIME)}
             />

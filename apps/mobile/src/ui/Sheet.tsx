@@ -106,7 +106,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   wideSheet: { width: 520, alignSelf: 'center', borderRadius: RADIUS.lg },
   fill: { flex: 1 },
-  header: { minHeight: 60, paddingLeft: SPACE.lg + SPACE.xs, paddingRight: SPACE.xs },
+  header: {
+    minHeight: 60,
+    paddingVertical: 6,
+    paddingLeft: SPACE.lg + SPACE.xs,
+    paddingRight: SPACE.xs,
+  },
   section: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   listFooter: { paddingTop: SPACE.sm },
 }));

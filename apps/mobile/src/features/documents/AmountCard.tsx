@@ -20,7 +20,7 @@ export function AmountCard({ label, fen, document, children }: AmountCardProps) 
   return (
     <Card color="hero">
       {fen === undefined ? (
-        <HeroStat label={label} text={t`Amount hidden`} />
+        <HeroStat label={label} text={t`Hidden`} />
       ) : (
         <HeroFigure label={label} fen={fen} isStruckOut={document.status === 'void'} />
       )}

@@ -1,16 +1,15 @@
-import { getDocumentPermissions, getVoidChangeType } from '@books/ledger';
+import { getDocumentPermissions } from '@books/ledger';
 import type { DocumentCollection, DocumentHeader, Visible } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatDateTime } from '@/i18n/formats';
-import { describeRefusal } from '@/i18n/refusal-messages';
-import { useSaveChanges, useShop } from '@/shop';
-import { Button, Card, confirmAction, DetailRow, ListRow, Notice, RowCard, Screen } from '@/ui';
+import { useShop } from '@/shop';
+import { Button, Card, DetailRow, ListRow, Notice, RowCard, Screen } from '@/ui';
 import type { ScreenProps } from '@/ui';
-import { getCorrectionHref, getDocumentHref, getDocumentName } from './document-links';
+import { getDocumentHref, getDocumentName } from './document-links';
 import { useMemberName } from './use-member-name';
+import { useVoiding } from './use-voiding';
 
 interface DocumentProps {
   collection: DocumentCollection;
@@ -36,34 +35,10 @@ export function DocumentScreen({
   ...props
 }: DocumentScreenProps) {
   const { t } = useLingui();
-  const { saveChanges, error, setError } = useSaveChanges();
-  useFocusEffect(useCallback(() => setError(undefined), [setError]));
   const { replaces } = document;
-  const voidType = getVoidChangeType(collection);
+  const { hasReturns, error, correctDocument, voidDocument } = useVoiding(collection, document);
   const { canVoid, canCorrect } = getDocumentPermissions(useShop().member, collection, document);
   const isEditable = !isLocked && document.status === 'posted';
-
-  // The ledger would refuse only at the end, after a whole correction had been typed.
-  const returnsRefusal = document.returnIds?.length
-    ? describeRefusal({ code: 'document_has_returns' })
-    : undefined;
-
-  function correctDocument() {
-    setError(returnsRefusal);
-    if (!returnsRefusal) router.push(getCorrectionHref(collection, document.id));
-  }
-
-  async function voidDocument() {
-    setError(returnsRefusal);
-    if (returnsRefusal) return;
-    const isConfirmed = await confirmAction({
-      title: t`Void this document?`,
-      message: t`Stock, balances and profit go back to how they would be without it. This cannot be undone.`,
-      confirmLabel: t`Void it`,
-      isDestructive: true,
-    });
-    if (isConfirmed) await saveChanges([{ type: voidType, data: { id: document.id } }]);
-  }
 
   return (
     <Screen
@@ -73,7 +48,7 @@ export function DocumentScreen({
         error ? (
           <>
             <Notice message={error}>
-              {collection === 'purchases' && !returnsRefusal && (
+              {collection === 'purchases' && !hasReturns && (
                 <Button variant="plain" label={t`Correct it instead`} onPress={correctDocument} />
               )}
             </Notice>

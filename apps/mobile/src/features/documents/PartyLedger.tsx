@@ -1,15 +1,15 @@
-import { formatMoney, getShopDate } from '@books/ledger';
+import { formatMoney } from '@books/ledger';
 import { listLedgerRows } from '@books/replica/queries/party-ledger';
 import type { LedgerRow, PartyCollection } from '@books/replica/queries/party-ledger';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { joinDetails } from '@/i18n/formats';
-import { useShop, useShopQuery } from '@/shop';
-import { EmptyState, ListRow, Money, RecordList, Text, usePageLimit } from '@/ui';
+import { useShopQuery } from '@/shop';
+import { EmptyState, RecordList, usePageLimit } from '@/ui';
 import { getDocumentHref, getDocumentName } from './document-links';
+import { DocumentRow } from './DocumentRow';
 import { describeDocumentContents, getDocumentKindName } from './ledger-descriptions';
-import { VoidBadge } from './VoidBadge';
+import { useShortDate } from './use-short-date';
 
 interface PartyLedgerProps {
   collection: PartyCollection;
@@ -41,28 +41,20 @@ export function PartyLedger({ collection, partyId, header }: PartyLedgerProps) {
 
 function PartyLedgerRow({ row }: { row: LedgerRow }) {
   const { t } = useLingui();
-  const { collection, documentId, at, status } = row.entry;
+  const { collection, documentId, at } = row.entry;
   const { document, products } = row;
-  const date = getShopDate(at, useShop().shop.utcOffsetMinutes);
-  const isVoid = status === 'void';
+  const formatDay = useShortDate();
   const balance = formatMoney(row.balance);
-  const contents = document && describeDocumentContents(document, products);
-  const hasGoods = document !== undefined && 'lines' in document;
   return (
-    <ListRow
+    <DocumentRow
+      document={document ?? row.entry}
       title={document ? getDocumentKindName(document) : getDocumentName(collection)}
-      subtitle={joinDetails(date, !hasGoods && contents)}
-      description={hasGoods ? contents : undefined}
-      badges={<VoidBadge document={document ?? row.entry} />}
+      figure={`${row.change > 0 ? '+' : ''}${formatMoney(row.change)}`}
+      figureTone={row.change > 0 ? 'debt' : 'accent'}
+      detail={formatDay(at)}
+      outcome={t`Balance ${balance}`}
+      description={document && describeDocumentContents(document, products)}
       onPress={() => router.push(getDocumentHref(collection, documentId))}
-    >
-      <Money
-        fen={row.change}
-        isSigned
-        isStruckOut={isVoid}
-        tone={row.change > 0 ? 'debt' : 'accent'}
-      />
-      <Text variant="detail" tone="muted">{t`Balance ${balance}`}</Text>
-    </ListRow>
+    />
   );
 }

@@ -3,23 +3,23 @@ import type { Tender } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import {
   FormChipChoice,
+  FormSheet,
   FormTextField,
   useInputsListener,
-  useSingleFlight,
   useValidatedForm,
 } from '@/forms';
-import { Button, Card, Notice, Sheet } from '@/ui';
+import { Card, Notice } from '@/ui';
 import { MoneyRow } from './MoneyRow';
-import { createSettlementSchema, getSettledAmount } from './settlement';
-import type { SettlementExtent, SettlementInputs } from './settlement';
+import { createSettlementSchema, getSettledAmount, getSettlementLabels } from './settlement';
+import type { SettledCollection, SettlementExtent, SettlementInputs } from './settlement';
 import { TenderField } from './TenderField';
 import { createTender } from './tenders';
 
 const EXTENTS: SettlementExtent[] = ['full', 'part', 'none'];
 
-interface SettlementSheetProps {
+export interface SettlementSheetProps {
+  collection: SettledCollection;
   total: number;
-  labels: Record<SettlementExtent | 'title' | 'question' | 'partAmount' | 'remainder', string>;
   notice?: string | false;
   defaultValues: SettlementInputs;
   error: string | undefined;
@@ -30,8 +30,8 @@ interface SettlementSheetProps {
 
 /** The last step of a document with a supplier: how much of it was settled in money, and how. */
 export function SettlementSheet({
+  collection,
   total,
-  labels,
   notice,
   defaultValues,
   error,
@@ -40,33 +40,29 @@ export function SettlementSheet({
   onClose,
 }: SettlementSheetProps) {
   const { t } = useLingui();
+  const isRefund = collection === 'purchaseReturns';
+  const labels = getSettlementLabels(collection);
   const { control, handleSubmit, watch } = useValidatedForm(
     createSettlementSchema(total),
     defaultValues,
   );
   const inputs = watch();
   useInputsListener(inputs, onChange);
-  const submit = useSingleFlight(
-    handleSubmit(({ extent, partAmount, tender }) =>
-      onSave(getSettledAmount(extent, partAmount, total), createTender(tender)),
-    ),
+  const submit = handleSubmit(({ extent, partAmount, tender }) =>
+    onSave(getSettledAmount(extent, partAmount, total), createTender(tender)),
   );
 
   const { extent } = inputs;
   const remainder = extent
     ? total - getSettledAmount(extent, parseMoney(inputs.partAmount), total)
     : 0;
-  const footer = (
-    <>
-      <Notice message={error} />
-      <Button label={t`Save`} onPress={submit} />
-    </>
-  );
   return (
-    <Sheet title={labels.title} footer={footer} onClose={onClose}>
+    <FormSheet title={labels.title} error={error} onSave={submit} onClose={onClose}>
       <Card gap="xs">
         <MoneyRow label={t`Total`} fen={total} variant="figure" />
-        {remainder > 0 && <MoneyRow label={labels.remainder} fen={remainder} tone="debt" />}
+        {remainder > 0 && (
+          <MoneyRow label={labels.remainder} fen={remainder} tone={isRefund ? 'accent' : 'debt'} />
+        )}
       </Card>
       <Notice tone="muted" message={notice} />
       <FormChipChoice
@@ -77,14 +73,16 @@ export function SettlementSheet({
       />
       {extent === 'part' && (
         <FormTextField
-          autoFocus
+          autoFocus={inputs.partAmount === ''}
           control={control}
           name="partAmount"
           kind="money"
           label={labels.partAmount}
         />
       )}
-      {extent && extent !== 'none' && <TenderField control={control} name="tender" />}
-    </Sheet>
+      {extent && extent !== 'none' && (
+        <TenderField control={control} name="tender" isRefund={isRefund} />
+      )}
+    </FormSheet>
   );
 }

@@ -25,7 +25,8 @@ export function getDocumentName(collection: DocumentCollection): string {
 }
 
 export function getCorrectionTitle(documentName: string): string {
-  return t`Correct: ${documentName}`;
+  const name = documentName.toLowerCase();
+  return t`Correct ${name}`;
 }
 
 export function getDocumentHref(collection: DocumentCollection, documentId: string): string {

@@ -6,6 +6,7 @@ import { positiveMoneyInput } from '@/forms';
 import { getTenderChoice, tenderInput } from './tenders';
 import type { TenderChoice } from './tenders';
 
+export type SettledCollection = 'purchases' | 'purchaseReturns';
 export type SettlementExtent = 'full' | 'part' | 'none';
 
 /** How much of a document's total changed hands at once. The rest goes on the account. */
@@ -44,4 +45,27 @@ export function getSettledAmount(
   total: number,
 ): number {
   return { full: total, part: partAmount ?? 0, none: 0 }[extent];
+}
+
+export function getSettlementLabels(collection: SettledCollection) {
+  if (collection === 'purchases') {
+    return {
+      title: t`Settle the purchase`,
+      question: t`Have you paid for these goods?`,
+      full: t({ message: 'In full', context: 'paid' }),
+      part: t({ message: 'In part', context: 'paid' }),
+      none: t`Not yet`,
+      partAmount: t`Paid now`,
+      remainder: t`Put on account`,
+    };
+  }
+  return {
+    title: t`Settle the return`,
+    question: t`Did the supplier pay you back?`,
+    full: t({ message: 'In full', context: 'paid back' }),
+    part: t({ message: 'In part', context: 'paid back' }),
+    none: t`As credit`,
+    partAmount: t`Paid back now`,
+    remainder: t`Credited to you`,
+  };
 }

@@ -16,7 +16,7 @@ export function useAmountDocument(
   collection: DocumentCollection,
   replaced: AmountDocument | undefined,
 ) {
-  const { defaultDate, dateInput, getDocumentTime } = useDocumentDate(replaced);
+  const { defaultDate, dateInput, buildHeader } = useDocumentDate(replaced);
   const schema = object({
     amount: positiveMoneyInput,
     tender: tenderInput,
@@ -31,13 +31,10 @@ export function useAmountDocument(
       date: defaultDate,
       note: replaced?.note ?? '',
     },
-    buildData: ({ amount, tender, date, note }: InferType<typeof schema>, id: string) => ({
-      ...createTender(tender),
-      id,
-      amount,
-      at: getDocumentTime(date),
-      note: note || undefined,
-      replaces: replaced?.id,
+    buildData: (values: InferType<typeof schema>, id: string) => ({
+      ...buildHeader(id, values),
+      ...createTender(values.tender),
+      amount: values.amount,
     }),
     onSaved(id: string) {
       showToast(t`Saved`);

@@ -1,11 +1,11 @@
-import { formatMoney, getShopDate, getTimeRange } from '@books/ledger';
+import { formatMoney, getTimeRange } from '@books/ledger';
 import { listExpenses, sumExpensesByCategory } from '@books/replica/queries/expenses';
 import type { Expense, ExpenseCategoryTotal } from '@books/replica/queries/expenses';
 import { useLingui } from '@lingui/react/macro';
 import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { formatDayHeading, joinDetails } from '@/i18n/formats';
+import { joinDetails } from '@/i18n/formats';
 import { useShop, useShopQuery, useToday, useVisibility } from '@/shop';
 import {
   Button,
@@ -16,18 +16,20 @@ import {
   EmptyState,
   ListRow,
   Money,
+  Monogram,
   RecordList,
   Screen,
-  Section,
-  Stat,
   usePageLimit,
 } from '@/ui';
 import { getDocumentHref } from '../documents/document-links';
 import { getTenderName } from '../documents/tenders';
+import { useShortDate } from '../documents/use-short-date';
 import { VoidBadge } from '../documents/VoidBadge';
 import { PeriodPicker } from '../periods/PeriodPicker';
 import { getCalendarPeriod } from '../periods/periods';
+import { HeroFigure } from '../reports/HeroFigure';
 import { ProfitToggle } from '../settings/ProfitToggle';
+import { getCategoryIcon } from './expense-categories';
 
 export function ExpensesScreen() {
   const { t } = useLingui();
@@ -57,8 +59,6 @@ export function ExpensesScreen() {
       <RecordList
         items={useShopQuery(listExpenses, { range, category, limit })}
         getKey={({ id }) => id}
-        getGroup={({ at }) => getShopDate(at, utcOffsetMinutes)}
-        renderGroupHeader={(date) => <Section title={formatDayHeading(date, today)} />}
         renderItem={(expense) => <ExpenseRow expense={expense} />}
         header={
           totals && (
@@ -91,13 +91,12 @@ interface ExpenseSummaryProps {
 function ExpenseSummary({ totals, selectedCategory, onSelect }: ExpenseSummaryProps) {
   const { t } = useLingui();
   const { isProfitVisible } = useVisibility();
+  if (totals.length === 0) return null;
   return (
     <Column gap="xs">
       {isProfitVisible && (
         <Card color="hero">
-          <Stat label={t`Total expenses`} tone="onHeroMuted">
-            <Money fen={sumBy(totals, ({ total }) => total)} variant="figure" tone="onHero" />
-          </Stat>
+          <HeroFigure label={t`Total expenses`} fen={sumBy(totals, ({ total }) => total)} />
         </Card>
       )}
       <ChipScroller>
@@ -116,11 +115,13 @@ function ExpenseSummary({ totals, selectedCategory, onSelect }: ExpenseSummaryPr
 
 function ExpenseRow({ expense }: { expense: Expense }) {
   const { isProfitVisible } = useVisibility();
-  const { id, category, amount, note, status } = expense;
+  const formatDay = useShortDate();
+  const { id, at, category, amount, note, status } = expense;
   return (
     <ListRow
       title={category}
-      subtitle={joinDetails(getTenderName(expense), note)}
+      subtitle={joinDetails(formatDay(at), note || getTenderName(expense))}
+      leading={<Monogram icon={getCategoryIcon(category)} />}
       badges={<VoidBadge document={expense} />}
       onPress={() => router.push(getDocumentHref('expenses', id))}
     >

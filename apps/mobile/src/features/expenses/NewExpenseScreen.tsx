@@ -1,14 +1,15 @@
-import { listExpenseCategories } from '@books/replica/queries/expenses';
 import type { Expense } from '@books/replica/queries/expenses';
 import { useLingui } from '@lingui/react/macro';
-import { union } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
-import { createRequiredTextInput, FormScreen, FormTextField, useChangeForm } from '@/forms';
-import { useRecord, useShopQuery } from '@/shop';
-import { Card, ChipChoice, Column } from '@/ui';
+import { createRequiredTextInput, FormScreen, useChangeForm } from '@/forms';
+import { useRecord } from '@/shop';
+import { Card } from '@/ui';
+import { AmountField } from '../documents/AmountField';
+import { getCorrectionTitle } from '../documents/document-links';
 import { DocumentFields } from '../documents/DocumentFields';
 import { TenderField } from '../documents/TenderField';
 import { useAmountDocument } from '../documents/use-amount-document';
+import { ExpenseCategoryField } from './ExpenseCategoryField';
 
 export function NewExpenseScreen() {
   const result = useRecord('expenses', useLocalSearchParams<{ replaces?: string }>().replaces);
@@ -27,44 +28,15 @@ function ExpenseForm({ replaced }: { replaced?: Expense }) {
     onSaved,
   });
   const { control } = form;
-  const presets = [
-    t`Rent`,
-    t`Wages`,
-    t`Utilities`,
-    t`Loading labour`,
-    t`Fuel`,
-    t`Meals`,
-    t`Repairs`,
-    t`Sundries`,
-  ];
-  const categories = union(presets, useShopQuery(listExpenseCategories) ?? []);
+
   return (
-    <FormScreen title={replaced ? t`Correct expense` : t`Record an expense`} form={form}>
+    <FormScreen
+      title={replaced ? getCorrectionTitle(t`Expense`) : t`Record an expense`}
+      form={form}
+    >
       <Card>
-        <FormTextField
-          isProminent
-          autoFocus={!replaced}
-          control={control}
-          name="amount"
-          kind="money"
-          label={t`Amount`}
-        />
-        <Column gap="xs">
-          <FormTextField
-            control={control}
-            name="category"
-            label={t`Spent on`}
-            placeholder={t`Pick one below, or type it`}
-          />
-          <ChipChoice
-            label={t`Spent on`}
-            options={categories.map((category) => ({ value: category, label: category }))}
-            value={form.watch('category')}
-            onChange={(category) =>
-              form.setValue('category', category, { shouldDirty: true, shouldValidate: true })
-            }
-          />
-        </Column>
+        <AmountField autoFocus={!replaced} control={control} name="amount" />
+        <ExpenseCategoryField control={control} name="category" />
         <TenderField control={control} name="tender" />
       </Card>
       <DocumentFields control={control} collection="expenses" />

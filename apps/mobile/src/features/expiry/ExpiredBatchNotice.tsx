@@ -1,11 +1,11 @@
 import { isBatchExpired, listDrawnBatches } from '@books/ledger';
 import { listOpenBatches } from '@books/replica/queries/products';
-import type { Product } from '@books/replica/queries/products';
+import type { OpenBatch, Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { useShop, useShopQuery, useToday } from '@/shop';
+import { useShopQuery, useToday } from '@/shop';
 import { Button, Notice, Row, RowCard, Sheet } from '@/ui';
-import { BatchRow, getBatchName } from '../stock/BatchRow';
+import { BatchRow, useBatchName } from '../stock/BatchRow';
 import { useWriteOff } from './use-write-off';
 
 interface ExpiredBatchNoticeProps {
@@ -25,10 +25,9 @@ export function ExpiredBatchNotice({
   onPickBatch,
 }: ExpiredBatchNoticeProps) {
   const { t } = useLingui();
-  const { shop } = useShop();
+  const getBatchName = useBatchName();
   const today = useToday();
   const { writeOffBatch, canWriteOff, error } = useWriteOff();
-  const [isPicking, setIsPicking] = useState(false);
   const batches = (useShopQuery(listOpenBatches, product.id) ?? []).filter(
     (batch) => batch.productId === product.id && !batch.placeholder,
   );
@@ -40,17 +39,12 @@ export function ExpiredBatchNotice({
   );
   const { name } = product;
 
-  function pickBatch(pickedId: string) {
-    setIsPicking(false);
-    onPickBatch(pickedId);
-  }
-
   if (!expiredBatch) {
     const pickedBatch = batches.find((batch) => batch.id === batchId);
     if (!pickedBatch) return null;
-    const batchName = getBatchName(pickedBatch, shop);
+    const batchName = getBatchName(pickedBatch);
     return (
-      <Notice tone="muted" message={t`${name} is taken from: ${batchName}`}>
+      <Notice tone="muted" message={t`${name} comes from the batch that you chose (${batchName})`}>
         <Button
           variant="plain"
           label={t`Take the oldest instead`}
@@ -66,12 +60,7 @@ export function ExpiredBatchNotice({
       <Notice message={error} />
       <Row gap="sm" wrap>
         {alternatives.length > 0 && (
-          <Button
-            fill
-            variant="plain"
-            label={t`Take another lot`}
-            onPress={() => setIsPicking(true)}
-          />
+          <BatchPickerButton batches={alternatives} product={product} onPick={onPickBatch} />
         )}
         {canWriteOff && (
           <Button
@@ -82,20 +71,42 @@ export function ExpiredBatchNotice({
           />
         )}
       </Row>
+    </Notice>
+  );
+}
+
+interface BatchPickerButtonProps {
+  batches: OpenBatch[];
+  product: Product;
+  onPick: (batchId: string) => void;
+}
+
+function BatchPickerButton({ batches, product, onPick }: BatchPickerButtonProps) {
+  const { t } = useLingui();
+  const [isPicking, setIsPicking] = useState(false);
+
+  function pickBatch({ id }: OpenBatch) {
+    setIsPicking(false);
+    onPick(id);
+  }
+
+  return (
+    <>
+      <Button fill variant="plain" label={t`Take another lot`} onPress={() => setIsPicking(true)} />
       {isPicking && (
         <Sheet title={t`Take another lot`} onClose={() => setIsPicking(false)}>
           <RowCard>
-            {alternatives.map((batch) => (
+            {batches.map((batch) => (
               <BatchRow
                 key={batch.id}
                 batch={batch}
                 product={product}
-                onPress={() => pickBatch(batch.id)}
+                onPress={() => pickBatch(batch)}
               />
             ))}
           </RowCard>
         </Sheet>
       )}
-    </Notice>
+    </>
   );
 }

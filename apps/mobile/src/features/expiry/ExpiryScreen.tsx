@@ -4,13 +4,12 @@ import type { ExpiringBatch } from '@books/replica/queries/expiry';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { formatStock } from '@/i18n/formats';
+import { formatStock, joinDetails } from '@/i18n/formats';
 import { useShopQuery, useToday } from '@/shop';
 import {
   Button,
   createStylesHook,
   EmptyState,
-  ListRow,
   Notice,
   RecordList,
   Row,
@@ -18,8 +17,10 @@ import {
   Section,
   SPACE,
   Text,
+  Touchable,
   usePageLimit,
 } from '@/ui';
+import { describeLot } from '../stock/describe-lot';
 import { ExpiryBadge } from './ExpiryBadge';
 import { useWriteOff } from './use-write-off';
 
@@ -43,7 +44,7 @@ export function ExpiryScreen() {
             {canWriteOff && (
               <Button
                 variant={batch.isExpired ? 'danger' : 'secondary'}
-                label={t`Stock loss`}
+                label={t({ message: 'Write off', context: 'stock' })}
                 onPress={() => writeOffBatch(batch.product, batch)}
               />
             )}
@@ -63,32 +64,27 @@ export function ExpiryScreen() {
 }
 
 function ExpiringBatchRow({ batch, children }: { batch: ExpiringBatch; children: ReactNode }) {
-  const { t } = useLingui();
   const styles = useStyles();
   const { product, lot, expiresOn } = batch;
   return (
-    <>
-      <ListRow
-        title={product.name}
-        subtitle={product.spec}
-        description={lot && t`Lot ${lot}`}
-        onPress={() => router.push(`/products/${product.id}`)}
-      >
-        <Text variant="strong">{formatStock(batch.qtyLeft, product)}</Text>
-        <ExpiryBadge expiresOn={expiresOn} />
-      </ListRow>
-      <Row style={styles.actions}>
-        <Text fill>{t`Good until ${expiresOn}`}</Text>
-        {children}
-      </Row>
-    </>
+    <Row style={styles.row}>
+      <Touchable style={styles.details} onPress={() => router.push(`/products/${product.id}`)}>
+        <Row gap="none" wrap style={styles.heading}>
+          <Text variant="strong">{product.name}</Text>
+          <ExpiryBadge expiresOn={expiresOn} />
+        </Row>
+        <Text>{joinDetails(formatStock(batch.qtyLeft, product), product.spec)}</Text>
+        <Text variant="detail" tone="muted">
+          {describeLot({ lot, expiresOn })}
+        </Text>
+      </Touchable>
+      {children}
+    </Row>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  actions: {
-    paddingHorizontal: SPACE.lg,
-    paddingBottom: SPACE.md,
-    backgroundColor: colors.surface,
-  },
+  row: { paddingHorizontal: SPACE.lg, backgroundColor: colors.surface },
+  heading: { columnGap: SPACE.sm },
+  details: { flex: 1, gap: 2, paddingVertical: SPACE.md },
 }));

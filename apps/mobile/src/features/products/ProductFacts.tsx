@@ -13,11 +13,11 @@ export function ProductFacts({ product }: { product: Product }) {
     { label: t`Units per pack`, value: product.perPack > 1 && formatPackSize(product) },
     { label: t`Barcode`, value: product.barcode },
     {
-      label: t`Warn when stock is down to`,
+      label: t`Low-stock level`,
       value: product.lowStock > 0 && formatStock(product.lowStock, product),
     },
     {
-      label: t`Kind, for the legal ledgers`,
+      label: t`Legal class`,
       value: product.kind !== 'other' && getKindName(product.kind),
     },
     ...listKindDetails(product.kind).map(({ name, label }) => ({ label, value: product[name] })),

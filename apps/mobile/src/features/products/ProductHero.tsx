@@ -3,20 +3,20 @@ import type { SaleUnit } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { listActivePromotions } from '@books/replica/queries/promotions';
 import { useLingui } from '@lingui/react/macro';
-import { formatStock, getUnitName } from '@/i18n/formats';
-import { useShopQuery, useToday, useVisibility } from '@/shop';
+import { formatStock, getUnitName, joinDetails } from '@/i18n/formats';
+import { useShopQuery, useToday } from '@/shop';
 import { Badge, Card, Money, Row, Stat, Text } from '@/ui';
 
 export function ProductHero({ product }: { product: Product }) {
   const { t } = useLingui();
-  const { isCostVisible } = useVisibility();
+  const details = joinDetails(product.spec, product.category);
   return (
     <Card color="hero">
-      {product.spec ? (
+      {details !== '' && (
         <Text variant="strong" tone="onHero">
-          {product.spec}
+          {details}
         </Text>
-      ) : null}
+      )}
       <Row align="flex-start">
         <Stat label={t`Stock`} tone="onHeroMuted">
           <Text variant="display" tone="onHero">
@@ -29,11 +29,6 @@ export function ProductHero({ product }: { product: Product }) {
         <PriceStat product={product} unit="pack" label={t`Pack price`} />
         {product.looseAllowed && (
           <PriceStat product={product} unit="loose" label={t`Loose price`} />
-        )}
-        {isCostVisible && product.stockValue !== undefined && (
-          <Stat label={t`Stock value`} tone="onHeroMuted">
-            <Money fen={product.stockValue} variant="heading" tone="onHero" />
-          </Stat>
         )}
       </Row>
     </Card>

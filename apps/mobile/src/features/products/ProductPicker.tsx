@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useShop } from '@/shop';
 import { Button } from '@/ui';
-import { ScanButton } from '../scanner/ScanButton';
 import { useProductScan } from '../scanner/use-product-scan';
 import { ProductSearchSheet } from './ProductSearchSheet';
 import type { ProductPickerProps } from './ProductSearchSheet';
@@ -26,7 +25,7 @@ export function ProductPicker({ onPick, onClose }: ProductPickerProps) {
     <ProductSearchSheet
       onPick={onPick}
       onClose={onClose}
-      searchAccessory={<ScanButton onScan={handleScan} />}
+      onScan={handleScan}
       renderFooter={(search) =>
         canMakeChange('product.save') && (
           <Button

@@ -4,6 +4,7 @@ import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { formatStock } from '@/i18n/formats';
 import { Badge, Column, createStylesHook, Money, Row, SPACE, Text, Touchable } from '@/ui';
+import { ProductIcon } from './ProductIcon';
 
 interface ProductRowProps {
   product: Product;
@@ -35,42 +36,48 @@ export function ProductRow({
   );
   return (
     <Touchable style={styles.row} onPress={onPress}>
-      <Row gap="none" wrap style={styles.heading}>
-        <Text variant="strong">{product.name}</Text>
-        {product.spec ? (
-          <Text variant="detail" tone="muted">
-            {product.spec}
-          </Text>
-        ) : null}
-        {badges}
-      </Row>
-      <Row align="flex-start">
-        <Text fill tone={isLowStock(product) ? 'debt' : 'text'}>{t`Stock ${stock}`}</Text>
-        <Column gap="none" align="flex-end">
-          <Text variant="detail" tone="muted" align="right">
-            <Money
-              fen={packOffer.price}
-              variant="heading"
-              tone={packOffer.promotionId ? 'accent' : 'text'}
-            />
-            /{product.packUnit}
-          </Text>
-          {product.looseAllowed && (
-            <Text variant="detail" tone="muted">
-              {formatMoney(looseOffer.price)}/{product.looseUnit}
+      <ProductIcon kind={product.kind} />
+      <Column gap="none" fill>
+        <Row gap="none" wrap style={styles.heading}>
+          <Text variant="strong">{product.name}</Text>
+          {badges}
+        </Row>
+        <Row gap="xs">
+          <Column gap="none" fill>
+            {product.spec !== '' && (
+              <Text variant="detail" tone="muted">
+                {product.spec}
+              </Text>
+            )}
+            <Text tone={isLowStock(product) ? 'debt' : 'text'}>{t`Stock ${stock}`}</Text>
+          </Column>
+          <Column gap="none" align="flex-end">
+            <Text variant="detail" tone="muted" align="right">
+              <Money
+                fen={packOffer.price}
+                variant="heading"
+                tone={packOffer.promotionId ? 'accent' : 'text'}
+              />
+              /{product.packUnit}
             </Text>
-          )}
-        </Column>
-      </Row>
+            {product.looseAllowed && (
+              <Text variant="detail" tone="muted">
+                {formatMoney(looseOffer.price)}/{product.looseUnit}
+              </Text>
+            )}
+          </Column>
+        </Row>
+      </Column>
     </Touchable>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: {
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
     backgroundColor: colors.surface,
   },
   heading: { columnGap: SPACE.sm },

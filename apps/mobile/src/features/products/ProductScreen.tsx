@@ -6,8 +6,20 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { formatStock } from '@/i18n/formats';
 import { useRecord, useShop, useShopQuery, useVisibility } from '@/shop';
-import { Card, DetailRow, IconButton, ListRow, Money, RowCard, Screen, Section } from '@/ui';
+import {
+  Card,
+  Column,
+  DetailRow,
+  IconButton,
+  ListRow,
+  Money,
+  RowCard,
+  Screen,
+  Section,
+} from '@/ui';
+import { MoneyRow } from '../documents/MoneyRow';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { ProfitToggle } from '../settings/ProfitToggle';
 import { BatchRow } from '../stock/BatchRow';
 import { MovementRow } from '../stock/MovementRow';
 import { ArchivedNotice, ProductActions, StockButtons } from './ProductActions';
@@ -28,13 +40,16 @@ export function ProductScreen() {
     <Screen
       title={product.name}
       headerActions={
-        canEdit && (
-          <IconButton
-            icon="pencil-outline"
-            label={t`Edit product`}
-            onPress={() => router.push(`/products/edit?id=${product.id}`)}
-          />
-        )
+        <>
+          <ProfitToggle />
+          {canEdit && (
+            <IconButton
+              icon="pencil-outline"
+              label={t`Edit product`}
+              onPress={() => router.push(`/products/edit?id=${product.id}`)}
+            />
+          )}
+        </>
       }
       footer={canMoveStock && <StockButtons product={product} />}
     >
@@ -67,6 +82,11 @@ function OpenBatches({ product }: { product: Product }) {
         {batches?.map((batch) => (
           <BatchRow key={batch.id} batch={batch} product={product} isCostVisible={isCostVisible} />
         ))}
+        {isCostVisible && Boolean(batches?.length) && product.stockValue !== undefined && (
+          <Column padding="lg">
+            <MoneyRow label={t`Stock value`} fen={product.stockValue} />
+          </Column>
+        )}
       </RowCard>
     </Section>
   );
@@ -82,9 +102,7 @@ function SalesToDate({ product }: { product: Product }) {
     <Section title={t`Sales to date`}>
       <Card>
         <DetailRow label={t`Quantity sold`}>{formatStock(qty, product)}</DetailRow>
-        <DetailRow label={t`Sold for`}>
-          <Money fen={amount} />
-        </DetailRow>
+        <MoneyRow label={t`Sold for`} fen={amount} />
         {isProfitVisible && (
           <DetailRow label={product.stock < 0 ? t`Profit to date (estimate)` : t`Profit to date`}>
             {profit === null ? (

@@ -4,9 +4,10 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useShopSearch } from '@/shop';
-import { SearchField, Sheet, usePageLimit } from '@/ui';
+import { Sheet, usePageLimit } from '@/ui';
 import { NoProducts } from './NoProducts';
 import { ProductList } from './ProductList';
+import { ProductSearchField } from './ProductSearchField';
 
 export interface ProductPickerProps {
   onPick: (product: Product) => void;
@@ -14,7 +15,7 @@ export interface ProductPickerProps {
 }
 
 interface ProductSearchSheetProps extends ProductPickerProps {
-  searchAccessory?: ReactNode;
+  onScan?: (code: string) => unknown;
   renderFooter?: (search: string) => ReactNode;
   /** Sheets that open over this one. */
   children?: ReactNode;
@@ -22,7 +23,7 @@ interface ProductSearchSheetProps extends ProductPickerProps {
 
 /** Chooses a product by search alone. ProductPicker adds scanning and adding to it. */
 export function ProductSearchSheet({
-  searchAccessory,
+  onScan,
   renderFooter,
   onPick,
   onClose,
@@ -37,14 +38,7 @@ export function ProductSearchSheet({
       isList
       title={t`Choose a product`}
       onClose={onClose}
-      toolbar={
-        <SearchField
-          label={t`Name, initials or barcode`}
-          value={search}
-          onChangeText={setSearch}
-          accessory={searchAccessory}
-        />
-      }
+      toolbar={<ProductSearchField value={search} onChangeText={setSearch} onScan={onScan} />}
       footer={renderFooter?.(search)}
     >
       <ProductList

@@ -1,18 +1,18 @@
-import { listCategories, listProducts } from '@books/replica/queries/products';
+import { listProducts } from '@books/replica/queries/products';
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
-import { union } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useShop, useShopQuery, useShopSearch } from '@/shop';
-import { Button, Chip, ChipScroller, Screen, SearchField, usePageLimit } from '@/ui';
-import { ScanButton } from '../scanner/ScanButton';
+import { useShop, useShopSearch } from '@/shop';
+import { Button, EmptyState, Screen, usePageLimit } from '@/ui';
 import { useProductScan } from '../scanner/use-product-scan';
+import { ProfitToggle } from '../settings/ProfitToggle';
 import { NoProducts } from './NoProducts';
+import { ProductFilterChips } from './ProductFilterChips';
+import type { StatusFilter } from './ProductFilterChips';
 import { ProductList } from './ProductList';
-import { StockOverviewCard, useStockOverview } from './StockOverviewCard';
-
-type StatusFilter = 'lowStock' | 'archived';
+import { ProductSearchField } from './ProductSearchField';
+import { StockOverviewCard } from './StockOverviewCard';
 
 function openProduct(product: Product): void {
   router.push(`/products/${product.id}`);
@@ -37,13 +37,8 @@ export function ProductsScreen() {
 
   const toolbar = (
     <>
-      <SearchField
-        label={t`Name, initials or barcode`}
-        value={search}
-        onChangeText={setSearch}
-        accessory={<ScanButton onScan={handleScan} />}
-      />
-      <FilterChips filter={filter} category={category} onPickCategory={setCategory} />
+      <ProductSearchField value={search} onChangeText={setSearch} onScan={handleScan} />
+      <ProductFilterChips filter={filter} category={category} onPickCategory={setCategory} />
     </>
   );
   return (
@@ -52,16 +47,7 @@ export function ProductsScreen() {
       isList
       title={t`Products`}
       toolbar={toolbar}
-      headerActions={
-        canMakeChange('adjustment.post') && (
-          <Button
-            variant="plain"
-            icon="clipboard-check-outline"
-            label={t`Stock-take`}
-            onPress={() => router.push('/stock-take')}
-          />
-        )
-      }
+      headerActions={<HeaderActions />}
       footer={
         canMakeChange('product.save') && (
           <Button
@@ -76,7 +62,9 @@ export function ProductsScreen() {
         products={products}
         isSearching={isSearching}
         header={isFiltered ? undefined : <StockOverviewCard />}
-        empty={<NoProducts isFiltered={isFiltered} />}
+        empty={
+          <EmptyList isFiltered={isFiltered} isLowStockOnly={filter === 'lowStock' && !search} />
+        }
         onPress={openProduct}
         onEndReached={onEndReached}
       />
@@ -85,48 +73,49 @@ export function ProductsScreen() {
   );
 }
 
-interface FilterChipsProps {
-  filter: StatusFilter | undefined;
-  category: string | undefined;
-  onPickCategory: (category: string | undefined) => void;
+function HeaderActions() {
+  const { t } = useLingui();
+  const canCount = useShop().canMakeChange('adjustment.post');
+  return (
+    <>
+      {canCount && (
+        <Button
+          variant="plain"
+          icon="clipboard-check-outline"
+          label={t`Stock-take`}
+          onPress={() => router.push('/stock-take')}
+        />
+      )}
+      <ProfitToggle />
+    </>
+  );
 }
 
-function FilterChips({ filter, category, onPickCategory }: FilterChipsProps) {
+function EmptyList({
+  isFiltered,
+  isLowStockOnly,
+}: {
+  isFiltered: boolean;
+  isLowStockOnly: boolean;
+}) {
   const { t } = useLingui();
-  const { lowStockCount = 0, archivedCount = 0 } = useStockOverview() ?? {};
-  const categories = union(useShopQuery(listCategories) ?? [], category ? [category] : []);
-
-  function getStatusProps(status: StatusFilter) {
-    const isSelected = filter === status;
-    return {
-      isSelected,
-      onPress: () => router.setParams({ filter: isSelected ? undefined : status }),
-    };
-  }
-
-  function clearFilters() {
-    router.setParams({ filter: undefined });
-    onPickCategory(undefined);
-  }
-
-  return (
-    <ChipScroller>
-      <Chip label={t`All`} isSelected={!filter && !category} onPress={clearFilters} />
-      <Chip
-        label={lowStockCount > 0 ? t`Low stock ${lowStockCount}` : t`Low stock`}
-        {...getStatusProps('lowStock')}
+  if (isLowStockOnly) {
+    return (
+      <EmptyState
+        icon="check-circle-outline"
+        title={t`Nothing is running low`}
+        message={t`Set a low-stock level on a product, and it appears here when its stock is down to that.`}
       />
-      {categories.map((name) => (
-        <Chip
-          key={name}
-          label={name}
-          isSelected={name === category}
-          onPress={() => onPickCategory(name === category ? undefined : name)}
-        />
-      ))}
-      {(archivedCount > 0 || filter === 'archived') && (
-        <Chip label={t`Archived`} {...getStatusProps('archived')} />
-      )}
-    </ChipScroller>
+    );
+  }
+  return (
+    <NoProducts isFiltered={isFiltered}>
+      <Button
+        variant="plain"
+        icon="table-arrow-down"
+        label={t`Import from a spreadsheet`}
+        onPress={() => router.push('/spreadsheets/products')}
+      />
+    </NoProducts>
   );
 }

@@ -5,14 +5,14 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { confirmDiscard, useSingleFlight, useValidatedForm } from '@/forms';
+import { FormSheet, useValidatedForm } from '@/forms';
 import { createId } from '@/platform/create-id';
 import { useSaveChanges, useShop } from '@/shop';
-import { Button, Card, Notice, Sheet } from '@/ui';
+import { Card } from '@/ui';
 import { KindFields } from './form/KindFields';
 import { NameFields } from './form/NameFields';
-import { PackSizeFields, PriceFields } from './form/UnitFields';
 import { buildProductChanges, getProductInputs, productSchema } from './form/product-form';
+import { PackSizeFields, PriceFields } from './form/UnitFields';
 
 interface QuickAddProductSheetProps {
   /** What the user searched for. */
@@ -38,28 +38,21 @@ export function QuickAddProductSheet({
   const { saveChanges, error } = useSaveChanges();
   const [productId] = useState(createId);
   const form = useValidatedForm(productSchema, getProductInputs({ name, ...label }));
-  const { isDirty } = form.formState;
 
-  const saveProduct = useSingleFlight(
-    form.handleSubmit(async (values) => {
-      if (!(await saveChanges(buildProductChanges(productId, values)))) return;
-      const product = await findRecord(database, 'products', productId);
-      if (product) onAdded(product);
-    }),
-  );
+  const saveProduct = form.handleSubmit(async (values) => {
+    if (!(await saveChanges(buildProductChanges(productId, values)))) return;
+    const product = await findRecord(database, 'products', productId);
+    if (product) onAdded(product);
+  });
 
-  async function closeSheet() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
-  const footer = (
-    <>
-      <Notice message={error} />
-      <Button label={t`Save`} onPress={saveProduct} />
-    </>
-  );
   return (
-    <Sheet title={t`Add product`} footer={footer} onClose={closeSheet}>
+    <FormSheet
+      title={t`Add product`}
+      isDirty={form.formState.isDirty}
+      error={error}
+      onSave={saveProduct}
+      onClose={onClose}
+    >
       {children}
       <FormProvider {...form}>
         <Card>
@@ -73,6 +66,6 @@ export function QuickAddProductSheet({
           <KindFields />
         </Card>
       </FormProvider>
-    </Sheet>
+    </FormSheet>
   );
 }

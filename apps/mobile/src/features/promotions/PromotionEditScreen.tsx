@@ -8,9 +8,9 @@ import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { FormDateField, FormScreen, FormSwitchRow, FormTextField, useChangeForm } from '@/forms';
 import { useRecord, useShop, useShopQuery } from '@/shop';
-import { Button, Card, Section, showToast } from '@/ui';
+import { Card, Section, showToast } from '@/ui';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { ProductPicker } from '../products/ProductPicker';
+import { ProductPickerButton } from '../products/ProductPickerButton';
 import { buildPromotionChange, getPromotionInputs, promotionSchema } from './promotion-form';
 import { PromotionItemCard } from './PromotionItemCard';
 
@@ -25,7 +25,6 @@ function PromotionForm({ promotion }: { promotion: Promotion | undefined }) {
   const { t } = useLingui();
   const { getToday } = useShop();
   const [original] = useState(promotion);
-  const [isPicking, setIsPicking] = useState(false);
   const form = useChangeForm({
     schema: promotionSchema,
     defaultValues: getPromotionInputs(original, getToday()),
@@ -47,7 +46,6 @@ function PromotionForm({ promotion }: { promotion: Promotion | undefined }) {
   ];
 
   function addProduct({ id: productId, name }: Product) {
-    setIsPicking(false);
     if (productIds.includes(productId)) showToast(t`${name} is already in this promotion`);
     else append({ productId, packPrice: '', loosePrice: '' });
   }
@@ -81,16 +79,8 @@ function PromotionForm({ promotion }: { promotion: Promotion | undefined }) {
             )
           );
         })}
-        {items.length < LIMITS.itemsPerPromotion && (
-          <Button
-            variant="secondary"
-            icon="plus"
-            label={t`Choose a product`}
-            onPress={() => setIsPicking(true)}
-          />
-        )}
+        {items.length < LIMITS.itemsPerPromotion && <ProductPickerButton onPick={addProduct} />}
       </Section>
-      {isPicking && <ProductPicker onPick={addProduct} onClose={() => setIsPicking(false)} />}
     </FormScreen>
   );
 }

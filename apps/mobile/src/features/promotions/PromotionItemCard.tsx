@@ -11,9 +11,10 @@ import { useLingui } from '@lingui/react/macro';
 import { useWatch } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
 import { FormTextField } from '@/forms';
-import { getUnitName, joinDetails } from '@/i18n/formats';
+import { getUnitName } from '@/i18n/formats';
 import { useVisibility } from '@/shop';
-import { Card, IconButton, Row, Text } from '@/ui';
+import { Row } from '@/ui';
+import { ProductLineCard } from '../products/ProductLineCard';
 import type { PromotionInputs, PromotionValues } from './promotion-form';
 
 interface ItemProps {
@@ -23,21 +24,14 @@ interface ItemProps {
 }
 
 export function PromotionItemCard({ onRemove, ...item }: ItemProps & { onRemove: () => void }) {
-  const { t } = useLingui();
   const { name, spec, looseAllowed } = item.product;
   return (
-    <Card role="group" aria-label={name} gap="xs">
-      <Row>
-        <Text variant="strong" fill>
-          {joinDetails(name, spec)}
-        </Text>
-        <IconButton icon="close" tone="muted" label={t`Remove`} onPress={onRemove} />
-      </Row>
+    <ProductLineCard name={name} details={spec} onRemove={onRemove}>
       <Row align="flex-start">
         <OfferPriceField {...item} unit="pack" />
         {looseAllowed && <OfferPriceField {...item} unit="loose" />}
       </Row>
-    </Card>
+    </ProductLineCard>
   );
 }
 

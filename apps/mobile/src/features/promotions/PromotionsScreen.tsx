@@ -1,25 +1,9 @@
-import { isPromotionRunning } from '@books/ledger';
 import { listPromotions } from '@books/replica/queries/promotions';
-import type { Promotion } from '@books/replica/queries/promotions';
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useSaveChanges, useShopQuery, useToday } from '@/shop';
-import {
-  Badge,
-  Button,
-  Card,
-  Column,
-  Divider,
-  EmptyState,
-  ListRow,
-  Notice,
-  RecordList,
-  Screen,
-  SPACE,
-  SwitchRow,
-  usePageLimit,
-} from '@/ui';
+import { Button, EmptyState, Notice, RecordList, Screen, usePageLimit } from '@/ui';
+import { PromotionCard } from './PromotionCard';
 
 export function PromotionsScreen() {
   const { t } = useLingui();
@@ -56,51 +40,11 @@ export function PromotionsScreen() {
           <EmptyState
             icon="tag-outline"
             title={t`No promotions yet`}
-            message={t`Choose the dates, products and prices, and bills use them by themselves.`}
+            message={t`Choose the dates, products and prices, and bills use them automatically.`}
           />
         }
         onEndReached={onEndReached}
       />
     </Screen>
   );
-}
-
-interface PromotionProps {
-  promotion: Promotion;
-  today: string;
-}
-
-function PromotionCard({
-  promotion,
-  today,
-  onToggle,
-}: PromotionProps & { onToggle: (active: boolean) => unknown }) {
-  const { t } = useLingui();
-  const { id, name, start, end, items, active } = promotion;
-  const productCount = items.length;
-  return (
-    <Card role="group" aria-label={name} padding="none" gap="none">
-      <ListRow
-        title={name}
-        subtitle={`${start} – ${end}\n${plural(productCount, { one: '# product', other: '# products' })}`}
-        badges={<StateBadge promotion={promotion} today={today} />}
-        onPress={() => router.push(`/promotions/edit?id=${id}`)}
-      />
-      {end >= today && (
-        <>
-          <Divider />
-          <Column style={{ paddingHorizontal: SPACE.lg }}>
-            <SwitchRow label={t`Switched on`} value={active} onChange={onToggle} />
-          </Column>
-        </>
-      )}
-    </Card>
-  );
-}
-
-function StateBadge({ promotion, today }: PromotionProps) {
-  const { t } = useLingui();
-  if (isPromotionRunning(promotion, today)) return <Badge label={t`Running`} />;
-  if (promotion.end < today) return <Badge tone="muted" label={t`Ended`} />;
-  return <Badge tone="muted" label={promotion.active ? t`Not started` : t`Paused`} />;
 }

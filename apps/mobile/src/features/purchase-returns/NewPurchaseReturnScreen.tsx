@@ -1,6 +1,7 @@
 import type { Tender } from '@books/ledger';
 import type { ShopDatabase } from '@books/replica';
 import { getPurchaseView } from '@books/replica/queries/purchases';
+import type { PurchaseView } from '@books/replica/queries/purchases';
 import { findRecord } from '@books/replica/queries/records';
 import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
 import { useLingui } from '@lingui/react/macro';
@@ -10,14 +11,14 @@ import { useState } from 'react';
 import { useDiscardGuard, useValidatedForm } from '@/forms';
 import { createId } from '@/platform/create-id';
 import { useSaveChanges, useShopQueryResult } from '@/shop';
-import { ListRow, RowCard, Screen } from '@/ui';
+import { ListRow, Monogram, RowCard } from '@/ui';
 import { DocumentFields } from '../documents/DocumentFields';
+import { SettledFormScreen } from '../documents/SettledFormScreen';
 import { createSettlementInputs } from '../documents/settlement';
-import { SettlementSheet } from '../documents/SettlementSheet';
 import { showSavedDocument } from '../documents/show-saved-document';
 import { useDocumentDate } from '../documents/use-document-date';
+import { useShortDate } from '../documents/use-short-date';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { TotalFooter } from '../purchases/TotalFooter';
 import { SupplierField } from '../suppliers/SupplierField';
 import {
   buildReturnLines,
@@ -56,9 +57,8 @@ function ReturnForm({ sources, supplierId }: { sources: ReturnSources; supplierI
   const { purchase } = sources;
   const replaced = sources.replaced?.document;
   const { saveChanges, error } = useSaveChanges();
-  const { defaultDate, dateInput, getDocumentTime } = useDocumentDate(replaced);
+  const { defaultDate, dateInput, buildHeader } = useDocumentDate(replaced);
   const [id] = useState(createId);
-  const [validValues, setValidValues] = useState<ReturnValues>();
   const [settlement, setSettlement] = useState(() =>
     createSettlementInputs(replaced?.refund, replaced),
   );
@@ -73,65 +73,61 @@ function ReturnForm({ sources, supplierId }: { sources: ReturnSources; supplierI
   );
   const liftGuard = useDiscardGuard(formState.isDirty);
 
-  async function saveReturn(values: ReturnValues, refund: number, tender: Tender) {
+  function saveReturn(values: ReturnValues, refund: number, tender: Tender) {
     const data = {
+      ...buildHeader(id, values),
       ...tender,
-      id,
-      at: getDocumentTime(values.date),
-      note: values.note || undefined,
-      replaces: replaced?.id,
       purchaseId: purchase?.document.id,
       supplierId: values.supplierId,
       lines: buildReturnLines(values),
       refund,
     };
-    if (!(await saveChanges([{ type: 'purchaseReturn.post', data }]))) return;
-    setValidValues(undefined);
+    return saveChanges([{ type: 'purchaseReturn.post', data }]);
+  }
+
+  function showReturn() {
     liftGuard();
     showSavedDocument('purchaseReturns', id, replaced !== undefined);
   }
 
-  const total = sumBy(watch('lines'), (line) => previewLine(line).amount);
-  const linesError = formState.errors.lines?.root ?? formState.errors.lines;
   return (
-    <Screen
-      title={replaced ? t`Correct the return` : t`Return to supplier`}
-      footer={
-        <TotalFooter
-          total={total}
-          error={linesError?.message}
-          onContinue={handleSubmit((values) => setValidValues(values))}
-        />
-      }
+    <SettledFormScreen
+      title={replaced ? t`Correct supplier return` : t`Return to supplier`}
+      handleSubmit={handleSubmit}
+      linesError={(formState.errors.lines?.root ?? formState.errors.lines)?.message}
+      settlement={{
+        collection: 'purchaseReturns',
+        total: sumBy(watch('lines'), (line) => previewLine(line).amount),
+        defaultValues: settlement,
+        error,
+        onChange: setSettlement,
+      }}
+      onSave={saveReturn}
+      onSaved={showReturn}
     >
       {purchase ? (
-        <RowCard>
-          <ListRow icon="factory" title={purchase.supplier?.name ?? ''} />
-        </RowCard>
+        <SourceCard purchase={purchase} />
       ) : (
         <SupplierField control={control} name="supplierId" />
       )}
       <ReturnLines control={control} canChooseProducts={!purchase} />
       <DocumentFields control={control} collection="purchaseReturns" />
-      {validValues && (
-        <SettlementSheet
-          total={total}
-          labels={{
-            title: t`Settle the return`,
-            question: t`Did the supplier pay you back?`,
-            full: t`Paid back in full`,
-            part: t`Paid back in part`,
-            none: t`Take it off the account`,
-            partAmount: t`Paid back now`,
-            remainder: t`Taken off the account`,
-          }}
-          defaultValues={settlement}
-          error={error}
-          onChange={setSettlement}
-          onSave={(refund, tender) => saveReturn(validValues, refund, tender)}
-          onClose={() => setValidValues(undefined)}
-        />
-      )}
-    </Screen>
+    </SettledFormScreen>
+  );
+}
+
+function SourceCard({ purchase }: { purchase: PurchaseView }) {
+  const { t } = useLingui();
+  const formatDay = useShortDate();
+  const name = purchase.supplier?.name ?? '';
+  const date = formatDay(purchase.document.at);
+  return (
+    <RowCard>
+      <ListRow
+        leading={<Monogram name={name} isRound />}
+        title={name}
+        subtitle={t`Bought on ${date}`}
+      />
+    </RowCard>
   );
 }

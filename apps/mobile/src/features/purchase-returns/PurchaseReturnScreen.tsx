@@ -1,18 +1,16 @@
-import type { Visible } from '@books/ledger';
 import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { formatStock } from '@/i18n/formats';
 import { useShopQueryResult, useVisibility } from '@/shop';
-import { Card, DetailRow, ListRow, Money, RowCard } from '@/ui';
-import { AmountCard } from '../documents/AmountCard';
+import { Card, ListRow, Money, RowCard } from '@/ui';
 import { getDocumentHref } from '../documents/document-links';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { MoneyRow } from '../documents/MoneyRow';
-import { getTenderName } from '../documents/tenders';
+import { SettlementCard } from '../documents/SettlementCard';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { ProfitToggle } from '../settings/ProfitToggle';
-import { SupplierLink } from '../suppliers/SupplierRow';
+import { SupplierRow } from '../suppliers/SupplierRow';
 
 export function PurchaseReturnScreen() {
   const { t } = useLingui();
@@ -21,7 +19,8 @@ export function PurchaseReturnScreen() {
   const result = useShopQueryResult(getSupplierDocument<'purchaseReturns'>, 'purchaseReturns', id);
   if (!result?.value) return result && <NotFoundScreen />;
   const { collection, document: purchaseReturn, supplier, products } = result.value;
-  const { purchaseId, lines } = purchaseReturn;
+  const { purchaseId, lines, total, refund, cost, status } = purchaseReturn;
+  const gain = total !== undefined && cost !== undefined && status === 'posted' ? total - cost : 0;
   return (
     <DocumentScreen
       collection={collection}
@@ -37,11 +36,9 @@ export function PurchaseReturnScreen() {
         )
       }
     >
-      {isCostVisible && (
-        <AmountCard label={t`Total`} fen={purchaseReturn.total} document={purchaseReturn} />
-      )}
-      <SupplierLink supplier={supplier} />
+      <SettlementCard collection={collection} document={purchaseReturn} settledAmount={refund} />
       <RowCard>
+        {supplier && <SupplierRow supplier={supplier} />}
         {lines.map(({ productId, qty, amount }, index) => (
           <ListRow
             key={index}
@@ -53,25 +50,11 @@ export function PurchaseReturnScreen() {
           </ListRow>
         ))}
       </RowCard>
-      {isCostVisible && <ReturnTotals purchaseReturn={purchaseReturn} />}
+      {isCostVisible && gain !== 0 && (
+        <Card>
+          <MoneyRow isSigned label={t`Difference from cost`} fen={gain} />
+        </Card>
+      )}
     </DocumentScreen>
-  );
-}
-
-function ReturnTotals({ purchaseReturn }: { purchaseReturn: Visible<'purchaseReturns'> }) {
-  const { t } = useLingui();
-  const { total, refund, cost, status } = purchaseReturn;
-  if (total === undefined || refund === undefined || cost === undefined) return null;
-  return (
-    <Card>
-      {refund > 0 && <MoneyRow label={t`Paid back now`} fen={refund} />}
-      {refund > 0 && (
-        <DetailRow label={t`Payment method`}>{getTenderName(purchaseReturn)}</DetailRow>
-      )}
-      {refund < total && <MoneyRow label={t`Taken off the account`} fen={total - refund} />}
-      {status === 'posted' && cost !== total && (
-        <MoneyRow isSigned label={t`Difference from cost`} fen={total - cost} />
-      )}
-    </Card>
   );
 }

@@ -2,9 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { useWatch } from 'react-hook-form';
 import { FormTextField } from '@/forms';
 import { formatStock, joinDetails } from '@/i18n/formats';
-import { Card, Notice, Row } from '@/ui';
-import { describeLot } from '../purchases/describe-lot';
-import { LineHeader } from '../purchases/LineHeader';
+import { Notice } from '@/ui';
+import { ProductLineCard } from '../products/ProductLineCard';
+import { describeLot } from '../stock/describe-lot';
+import { StockField } from '../stock/StockField';
 import { previewLine } from './return-form';
 import type { ReturnControl } from './return-form';
 
@@ -22,36 +23,21 @@ export function ReturnLineCard({ control, index, onRemove }: ReturnLineCardProps
   const { qty, amount } = previewLine(line);
   const quantity = source && formatStock(source.returnableQty, product);
   const stock = formatStock(line.stock, product);
-  const isPriceNeeded = !source || line.packs !== '' || line.looseQty !== '';
+  const isPriceNeeded = !source || Object.values(line.quantity).some(Boolean);
   return (
-    <Card role="group" aria-label={product.name} gap="sm">
-      <LineHeader
-        name={product.name}
-        details={joinDetails(product.spec, describeLot({ lot: source?.lot }))}
-        amount={amount}
-        onRemove={onRemove}
+    <ProductLineCard
+      name={product.name}
+      details={joinDetails(product.spec, describeLot({ lot: source?.lot }))}
+      amount={amount}
+      onRemove={onRemove}
+    >
+      <StockField
+        control={control}
+        name={`${name}.quantity`}
+        label={t`Quantity`}
+        hint={quantity && t`Up to ${quantity}`}
+        units={product}
       />
-      <Row align="flex-start">
-        <FormTextField
-          fill
-          control={control}
-          name={`${name}.packs`}
-          kind="integer"
-          label={t`Quantity`}
-          suffix={product.packUnit}
-          hint={quantity && t`Up to ${quantity}`}
-        />
-        {product.perPack > 1 && (
-          <FormTextField
-            fill
-            control={control}
-            name={`${name}.looseQty`}
-            kind="decimal"
-            label={t`Loose remainder`}
-            suffix={product.looseUnit}
-          />
-        )}
-      </Row>
       {isPriceNeeded && (
         <FormTextField
           control={control}
@@ -65,6 +51,6 @@ export function ReturnLineCard({ control, index, onRemove }: ReturnLineCardProps
         tone="debt"
         message={qty > 0 && qty > line.stock && t`The books show only ${stock} in stock.`}
       />
-    </Card>
+    </ProductLineCard>
   );
 }

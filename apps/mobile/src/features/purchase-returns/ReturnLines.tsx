@@ -1,9 +1,5 @@
-import type { Product } from '@books/replica/queries/products';
-import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { Button } from '@/ui';
-import { ProductPicker } from '../products/ProductPicker';
+import { ProductPickerButton } from '../products/ProductPickerButton';
 import { createLineInputs } from './return-form';
 import type { ReturnControl } from './return-form';
 import { ReturnLineCard } from './ReturnLineCard';
@@ -15,14 +11,7 @@ export function ReturnLines({
   control: ReturnControl;
   canChooseProducts: boolean;
 }) {
-  const { t } = useLingui();
-  const [isPicking, setIsPicking] = useState(false);
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-
-  function addLine(product: Product) {
-    append(createLineInputs(product));
-    setIsPicking(false);
-  }
 
   return (
     <>
@@ -35,14 +24,8 @@ export function ReturnLines({
         />
       ))}
       {canChooseProducts && (
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t`Choose a product`}
-          onPress={() => setIsPicking(true)}
-        />
+        <ProductPickerButton onPick={(product) => append(createLineInputs(product))} />
       )}
-      {isPicking && <ProductPicker onPick={addLine} onClose={() => setIsPicking(false)} />}
     </>
   );
 }

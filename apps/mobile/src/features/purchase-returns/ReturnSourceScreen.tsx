@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useRecord, useShopQuery } from '@/shop';
 import { Button, Chip, ChipScroller, EmptyState, RecordList, Screen, usePageLimit } from '@/ui';
-import { ProductPicker } from '../products/ProductPicker';
+import { ProductSearchSheet } from '../products/ProductSearchSheet';
 import { SupplierDocumentRow } from '../suppliers/SupplierDocumentRow';
 import { SupplierPicker } from '../suppliers/SupplierPicker';
 
@@ -35,17 +35,17 @@ export function ReturnSourceScreen() {
   return (
     <Screen
       isList
-      title={t`Return from which purchase?`}
+      title={t`Which purchase?`}
       toolbar={
         <ChipScroller>
-          {renderChip('supplierId', supplier?.name ?? t`Choose a supplier`)}
-          {renderChip('productId', product?.name ?? t`Choose a product`)}
+          {renderChip('supplierId', supplier?.name ?? t`By supplier`)}
+          {renderChip('productId', product?.name ?? t`By product`)}
         </ChipScroller>
       }
       footer={
         <Button
           variant="secondary"
-          label={t`No purchase on record`}
+          label={t`Return without a purchase`}
           onPress={() => router.replace({ pathname: '/purchase-returns/new', params: filter })}
         />
       }
@@ -62,7 +62,7 @@ export function ReturnSourceScreen() {
         empty={
           <EmptyState
             icon="truck-outline"
-            title={t`No such document`}
+            title={t`No purchase found`}
             message={t`Goods from before the app can go back too. Tap the button below and type their price.`}
           />
         }
@@ -75,7 +75,10 @@ export function ReturnSourceScreen() {
         />
       )}
       {pickedField === 'productId' && (
-        <ProductPicker onPick={({ id }) => updateFilter({ productId: id })} onClose={closePicker} />
+        <ProductSearchSheet
+          onPick={({ id }) => updateFilter({ productId: id })}
+          onClose={closePicker}
+        />
       )}
     </Screen>
   );

@@ -1,11 +1,4 @@
-import {
-  calculateShare,
-  formatMoneyInput,
-  formatQuantity,
-  getPackSize,
-  getReturnedQty,
-  splitIntoPacks,
-} from '@books/ledger';
+import { calculateShare, formatMoneyInput, getPackSize, getReturnedQty } from '@books/ledger';
 import type { ChangeData, Visible } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import type { PurchaseView } from '@books/replica/queries/purchases';
@@ -14,11 +7,12 @@ import { t } from '@lingui/core/macro';
 import type { Control } from 'react-hook-form';
 import { array, mixed, object } from 'yup';
 import type { InferType, StringSchema } from 'yup';
-import { noteInput, optionalCountInput, optionalMoneyInput, optionalQuantityInput } from '@/forms';
+import { noteInput, optionalMoneyInput, parseInput } from '@/forms';
 import { describeRefusal } from '@/i18n/refusal-messages';
 import { calculateTypedAmount } from '../documents/typed-amount';
 import { createLineProduct } from '../purchases/line-product';
 import type { LineProduct } from '../purchases/line-product';
+import { calculateStockQty, getStockInputs, optionalStockInput } from '../stock/stock-input';
 import { supplierInput } from '../suppliers/SupplierField';
 
 /** The purchase line that goods go back from. */
@@ -48,8 +42,7 @@ const lineFields = object({
   product: mixed<LineProduct>().required(),
   source: mixed<SourceLine>(),
   returned: mixed<ReturnedLine>(),
-  packs: optionalCountInput,
-  looseQty: optionalQuantityInput,
+  quantity: optionalStockInput,
   packPrice: optionalMoneyInput,
 });
 
@@ -59,7 +52,7 @@ const lineSchema = lineFields.test((line, { path, createError }) => {
   const qty = getLineQty(line);
   if (line.source && qty > line.source.returnableQty) {
     return createError({
-      path: `${path}.packs`,
+      path: `${path}.quantity`,
       message: describeRefusal({ code: 'return_exceeds_original' }),
     });
   }
@@ -113,7 +106,6 @@ function createLinesFromPurchase(
 }
 
 export function createLineInputs(product: Product, returned?: ReturnedLine, source?: SourceLine) {
-  const { packs, looseQty } = splitIntoPacks(returned?.qty ?? 0, product.perPack);
   const packPrice =
     returned?.amount === undefined
       ? source?.packCost
@@ -124,14 +116,13 @@ export function createLineInputs(product: Product, returned?: ReturnedLine, sour
     returned,
     /** The stock as it would be without the return that is being corrected. */
     stock: product.stock + (returned?.qty ?? 0),
-    packs: packs ? String(packs) : '',
-    looseQty: looseQty ? formatQuantity(looseQty) : '',
+    quantity: getStockInputs(returned?.qty, product.perPack),
     packPrice: packPrice === undefined ? '' : formatMoneyInput(packPrice),
   };
 }
 
-function getLineQty({ product, packs = 0, looseQty = 0 }: LineValues): number {
-  return packs * getPackSize(product.perPack) + looseQty;
+function getLineQty({ product, quantity }: LineValues): number {
+  return calculateStockQty(quantity, product.perPack);
 }
 
 function buildLine(line: LineValues) {
@@ -148,9 +139,8 @@ function buildLine(line: LineValues) {
 
 /** Returns zeros while a field of the line is not a valid number. */
 export function previewLine(inputs: ReturnLineInputs): { qty: number; amount: number } {
-  return lineFields.isValidSync(inputs)
-    ? buildLine(lineFields.cast(inputs))
-    : { qty: 0, amount: 0 };
+  const line = parseInput(lineFields, inputs).value;
+  return line ? buildLine(line) : { qty: 0, amount: 0 };
 }
 
 export function buildReturnLines({

@@ -1,4 +1,5 @@
 import { addMonths } from '@books/ledger';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useController } from 'react-hook-form';
 import { FormDateField, FormTextField } from '@/forms';
@@ -40,7 +41,7 @@ export function LotSheet({
   const shelfLives = shelfLifeMonths ? [shelfLifeMonths] : COMMON_SHELF_LIVES;
   const presets = producedOn.value
     ? shelfLives.map((monthCount) => ({
-        label: t`${monthCount} months`,
+        label: plural(monthCount, { one: '# month', other: '# months' }),
         value: addMonths(producedOn.value, monthCount),
       }))
     : [];

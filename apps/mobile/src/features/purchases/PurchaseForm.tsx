@@ -1,20 +1,20 @@
 import { formatMoney } from '@books/ledger';
 import type { Tender, Visible } from '@books/ledger';
-import { useLingui } from '@lingui/react/macro';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { FormTextField, useInputsListener, useValidatedForm } from '@/forms';
 import { createId } from '@/platform/create-id';
 import { useRecord, useSaveChanges, useVisibility } from '@/shop';
-import { Button, Card, confirmAction, Notice, Screen } from '@/ui';
+import { Button, Card, confirmAction, Notice } from '@/ui';
+import { getCorrectionTitle } from '../documents/document-links';
 import { DocumentFields } from '../documents/DocumentFields';
-import { SettlementSheet } from '../documents/SettlementSheet';
+import { SettledFormScreen } from '../documents/SettledFormScreen';
 import { showSavedDocument } from '../documents/show-saved-document';
 import { useDocumentDate } from '../documents/use-document-date';
 import { SupplierField } from '../suppliers/SupplierField';
 import { buildPurchaseLines, calculateTypedTotal, createPurchaseSchema } from './purchase-form';
 import type { PurchaseInputs, PurchaseValues } from './purchase-form';
 import { PurchaseLines } from './PurchaseLines';
-import { TotalFooter } from './TotalFooter';
 
 interface PurchaseFormProps {
   replaced: Visible<'purchases'> | undefined;
@@ -32,69 +32,49 @@ export function PurchaseForm({
   draftKey,
   onChange,
 }: PurchaseFormProps) {
-  const { t } = useLingui();
   const { saveChanges, error } = useSaveChanges();
-  const { dateInput, getDocumentTime } = useDocumentDate(replaced);
+  const { dateInput, buildHeader } = useDocumentDate(replaced);
   const [id] = useState(createId);
   const [isRestored, setIsRestored] = useState(restoredInputs !== undefined);
-  const [validValues, setValidValues] = useState<PurchaseValues>();
   const form = useValidatedForm(createPurchaseSchema(dateInput), restoredInputs ?? initialInputs);
   const { control, formState } = form;
   const inputs = form.watch();
   useInputsListener(inputs, onChange);
   const prepaymentNotice = usePrepaymentNotice(inputs.supplierId);
 
-  async function savePurchase(values: PurchaseValues, paid: number, tender: Tender) {
-    const { supplierId, freight, date, note } = values;
-    const header = {
-      id,
-      at: getDocumentTime(date),
-      note: note || undefined,
-      replaces: replaced?.id,
-    };
-    const data = {
-      ...header,
-      ...tender,
-      supplierId,
-      lines: buildPurchaseLines(values),
-      freight,
-      paid,
-    };
-    const isSaved = await saveChanges([{ type: 'purchase.post', data }], { [draftKey]: undefined });
-    if (!isSaved) return;
-    setValidValues(undefined);
-    showSavedDocument('purchases', id, replaced !== undefined);
+  function savePurchase(values: PurchaseValues, paid: number, tender: Tender) {
+    const { supplierId, freight } = values;
+    const lines = buildPurchaseLines(values);
+    const data = { ...buildHeader(id, values), ...tender, supplierId, lines, freight, paid };
+    return saveChanges([{ type: 'purchase.post', data }], { [draftKey]: undefined });
   }
 
   async function resetForm() {
-    const isConfirmed = await confirmAction({
-      title: t`Start over?`,
-      message: t`What you entered will be lost.`,
-      confirmLabel: t`Start over`,
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmReset())) return;
     form.reset(initialInputs);
     setIsRestored(false);
   }
 
-  const total = calculateTypedTotal(inputs);
-  const linesError = formState.errors.lines?.root ?? formState.errors.lines;
   return (
-    <Screen
-      title={replaced ? t`Correct purchase` : t`New purchase`}
+    <SettledFormScreen
+      title={replaced ? getCorrectionTitle(t`Purchase`) : t`New purchase`}
       headerActions={
         (isRestored || formState.isDirty) && (
           <Button variant="plain" label={t`Start over`} onPress={resetForm} />
         )
       }
-      footer={
-        <TotalFooter
-          total={total}
-          error={linesError?.message}
-          onContinue={form.handleSubmit((values) => setValidValues(values))}
-        />
-      }
+      handleSubmit={form.handleSubmit}
+      linesError={(formState.errors.lines?.root ?? formState.errors.lines)?.message}
+      settlement={{
+        collection: 'purchases',
+        total: calculateTypedTotal(inputs),
+        notice: !replaced && prepaymentNotice,
+        defaultValues: inputs.settlement,
+        error,
+        onChange: (settlement) => form.setValue('settlement', settlement),
+      }}
+      onSave={savePurchase}
+      onSaved={() => showSavedDocument('purchases', id, replaced !== undefined)}
     >
       <Notice tone="muted" message={isRestored && t`This is the purchase that you left unsaved.`} />
       <Notice
@@ -117,36 +97,24 @@ export function PurchaseForm({
         />
       </Card>
       <DocumentFields control={control} collection="purchases" />
-      {validValues && (
-        <SettlementSheet
-          total={total}
-          labels={{
-            title: t`Settle the purchase`,
-            question: t`Have you paid for these goods?`,
-            full: t`Paid in full`,
-            part: t`Paid in part`,
-            none: t`Not paid yet`,
-            partAmount: t`Paid now`,
-            remainder: t`Put on account`,
-          }}
-          notice={!replaced && prepaymentNotice}
-          defaultValues={inputs.settlement}
-          error={error}
-          onChange={(settlement) => form.setValue('settlement', settlement)}
-          onSave={(paid, tender) => savePurchase(validValues, paid, tender)}
-          onClose={() => setValidValues(undefined)}
-        />
-      )}
-    </Screen>
+    </SettledFormScreen>
   );
+}
+
+function confirmReset(): Promise<boolean> {
+  return confirmAction({
+    title: t`Start over?`,
+    message: t`What you entered will be lost.`,
+    confirmLabel: t`Start over`,
+    isDestructive: true,
+  });
 }
 
 /** Marking goods that a prepayment covers as paid would count the money twice. */
 function usePrepaymentNotice(supplierId: string): string | undefined {
-  const { t } = useLingui();
   const { isCostVisible } = useVisibility();
   const balance = useRecord('suppliers', supplierId)?.value?.balance ?? 0;
   if (!isCostVisible || balance >= 0) return undefined;
   const amount = formatMoney(-balance);
-  return t`You have paid ${amount} in advance. Choose “Not paid yet” to use it.`;
+  return t`You have paid ${amount} in advance. Choose “Not yet” to use it.`;
 }

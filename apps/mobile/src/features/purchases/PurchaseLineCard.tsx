@@ -3,11 +3,11 @@ import { t } from '@lingui/core/macro';
 import { memo, useState } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { FormTextField } from '@/forms';
-import { Card, Chip, Notice, Row, SPACE, Text } from '@/ui';
-import { describeLot } from './describe-lot';
-import { LineHeader } from './LineHeader';
+import { Chip, Notice, Row, SPACE, Text } from '@/ui';
+import { ProductLineCard } from '../products/ProductLineCard';
+import { describeLot } from '../stock/describe-lot';
 import { LotSheet } from './LotSheet';
-import { calculateTypedAmount } from './purchase-form';
+import { calculateLineAmount } from './purchase-form';
 import type { LineInputs, PurchaseControl } from './purchase-form';
 import { TonnePriceSheet } from './TonnePriceSheet';
 
@@ -39,13 +39,12 @@ export const PurchaseLineCard = memo(function PurchaseLineCard({
   }
 
   return (
-    <Card role="group" aria-label={product.name} gap="xs" style={{ paddingVertical: SPACE.sm }}>
-      <LineHeader
-        name={product.name}
-        details={product.spec}
-        amount={calculateTypedAmount(line)}
-        onRemove={() => onRemove(index)}
-      />
+    <ProductLineCard
+      name={product.name}
+      details={product.spec}
+      amount={calculateLineAmount(line)}
+      onRemove={() => onRemove(index)}
+    >
       <Row align="flex-start">
         <FormTextField
           fill
@@ -71,7 +70,7 @@ export const PurchaseLineCard = memo(function PurchaseLineCard({
         </Text>
       ) : null}
       <Notice message={(errors?.lot ?? errors?.expiresOn)?.message} />
-      <Row gap="none" wrap style={{ columnGap: SPACE.sm }}>
+      <Row gap="none" wrap style={{ columnGap: SPACE.sm, marginVertical: -SPACE.xs }}>
         <Chip label={t`Lot and expiry`} onPress={() => setOpenSheet('lot')} />
         {isSoldByWeight && (
           <Chip label={t`By the tonne`} onPress={() => setOpenSheet('tonnePrice')} />
@@ -83,7 +82,7 @@ export const PurchaseLineCard = memo(function PurchaseLineCard({
       {openSheet === 'tonnePrice' && (
         <TonnePriceSheet product={product} onApply={applyPackCost} onClose={closeSheet} />
       )}
-    </Card>
+    </ProductLineCard>
   );
 });
 

@@ -2,12 +2,11 @@ import { LIMITS, parseDecimal } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { findLastPackCost } from '@books/replica/queries/purchases';
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useShop, useVisibility } from '@/shop';
-import { Button, Notice, Row } from '@/ui';
-import { ProductPicker } from '../products/ProductPicker';
+import { Card, EmptyState, Notice, Row } from '@/ui';
+import { ProductPickerButton } from '../products/ProductPickerButton';
 import { ScanButton } from '../scanner/ScanButton';
 import { useProductScan } from '../scanner/use-product-scan';
 import { createLineInputs } from './purchase-form';
@@ -22,13 +21,11 @@ export function PurchaseLines({
   const { t } = useLingui();
   const { database } = useShop().replica;
   const { isCostVisible } = useVisibility();
-  const [isPicking, setIsPicking] = useState(false);
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const isFull = fields.length >= LIMITS.linesPerDocument;
 
   /** Always adds a line, because one delivery can hold two lots or free packs of a product. */
   async function addLine(product: Product, packs?: number) {
-    setIsPicking(false);
     if (isFull) return;
     const lastPackCost = isCostVisible ? await findLastPackCost(database, product.id) : undefined;
     append(createLineInputs(product, { packs }, lastPackCost), {
@@ -49,6 +46,12 @@ export function PurchaseLines({
   }
 
   const { handleScan, scanSheet } = useProductScan(countScannedPack);
+  const buttons = (
+    <Row gap="sm">
+      <ProductPickerButton fill isDisabled={isFull} onPick={addLine} />
+      <ScanButton onScan={handleScan} />
+    </Row>
+  );
   return (
     <>
       {fields.map(({ id }, index) => (
@@ -58,24 +61,19 @@ export function PurchaseLines({
         tone="muted"
         message={isFull && t`This purchase is full. Put the rest on another one.`}
       />
-      <Row gap="sm">
-        <Button
-          fill
-          variant="secondary"
-          icon="plus"
-          label={t`Choose a product`}
-          isDisabled={isFull}
-          onPress={() => setIsPicking(true)}
-        />
-        <ScanButton onScan={handleScan} />
-      </Row>
-      {scanSheet}
-      {isPicking && (
-        <ProductPicker
-          onPick={(product) => void addLine(product)}
-          onClose={() => setIsPicking(false)}
-        />
+      {fields.length > 0 ? (
+        buttons
+      ) : (
+        <Card gap="none" style={{ paddingTop: 0 }}>
+          <EmptyState
+            icon="truck-outline"
+            title={t`What came in?`}
+            message={t`Choose or scan each product on the delivery note.`}
+          />
+          {buttons}
+        </Card>
       )}
+      {scanSheet}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { calculateShare, formatMoney } from '@books/ledger';
-import type { Visible } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { getPurchaseView } from '@books/replica/queries/purchases';
 import { useLingui } from '@lingui/react/macro';
@@ -7,16 +6,14 @@ import { compact } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { formatStock } from '@/i18n/formats';
 import { useShop, useShopQueryResult, useVisibility } from '@/shop';
-import { Card, DetailRow, ListRow, Money, RowCard, Section } from '@/ui';
-import { AmountCard } from '../documents/AmountCard';
+import { ListRow, Money, RowCard, Section } from '@/ui';
 import { DocumentScreen } from '../documents/DocumentScreen';
-import { MoneyRow } from '../documents/MoneyRow';
-import { getTenderName } from '../documents/tenders';
+import { SettlementCard } from '../documents/SettlementCard';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { ProfitToggle } from '../settings/ProfitToggle';
+import { describeLot } from '../stock/describe-lot';
 import { SupplierDocumentRow } from '../suppliers/SupplierDocumentRow';
-import { SupplierLink } from '../suppliers/SupplierRow';
-import { describeLot } from './describe-lot';
+import { SupplierRow } from '../suppliers/SupplierRow';
 import type { PurchaseLine } from './purchase-form';
 
 export function PurchaseScreen() {
@@ -43,14 +40,18 @@ export function PurchaseScreen() {
         )
       }
     >
-      {isCostVisible && <AmountCard label={t`Total`} fen={purchase.total} document={purchase} />}
-      <SupplierLink supplier={supplier} />
+      <SettlementCard collection="purchases" document={purchase} settledAmount={purchase.paid} />
       <RowCard>
+        {supplier && <SupplierRow supplier={supplier} />}
         {purchase.lines.map((line, index) => (
           <PurchaseLineRow key={index} line={line} product={products[line.productId]} />
         ))}
+        {isCostVisible && purchase.freight ? (
+          <ListRow title={t`Freight`}>
+            <Money fen={purchase.freight} />
+          </ListRow>
+        ) : null}
       </RowCard>
-      <PurchaseTotals purchase={purchase} />
       {returns.length > 0 && (
         <Section title={t`Returned to the supplier`}>
           <RowCard>
@@ -77,34 +78,15 @@ function PurchaseLineRow({ line, product }: { line: PurchaseLine; product: Produ
     amount && amount !== goodsAmount
       ? formatMoney(calculateShare(amount, 1, line.packs))
       : undefined;
-  const details = [
-    packCost === undefined ? quantity : `${quantity} × ${formatMoney(packCost)}`,
-    landedCost && t`${landedCost} each with freight`,
-    describeLot(line),
-  ];
+  const details = [landedCost && t`${landedCost} each with freight`, describeLot(line)];
   return (
     <ListRow
       title={product?.name ?? ''}
-      subtitle={compact(details).join('\n')}
+      subtitle={packCost === undefined ? quantity : `${quantity} × ${formatMoney(packCost)}`}
+      description={compact(details).join('\n')}
       onPress={() => router.push(`/products/${line.productId}`)}
     >
       {goodsAmount !== undefined && <Money fen={goodsAmount} />}
     </ListRow>
-  );
-}
-
-function PurchaseTotals({ purchase }: { purchase: Visible<'purchases'> }) {
-  const { t } = useLingui();
-  const { isCostVisible } = useVisibility();
-  const { total, freight, paid } = purchase;
-  if (!isCostVisible || total === undefined || paid === undefined) return null;
-  return (
-    <Card>
-      {freight ? <MoneyRow label={t`Freight`} fen={freight} /> : null}
-
-      <MoneyRow label={t`Paid now`} fen={paid} />
-      {paid > 0 && <DetailRow label={t`Payment method`}>{getTenderName(purchase)}</DetailRow>}
-      {paid < total && <MoneyRow label={t`Put on account`} fen={total - paid} tone="debt" />}
-    </Card>
   );
 }

@@ -18,6 +18,7 @@ export function PurchasesScreen() {
   return (
     <Screen
       isList
+      isSearch
       title={t`Purchases`}
       headerActions={<ProfitToggle />}
       toolbar={

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { object } from 'yup';
 import {
   FormTextField,
+  parseInput,
   positiveMoneyInput,
   positiveQuantityInput,
   useValidatedForm,
@@ -30,7 +31,7 @@ export function TonnePriceSheet({ product, onApply, onClose }: TonnePriceSheetPr
   const submit = handleSubmit(({ tonnePrice, packGrams }) =>
     onApply(convertTonnePrice(tonnePrice, packGrams)),
   );
-  const values = schema.isValidSync(watch()) ? schema.cast(watch()) : undefined;
+  const values = parseInput(schema, watch()).value;
   return (
     <Sheet
       title={product.name}

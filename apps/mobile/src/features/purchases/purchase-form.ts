@@ -102,12 +102,12 @@ export function createPurchaseInputs(
 }
 
 /** A field that is empty or not yet valid counts as 0. */
-export function calculateTypedAmount({ packs, packCost }: LineInputs): number {
+export function calculateLineAmount({ packs, packCost }: LineInputs): number {
   return Math.max(0, parseDecimal(packs, 0) ?? 0) * Math.max(0, parseMoney(packCost) ?? 0);
 }
 
 export function calculateTypedTotal({ lines, freight }: PurchaseInputs): number {
-  return sumBy(lines, calculateTypedAmount) + Math.max(0, parseMoney(freight) ?? 0);
+  return sumBy(lines, calculateLineAmount) + Math.max(0, parseMoney(freight) ?? 0);
 }
 
 export function buildPurchaseLines({

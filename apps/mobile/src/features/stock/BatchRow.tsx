@@ -1,27 +1,25 @@
-import { calculateShare, formatMoney, getPackSize, getShopDate } from '@books/ledger';
+import { calculateShare, formatMoney, getPackSize } from '@books/ledger';
 import type { OpenBatch, Product } from '@books/replica/queries/products';
 import { t } from '@lingui/core/macro';
-import { formatStock, joinDetails } from '@/i18n/formats';
-import { useShop } from '@/shop';
+import { compact } from 'es-toolkit';
+import { formatStock } from '@/i18n/formats';
 import { Badge, ListRow, Text } from '@/ui';
+import { useShortDate } from '../documents/use-short-date';
 import { ExpiryBadge } from '../expiry/ExpiryBadge';
+import { describeLot } from './describe-lot';
 
-/** Names a batch by its lot, or else by the date that it came in. */
-export function getBatchName(
-  { lot, receivedAt }: OpenBatch,
-  { utcOffsetMinutes }: { utcOffsetMinutes: number },
-): string {
-  const date = getShopDate(receivedAt, utcOffsetMinutes);
-  return lot ? t`Lot ${lot}` : t`Came in on ${date}`;
+/** Returns a function that names a batch by its lot, or else by the date that it came in. */
+export function useBatchName(): (batch: Pick<OpenBatch, 'lot' | 'receivedAt'>) => string {
+  const formatDay = useShortDate();
+  return ({ lot, receivedAt }) => {
+    const date = formatDay(receivedAt);
+    return lot ? t`Lot ${lot}` : t`From ${date}`;
+  };
 }
 
 function describeBatch({ placeholder, supplierName, lot, expiresOn }: OpenBatch): string {
   if (placeholder) return t`The next purchase settles it`;
-  const lines = [
-    joinDetails(supplierName, lot && t`Lot ${lot}`),
-    expiresOn && t`Good until ${expiresOn}`,
-  ];
-  return lines.filter(Boolean).join('\n');
+  return compact([supplierName, describeLot({ lot, expiresOn })]).join('\n');
 }
 
 function formatPackCost({ costIn, qtyIn }: OpenBatch, { perPack, packUnit }: Product) {
@@ -38,7 +36,7 @@ interface BatchRowProps {
 }
 
 export function BatchRow({ batch, product, isCostVisible, onPress }: BatchRowProps) {
-  const { shop } = useShop();
+  const getBatchName = useBatchName();
   const badges = (
     <>
       {batch.placeholder && <Badge tone="debt" label={t`Sold short`} />}
@@ -47,7 +45,7 @@ export function BatchRow({ batch, product, isCostVisible, onPress }: BatchRowPro
   );
   return (
     <ListRow
-      title={getShopDate(batch.receivedAt, shop.utcOffsetMinutes)}
+      title={getBatchName({ receivedAt: batch.receivedAt })}
       subtitle={describeBatch(batch)}
       badges={badges}
       onPress={onPress}

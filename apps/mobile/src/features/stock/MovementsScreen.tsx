@@ -2,8 +2,9 @@ import { listStockMovements } from '@books/replica/queries/stock';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useRecord, useShopQuery } from '@/shop';
-import { EmptyState, RecordList, Screen, Section, usePageLimit } from '@/ui';
+import { EmptyState, ListRow, RecordList, RowCard, Screen, usePageLimit } from '@/ui';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { ProductIcon } from '../products/ProductIcon';
 import { MovementRow } from './MovementRow';
 
 export function MovementsScreen() {
@@ -19,7 +20,15 @@ export function MovementsScreen() {
       <RecordList
         items={movements}
         getKey={(movement) => movement.id}
-        header={<Section title={product.name} />}
+        header={
+          <RowCard>
+            <ListRow
+              leading={<ProductIcon kind={product.kind} />}
+              title={product.name}
+              subtitle={product.spec}
+            />
+          </RowCard>
+        }
         renderItem={(movement) => <MovementRow movement={movement} product={product} />}
         empty={
           <EmptyState

@@ -26,10 +26,9 @@ export function StockField<Inputs extends FieldValues, Output>({
   const { t } = useLingui();
   const { field, fieldState } = useController({ control, name });
   const inputs: StockInputs = field.value;
-  const error: string | undefined =
-    get(fieldState.error, 'packs.message') ??
-    get(fieldState.error, 'loose.message') ??
-    fieldState.error?.message;
+  const packsError: string | undefined =
+    get(fieldState.error, 'packs.message') ?? fieldState.error?.message;
+  const looseError: string | undefined = get(fieldState.error, 'loose.message');
   const sharedProps = {
     fill: true,
     kind: 'decimal',
@@ -38,7 +37,7 @@ export function StockField<Inputs extends FieldValues, Output>({
   } as const;
   return (
     <Column gap="xs">
-      <Row align="flex-end">
+      <Row align="flex-start">
         <TextField
           {...sharedProps}
           ref={field.ref}
@@ -46,6 +45,7 @@ export function StockField<Inputs extends FieldValues, Output>({
           label={label}
           suffix={units.packUnit}
           value={inputs.packs}
+          error={packsError}
           onChangeText={(packs) => field.onChange({ ...inputs, packs })}
         />
         {units.perPack > 1 && (
@@ -55,11 +55,12 @@ export function StockField<Inputs extends FieldValues, Output>({
             aria-label={t`${label}, loose`}
             suffix={units.looseUnit}
             value={inputs.loose}
+            error={looseError}
             onChangeText={(loose) => field.onChange({ ...inputs, loose })}
           />
         )}
       </Row>
-      <FieldMessage hint={hint} error={error} />
+      <FieldMessage hint={hint} />
     </Column>
   );
 }

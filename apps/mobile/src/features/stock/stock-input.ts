@@ -17,7 +17,7 @@ export const optionalStockInput = object({
 });
 
 /** Both parts are in thousandths. */
-export type StockValues = InferType<typeof optionalStockInput>;
+type StockValues = InferType<typeof optionalStockInput>;
 
 export const stockInput = optionalStockInput.test(
   'required',

@@ -1,21 +1,17 @@
 import type { Visible } from '@books/ledger';
-import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { FormChipChoice, FormScreen, FormTextField, useChangeForm } from '@/forms';
+import { FormScreen, useChangeForm } from '@/forms';
 import { useRecord } from '@/shop';
 import { Card } from '@/ui';
-import { DocumentFields } from '../documents/DocumentFields';
-import {
-  getOpeningSide,
-  listOpeningSideOptions,
-  openingSideInput,
-  signOpeningAmount,
-} from '../documents/opening-balance';
-import { TenderField } from '../documents/TenderField';
+import { AmountField } from '../documents/AmountField';
 import { getCorrectionTitle } from '../documents/document-links';
+import { DocumentFields } from '../documents/DocumentFields';
+import { getOpeningSide, openingSideInput, signOpeningAmount } from '../documents/opening-balance';
+import { TenderField } from '../documents/TenderField';
 import { useAmountDocument } from '../documents/use-amount-document';
 import { describeAdjustmentKind } from './adjustment-kinds';
 import type { AdjustmentKind } from './adjustment-kinds';
+import { OpeningSideField } from './OpeningSideField';
 import { SupplierField, supplierInput } from './SupplierField';
 
 interface AdjustmentFormProps {
@@ -43,7 +39,6 @@ export function NewSupplierAdjustmentScreen() {
 }
 
 function AdjustmentForm({ kind, supplierId, replaced }: AdjustmentFormProps) {
-  const { t } = useLingui();
   const { schema, defaultValues, buildData, onSaved } = useAmountDocument(
     'supplierAdjustments',
     replaced,
@@ -65,23 +60,8 @@ function AdjustmentForm({ kind, supplierId, replaced }: AdjustmentFormProps) {
     <FormScreen title={replaced ? getCorrectionTitle(name) : name} form={form}>
       <SupplierField control={control} name="supplierId" />
       <Card>
-        <FormTextField
-          isProminent
-          autoFocus={!replaced}
-          control={control}
-          name="amount"
-          kind="money"
-          label={t`Amount`}
-          hint={hint}
-        />
-        {kind === 'opening' && (
-          <FormChipChoice
-            control={control}
-            name="side"
-            label={t`This amount is`}
-            options={listOpeningSideOptions('suppliers')}
-          />
-        )}
+        <AmountField autoFocus={!replaced} control={control} name="amount" hint={hint} />
+        {kind === 'opening' && <OpeningSideField control={control} name="side" />}
         {kind === 'refund' && <TenderField control={control} name="tender" />}
       </Card>
       <DocumentFields control={control} collection="supplierAdjustments" />

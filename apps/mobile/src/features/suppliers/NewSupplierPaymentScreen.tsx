@@ -2,9 +2,10 @@ import { formatMoney, formatMoneyInput, parseMoney } from '@books/ledger';
 import type { Visible } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { FormScreen, FormTextField, useChangeForm } from '@/forms';
+import { FormScreen, useChangeForm } from '@/forms';
 import { useRecord, useVisibility } from '@/shop';
 import { Button, Card, Notice } from '@/ui';
+import { AmountField } from '../documents/AmountField';
 import { DocumentFields } from '../documents/DocumentFields';
 import { TenderField } from '../documents/TenderField';
 import { useAmountDocument } from '../documents/use-amount-document';
@@ -52,12 +53,9 @@ function PaymentForm({ supplierId, replaced }: { supplierId: string; replaced?: 
     <FormScreen title={replaced ? t`Correct payment` : t`Pay supplier`} form={form}>
       <SupplierField control={control} name="supplierId" />
       <Card>
-        <FormTextField
-          isProminent
+        <AmountField
           control={control}
           name="amount"
-          kind="money"
-          label={t`Amount`}
           accessory={
             owed ? (
               <Button variant="plain" label={t`Pay all`} onPress={() => fillAmount(owed)} />

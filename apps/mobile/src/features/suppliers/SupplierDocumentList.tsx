@@ -21,9 +21,9 @@ interface SupplierDocumentListProps {
 
 export function listCollectionOptions(): Option<ListedCollection>[] {
   return [
-    { value: 'purchases', label: t({ message: 'Purchases', context: 'supplier documents' }) },
-    { value: 'purchaseReturns', label: t({ message: 'Returns', context: 'supplier documents' }) },
-    { value: 'supplierPayments', label: t({ message: 'Payments', context: 'supplier documents' }) },
+    { value: 'purchases', label: t({ message: 'Bought', context: 'supplier documents' }) },
+    { value: 'purchaseReturns', label: t({ message: 'Returned', context: 'supplier documents' }) },
+    { value: 'supplierPayments', label: t({ message: 'Paid', context: 'supplier documents' }) },
   ];
 }
 

@@ -1,13 +1,13 @@
-import { formatMoney, getShopDate } from '@books/ledger';
+import { formatMoney } from '@books/ledger';
 import type { SupplierDocumentView } from '@books/replica/queries/supplier-documents';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { formatDayHeading, joinDetails } from '@/i18n/formats';
-import { useShop, useVisibility } from '@/shop';
-import { ListRow, Money, Text } from '@/ui';
-import { getDocumentHref, getDocumentName } from '../documents/document-links';
+import { joinDetails } from '@/i18n/formats';
+import { useVisibility } from '@/shop';
+import { getDocumentHref } from '../documents/document-links';
+import { DocumentRow } from '../documents/DocumentRow';
 import { getTenderName } from '../documents/tenders';
-import { VoidBadge } from '../documents/VoidBadge';
+import { useShortDate } from '../documents/use-short-date';
 import { summarizeGoods } from '../sales/summarize-goods';
 
 interface SupplierDocumentRowProps {
@@ -23,38 +23,32 @@ export function SupplierDocumentRow({
   isSupplierOmitted,
   onPress,
 }: SupplierDocumentRowProps) {
-  const { shop, getToday } = useShop();
+  const formatDay = useShortDate();
   const { isCostVisible } = useVisibility();
   const { collection, document, supplier } = view;
-  const isVoid = document.status === 'void';
-  const date = formatDayHeading(getShopDate(document.at, shop.utcOffsetMinutes), getToday());
+  const date = formatDay(document.at);
+  const content = summarizeContent(view);
   const amount = 'lines' in document ? document.total : document.amount;
-  const paid = 'paid' in document && !isVoid ? document.paid : undefined;
+  const texts = isSupplierOmitted
+    ? { title: content, detail: date }
+    : { title: supplier?.name ?? '', detail: date, description: content };
   return (
-    <ListRow
-      title={isSupplierOmitted ? getDocumentName(collection) : (supplier?.name ?? '')}
-      subtitle={date}
-      description={summarizeContent(view)}
-      badges={<VoidBadge document={document} />}
+    <DocumentRow
+      {...texts}
+      {...(isCostVisible && describePayment(view))}
+      document={document}
+      figure={isCostVisible && amount !== undefined ? formatMoney(amount) : undefined}
       onPress={onPress ?? (() => router.push(getDocumentHref(collection, document.id)))}
-    >
-      {isCostVisible && amount !== undefined && (
-        <>
-          <Money fen={amount} isStruckOut={isVoid} tone={isVoid ? 'muted' : 'text'} />
-          {paid !== undefined && <PaymentStatus unpaid={amount - paid} />}
-        </>
-      )}
-    </ListRow>
+    />
   );
 }
 
-function PaymentStatus({ unpaid }: { unpaid: number }) {
-  const amount = formatMoney(unpaid);
-  return (
-    <Text variant="detail" tone={unpaid > 0 ? 'debt' : 'muted'} align="right">
-      {unpaid > 0 ? t`On account ${amount}` : t`Paid in full`}
-    </Text>
-  );
+function describePayment({ document }: SupplierDocumentView) {
+  if (!('paid' in document) || document.paid === undefined || document.total === undefined)
+    return undefined;
+  if (document.paid >= document.total) return { outcome: t`Paid in full` };
+  const amount = formatMoney(document.total - document.paid);
+  return { outcome: t`${amount} on account`, outcomeTone: 'debt' } as const;
 }
 
 function summarizeContent({ document, products }: SupplierDocumentView): string {

@@ -1,43 +1,22 @@
-import type { ChangeInput } from '@books/ledger';
 import { hasOpeningBalance } from '@books/replica/queries/suppliers';
 import type { Supplier } from '@books/replica/queries/suppliers';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { object } from 'yup';
-import {
-  createRequiredTextInput,
-  FormChipChoice,
-  FormDateField,
-  FormScreen,
-  FormTextField,
-  noteInput,
-  optionalMoneyInput,
-  phoneInput,
-  pickChangedFields,
-  useChangeForm,
-} from '@/forms';
-import { createId } from '@/platform/create-id';
+import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { FormDateField, FormScreen, FormTextField, useChangeForm } from '@/forms';
 import { useRecord, useShop, useShopQuery } from '@/shop';
 import { Card } from '@/ui';
-import {
-  listOpeningSideOptions,
-  openingSideInput,
-  signOpeningAmount,
-} from '../documents/opening-balance';
 import { useDocumentDate } from '../documents/use-document-date';
-
-const schema = object({
-  name: createRequiredTextInput(),
-  phone: phoneInput,
-  note: noteInput,
-  openingAmount: optionalMoneyInput,
-  side: openingSideInput,
-});
+import { describeAdjustmentKind } from './adjustment-kinds';
+import { OpeningSideField } from './OpeningSideField';
+import { buildSupplierChanges, supplierSchema } from './supplier-form';
 
 export function SupplierEditScreen() {
-  const result = useRecord('suppliers', useLocalSearchParams<{ id?: string }>().id);
-  return result && <SupplierForm supplier={result.value} />;
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const result = useRecord('suppliers', id);
+  if (!result) return null;
+  return id && !result.value ? <NotFoundScreen /> : <SupplierForm supplier={result.value} />;
 }
 
 function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
@@ -47,7 +26,7 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
   const lacksOpening = useShopQuery(hasOpeningBalance, original?.id) === false;
   const { defaultDate, dateInput, dateFieldProps, getDocumentTime } = useDocumentDate();
   const form = useChangeForm({
-    schema: schema.shape({ date: dateInput }),
+    schema: supplierSchema.shape({ date: dateInput }),
     defaultValues: {
       name: original?.name ?? '',
       phone: original?.phone ?? '',
@@ -56,25 +35,20 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
       side: 'debt',
       date: defaultDate,
     },
-    buildChanges({ name, phone, note, openingAmount, side, date }, newId) {
-      const supplierId = original?.id ?? newId;
-      const fields = pickChangedFields({ name, phone: phone || null, note }, original);
-      const changes: ChangeInput[] = [
-        { type: 'supplier.save', data: { id: supplierId, ...fields } },
-      ];
-      if (openingAmount) {
-        const amount = signOpeningAmount(openingAmount, side);
-        const at = getDocumentTime(date);
-        changes.push({
-          type: 'supplierAdjustment.post',
-          data: { id: createId(), kind: 'opening', supplierId, amount, at },
-        });
-      }
-      return changes;
-    },
+    buildChanges: ({ date, ...values }, newId) =>
+      buildSupplierChanges(
+        original?.id ?? newId,
+        { ...values, openingAt: getDocumentTime(date) },
+        original,
+      ),
   });
   const { control } = form;
-  const addAnother = () => form.submitAndAddAnother({ date: form.getValues('date') });
+
+  async function addAnother() {
+    await form.submitAndAddAnother({ date: form.getValues('date') });
+    if (form.getValues('name') === '') form.setFocus('name');
+  }
+
   return (
     <FormScreen
       title={original ? t`Edit supplier` : t`Add supplier`}
@@ -93,7 +67,7 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
           control={control}
           name="note"
           label={t`Note`}
-          placeholder={t`Contact person, address, bank account`}
+          placeholder={t`Contact, address, bank`}
         />
       </Card>
       {isOwner && lacksOpening && (
@@ -103,16 +77,11 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
             name="openingAmount"
             kind="money"
             label={t`Opening balance`}
-            hint={t`What the paper book shows as unsettled with this supplier, if anything.`}
+            hint={describeAdjustmentKind('opening').hint}
           />
           {form.watch('openingAmount') !== '' && (
             <>
-              <FormChipChoice
-                control={control}
-                name="side"
-                label={t`This amount is`}
-                options={listOpeningSideOptions('suppliers')}
-              />
+              <OpeningSideField control={control} name="side" />
               <FormDateField control={control} name="date" {...dateFieldProps} />
             </>
           )}

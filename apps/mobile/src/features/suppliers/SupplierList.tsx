@@ -10,7 +10,8 @@ interface SupplierListProps {
   search: string;
   isArchived?: boolean;
   header?: ReactElement;
-  onPick: (supplier: Supplier) => void;
+  /** Defaults to opening the supplier's account. */
+  onPick?: (supplier: Supplier) => void;
 }
 
 export function SupplierList({ search, isArchived, header, onPick }: SupplierListProps) {
@@ -20,9 +21,7 @@ export function SupplierList({ search, isArchived, header, onPick }: SupplierLis
     <RecordList
       items={useShopQuery(listSuppliers, { search, isArchived, limit })}
       getKey={(supplier) => supplier.id}
-      renderItem={(supplier) => (
-        <SupplierRow supplier={supplier} onPress={() => onPick(supplier)} />
-      )}
+      renderItem={(supplier) => <SupplierRow supplier={supplier} onPress={onPick} />}
       header={header}
       empty={
         <EmptyState

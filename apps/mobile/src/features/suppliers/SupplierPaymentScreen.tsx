@@ -2,10 +2,12 @@ import { getSupplierDocument } from '@books/replica/queries/supplier-documents';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useShopQueryResult, useVisibility } from '@/shop';
+import { RowCard } from '@/ui';
 import { AmountCard, TenderStat } from '../documents/AmountCard';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { SupplierLink } from './SupplierRow';
+import { ProfitToggle } from '../settings/ProfitToggle';
+import { SupplierRow } from './SupplierRow';
 
 export function SupplierPaymentScreen() {
   const { t } = useLingui();
@@ -19,7 +21,7 @@ export function SupplierPaymentScreen() {
   if (!result?.value) return result && <NotFoundScreen />;
   const { collection, document: payment, supplier } = result.value;
   return (
-    <DocumentScreen collection={collection} document={payment}>
+    <DocumentScreen collection={collection} document={payment} headerActions={<ProfitToggle />}>
       <AmountCard
         label={t`Amount`}
         fen={isCostVisible ? payment.amount : undefined}
@@ -27,7 +29,7 @@ export function SupplierPaymentScreen() {
       >
         <TenderStat tender={payment} />
       </AmountCard>
-      <SupplierLink supplier={supplier} />
+      <RowCard>{supplier && <SupplierRow supplier={supplier} />}</RowCard>
     </DocumentScreen>
   );
 }

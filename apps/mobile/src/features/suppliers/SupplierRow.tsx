@@ -2,17 +2,23 @@ import type { Supplier } from '@books/replica/queries/suppliers';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useVisibility } from '@/shop';
-import { Badge, ListRow, Money, Monogram, RowCard, Text } from '@/ui';
+import { Badge, ListRow, Money, Monogram, Text } from '@/ui';
 
 export function getSupplierBalanceLabel(balance: number): string {
   return balance < 0 ? t`Advance` : t`We owe`;
 }
 
-export function openSupplier({ id }: Supplier): void {
+function openSupplier({ id }: Supplier): void {
   router.push(`/suppliers/${id}`);
 }
 
-export function SupplierRow({ supplier, onPress }: { supplier: Supplier; onPress: () => void }) {
+interface SupplierRowProps {
+  supplier: Supplier;
+  /** Defaults to opening the supplier's account. */
+  onPress?: (supplier: Supplier) => void;
+}
+
+export function SupplierRow({ supplier, onPress = openSupplier }: SupplierRowProps) {
   const balance = useVisibility().isCostVisible ? supplier.balance : undefined;
   return (
     <ListRow
@@ -20,7 +26,7 @@ export function SupplierRow({ supplier, onPress }: { supplier: Supplier; onPress
       subtitle={supplier.phone || supplier.note}
       leading={<Monogram name={supplier.name} isRound />}
       badges={supplier.archived && <Badge tone="muted" label={t`Archived`} />}
-      onPress={onPress}
+      onPress={() => onPress(supplier)}
     >
       {balance ? (
         <>
@@ -31,15 +37,5 @@ export function SupplierRow({ supplier, onPress }: { supplier: Supplier; onPress
         </>
       ) : null}
     </ListRow>
-  );
-}
-
-/** The supplier of a document, which opens their account. */
-export function SupplierLink({ supplier }: { supplier: Supplier | undefined }) {
-  if (!supplier) return null;
-  return (
-    <RowCard>
-      <SupplierRow supplier={supplier} onPress={() => openSupplier(supplier)} />
-    </RowCard>
   );
 }

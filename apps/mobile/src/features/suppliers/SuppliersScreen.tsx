@@ -7,7 +7,6 @@ import { useShopQuery, useVisibility } from '@/shop';
 import { Button, Card, Chip, Column, Money, Row, Screen, SearchField, Stat } from '@/ui';
 import { ProfitToggle } from '../settings/ProfitToggle';
 import { SupplierList } from './SupplierList';
-import { openSupplier } from './SupplierRow';
 
 export function SuppliersScreen() {
   const { t } = useLingui();
@@ -34,6 +33,7 @@ export function SuppliersScreen() {
   return (
     <Screen
       isList
+      isSearch
       title={t`Suppliers`}
       headerActions={<ProfitToggle />}
       toolbar={
@@ -47,7 +47,7 @@ export function SuppliersScreen() {
         />
       }
     >
-      <SupplierList search={search} isArchived={isArchived} header={header} onPick={openSupplier} />
+      <SupplierList search={search} isArchived={isArchived} header={header} />
     </Screen>
   );
 }

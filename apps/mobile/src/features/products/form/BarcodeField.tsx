@@ -5,8 +5,7 @@ import { FormTextField } from '@/forms';
 import { Button, Notice } from '@/ui';
 import { ScanButton } from '../../scanner/ScanButton';
 import { useKeyboardScanner } from '../../scanner/use-keyboard-scanner';
-import { USER_EDIT } from './PresetChips';
-import { useProductForm } from './product-form';
+import { useProductForm, USER_EDIT } from './product-form';
 
 const LABEL_DETAILS = ['name', 'manufacturer', 'registrationNumber'] as const;
 

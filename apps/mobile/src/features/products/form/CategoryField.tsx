@@ -7,8 +7,8 @@ import { FormTextField } from '@/forms';
 import { useShopQuery } from '@/shop';
 import { Column } from '@/ui';
 import { getKindName } from '../product-kinds';
-import { PresetChips, USER_EDIT } from './PresetChips';
-import { useProductForm } from './product-form';
+import { PresetChips } from './PresetChips';
+import { useProductForm, USER_EDIT } from './product-form';
 
 const PRESET_KINDS: ProductKind[] = ['fertiliser', 'pesticide', 'seed', 'film'];
 
@@ -19,8 +19,7 @@ export function CategoryField() {
   const usedCategories = useShopQuery(listCategories) ?? [];
 
   /** A category named after a kind also sets the kind, unless the user has chosen another. */
-  function pickCategory(pickedCategory: string) {
-    setValue('category', pickedCategory, USER_EDIT);
+  function setImpliedKind(pickedCategory: string) {
     const impliedKind = PRESET_KINDS.find((preset) => getKindName(preset) === pickedCategory);
     const isKindChosen = kind !== 'other' && getKindName(kind) !== category;
     if (impliedKind && !isKindChosen) setValue('kind', impliedKind, USER_EDIT);
@@ -31,8 +30,9 @@ export function CategoryField() {
       <FormTextField control={control} name="category" label={t`Category`} />
       <PresetChips
         presets={union(usedCategories, [...PRESET_KINDS.map(getKindName), t`Farm tools`])}
-        value={category}
-        onPick={pickCategory}
+        control={control}
+        name="category"
+        onPick={setImpliedKind}
       />
     </Column>
   );

@@ -12,12 +12,7 @@ export function KindFields() {
   const options = PRODUCT_KINDS.map((value) => ({ value, label: getKindName(value) }));
   return (
     <>
-      <FormChipChoice
-        control={control}
-        name="kind"
-        label={t`Kind, for the legal ledgers`}
-        options={options}
-      />
+      <FormChipChoice control={control} name="kind" label={t`Legal class`} options={options} />
       {listKindDetails(kind).map(({ name, label }) => (
         <FormTextField
           key={name}

@@ -1,13 +1,26 @@
+import { useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
+import type { Binding } from '@/forms';
 import { Chip, ChipScroller } from '@/ui';
 
 interface PresetChipsProps {
   presets: string[];
-  value: string;
-  onPick: (preset: string) => void;
+  onPick?: (preset: string) => void;
 }
 
-/** The usual values of the text field above, one tap each. */
-export function PresetChips({ presets, value, onPick }: PresetChipsProps) {
+/** The usual values of the text field with the same `name`, one tap each. */
+export function PresetChips<Inputs extends FieldValues, Output>({
+  presets,
+  onPick,
+  ...binding
+}: PresetChipsProps & Binding<Inputs, Output>) {
+  const { value, onChange } = useController(binding).field;
+
+  function pickPreset(preset: string) {
+    onChange(preset);
+    onPick?.(preset);
+  }
+
   return (
     <ChipScroller>
       {presets.map((preset) => (
@@ -15,12 +28,9 @@ export function PresetChips({ presets, value, onPick }: PresetChipsProps) {
           key={preset}
           label={preset}
           isSelected={preset === value}
-          onPress={() => onPick(preset)}
+          onPress={() => pickPreset(preset)}
         />
       ))}
     </ChipScroller>
   );
 }
-
-/** Makes `setValue` count as the user's own input. */
-export const USER_EDIT = { shouldDirty: true, shouldValidate: true };

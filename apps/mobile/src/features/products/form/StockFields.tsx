@@ -29,12 +29,7 @@ export function StockFields({ hasOpeningStock }: { hasOpeningStock: boolean }) {
           hint={t`What you paid for these goods. Profit is worked out from it.`}
         />
       )}
-      <StockField
-        control={control}
-        name="lowStock"
-        label={t`Warn when stock is down to`}
-        units={units}
-      />
+      <StockField control={control} name="lowStock" label={t`Low-stock level`} units={units} />
     </>
   );
 }

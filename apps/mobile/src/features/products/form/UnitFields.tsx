@@ -2,14 +2,13 @@ import { isRepackingSealedGoods } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { useWatch } from 'react-hook-form';
 import { FormSwitchRow, FormTextField } from '@/forms';
-import { Column, Notice, Row } from '@/ui';
-import { PresetChips, USER_EDIT } from './PresetChips';
+import { Column, FieldMessage, Icon, Notice, Row } from '@/ui';
+import { PresetChips } from './PresetChips';
 import { useProductForm } from './product-form';
 
 export function PriceFields() {
   const { t } = useLingui();
-  const { control, setValue } = useProductForm();
-  const packUnit = useWatch({ control, name: 'packUnit' });
+  const { control } = useProductForm();
   return (
     <Column gap="xs">
       <Row align="flex-start">
@@ -18,8 +17,8 @@ export function PriceFields() {
       </Row>
       <PresetChips
         presets={[t`bag`, t`bottle`, t`packet`, t`case`, t`drum`, t`roll`, t`piece`]}
-        value={packUnit}
-        onPick={(unit) => setValue('packUnit', unit, USER_EDIT)}
+        control={control}
+        name="packUnit"
       />
     </Column>
   );
@@ -27,7 +26,7 @@ export function PriceFields() {
 
 export function PackSizeFields({ isPackSizeLocked }: { isPackSizeLocked?: boolean }) {
   const { t } = useLingui();
-  const { control, setValue } = useProductForm();
+  const { control } = useProductForm();
   const [kind, looseAllowed, looseUnit, perPack] = useWatch({
     control,
     name: ['kind', 'looseAllowed', 'looseUnit', 'perPack'],
@@ -47,15 +46,22 @@ export function PackSizeFields({ isPackSizeLocked }: { isPackSizeLocked?: boolea
             kind="integer"
             label={t`Units per pack`}
             readOnly={isPackSizeLocked}
-            hint={isPackSizeLocked ? t`Fixed once stock has moved` : t`50 for a 50kg bag`}
+            accessory={isPackSizeLocked && <Icon name="lock-outline" tone="muted" size={20} />}
           />
           <FormTextField fill control={control} name="looseUnit" label={t`Loose unit`} />
         </Row>
+        <FieldMessage
+          hint={
+            isPackSizeLocked
+              ? t`Locked because stock has moved. If it is wrong, use “Fix a wrong pack size” on the product’s page.`
+              : t`50 for a 50kg bag, 20 for a case of 20`
+          }
+        />
         {!isPackSizeLocked && (looseAllowed || perPack !== '1') && (
           <PresetChips
             presets={['kg', t`jin`, t`bottle`, t`packet`, 'g', t`metre`]}
-            value={looseUnit}
-            onPick={(unit) => setValue('looseUnit', unit, USER_EDIT)}
+            control={control}
+            name="looseUnit"
           />
         )}
       </Column>

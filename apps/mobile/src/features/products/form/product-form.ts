@@ -56,11 +56,14 @@ export const productSchema = object({
   }),
 });
 
-export type ProductValues = InferType<typeof productSchema>;
-export type ProductInputs = ReturnType<typeof getProductInputs>;
+type ProductValues = InferType<typeof productSchema>;
+type ProductInputs = ReturnType<typeof getProductInputs>;
 
 /** Gives the field groups of this directory the form of their FormProvider. */
 export const useProductForm = useFormContext<ProductInputs, unknown, ProductValues>;
+
+/** Makes `setValue` count as the user's own input. */
+export const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 export function getProductInputs(product: Partial<Product> = {}) {
   return {

@@ -1,14 +1,16 @@
 import type { Product } from '@books/replica/queries/products';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { FormDateField, FormTextField } from '@/forms';
-import { formatStock, joinDetails } from '@/i18n/formats';
+import { formatStock } from '@/i18n/formats';
 import { useVisibility } from '@/shop';
-import { Card, DetailRow, Notice, SearchField, Text } from '@/ui';
+import { DetailRow, Notice, SearchField } from '@/ui';
+import { ProductLineCard } from '../../products/ProductLineCard';
 import { parseStockInputs } from '../stock-input';
-import { StockField } from '../StockField';
 import { StockDifference } from '../StockDifference';
+import { StockField } from '../StockField';
 import type { Adjustment, AdjustmentControl, AdjustmentInputs } from './adjustment-form';
 
 /** A stock-take has up to 200 lines, whose fields would be slow to render all at once. */
@@ -61,7 +63,10 @@ export function AdjustmentLines({
         tone="muted"
         message={
           hiddenCount > 0 &&
-          t`Lines not shown: ${hiddenCount}. They are saved too. Search to change one.`
+          plural(hiddenCount, {
+            one: '# more product is saved as it is. Search to change it.',
+            other: '# more products are saved as they are. Search to change one.',
+          })
         }
       />
     </>
@@ -82,8 +87,7 @@ function LineCard({ stockBefore, ...line }: LineProps & { stockBefore: number | 
   const qty = parseStockInputs(quantity, product.perPack);
   const hasPreview = stockBefore !== undefined && qty !== undefined;
   return (
-    <Card>
-      <Text variant="heading">{joinDetails(product.name, product.spec)}</Text>
+    <ProductLineCard name={product.name} details={product.spec}>
       {stockBefore !== undefined && (
         <DetailRow label={t`In the books`}>{formatStock(stockBefore, product)}</DetailRow>
       )}
@@ -107,7 +111,7 @@ function LineCard({ stockBefore, ...line }: LineProps & { stockBefore: number | 
         </DetailRow>
       )}
       {kind === 'opening' && <OpeningFields {...line} />}
-    </Card>
+    </ProductLineCard>
   );
 }
 

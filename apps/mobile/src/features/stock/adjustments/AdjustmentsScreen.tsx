@@ -1,27 +1,14 @@
 import { getShopDate } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import { listAdjustments } from '@books/replica/queries/stock';
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { formatDayHeading, joinDetails } from '@/i18n/formats';
+import { formatDayHeading } from '@/i18n/formats';
 import { useShop, useShopQuery, useToday } from '@/shop';
-import {
-  Button,
-  EmptyState,
-  ListRow,
-  RecordList,
-  Row,
-  Screen,
-  Section,
-  Text,
-  usePageLimit,
-} from '@/ui';
-import { VoidBadge } from '../../documents/VoidBadge';
+import { Button, EmptyState, RecordList, Row, Screen, Section, usePageLimit } from '@/ui';
 import { ProductSearchSheet } from '../../products/ProductSearchSheet';
-import { formatStockChange, getMovementName } from '../stock-formats';
-import type { Adjustment } from './adjustment-form';
+import { AdjustmentRow } from './AdjustmentRow';
 
 export function AdjustmentsScreen() {
   const { t } = useLingui();
@@ -72,33 +59,11 @@ function AdjustmentActions() {
           label={t`Stock-take`}
           onPress={() => router.dismissTo('/stock-take')}
         />
-        <Button fill label={t`Stock loss`} onPress={() => setIsPickerOpen(true)} />
+        <Button fill label={t`Record a loss`} onPress={() => setIsPickerOpen(true)} />
       </Row>
       {isPickerOpen && (
         <ProductSearchSheet onPick={openLossForm} onClose={() => setIsPickerOpen(false)} />
       )}
     </>
-  );
-}
-
-function AdjustmentRow({ adjustment }: { adjustment: Adjustment & { products: Product[] } }) {
-  const { id, kind, reason, status, lines, products } = adjustment;
-  const isVoid = status === 'void';
-  const productCount = lines.length;
-  const names = joinDetails(...products.map((product) => product.name));
-  const onlyLine = productCount === 1 ? lines[0] : undefined;
-  return (
-    <ListRow
-      title={productCount > products.length ? `${names}…` : names}
-      subtitle={joinDetails(getMovementName(kind), reason)}
-      badges={<VoidBadge document={adjustment} />}
-      onPress={() => router.push(`/adjustments/${id}`)}
-    >
-      <Text variant="strong" tone={isVoid ? 'muted' : 'text'} isStruckOut={isVoid}>
-        {onlyLine
-          ? formatStockChange(onlyLine.delta, products[0])
-          : plural(productCount, { one: '# product', other: '# products' })}
-      </Text>
-    </ListRow>
   );
 }

@@ -3,8 +3,8 @@ import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { FormChipChoice } from '@/forms';
 import { formatStock, joinDetails } from '@/i18n/formats';
-import { useShop, useShopQuery } from '@/shop';
-import { getBatchName } from '../BatchRow';
+import { useShopQuery } from '@/shop';
+import { useBatchName } from '../BatchRow';
 import type { AdjustmentControl } from './adjustment-form';
 
 /** Chooses the batch that a one-line loss comes from, where there is more than one. */
@@ -16,7 +16,7 @@ export function BatchChoice({
   product: Product;
 }) {
   const { t } = useLingui();
-  const { shop } = useShop();
+  const getBatchName = useBatchName();
   const batches =
     useShopQuery(listOpenBatches, product.id)?.filter((batch) => !batch.placeholder) ?? [];
   if (batches.length < 2) return null;
@@ -24,7 +24,7 @@ export function BatchChoice({
     { value: '', label: t`Oldest first` },
     ...batches.map((batch) => ({
       value: batch.id,
-      label: joinDetails(getBatchName(batch, shop), formatStock(batch.qtyLeft, product)),
+      label: joinDetails(getBatchName(batch), formatStock(batch.qtyLeft, product)),
     })),
   ];
   return (

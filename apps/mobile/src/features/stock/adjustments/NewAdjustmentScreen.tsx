@@ -5,14 +5,15 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { FormDateField, FormScreen, FormTextField, useChangeForm } from '@/forms';
 import { useRecord, useShop, useShopQueryResult } from '@/shop';
-import { Card, Column, goBack, SegmentedChoice } from '@/ui';
+import { Card, goBack, SegmentedChoice } from '@/ui';
+import { getCorrectionTitle } from '../../documents/document-links';
 import { showSavedDocument } from '../../documents/show-saved-document';
 import { useDocumentDate } from '../../documents/use-document-date';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
-import { PresetChips, USER_EDIT } from '../../products/form/PresetChips';
+import { PresetChips } from '../../products/form/PresetChips';
 import { getMovementName } from '../stock-formats';
 import { adjustmentSchema, buildAdjustmentLines, getLineInputs } from './adjustment-form';
-import type { Adjustment, AdjustmentInputs } from './adjustment-form';
+import type { Adjustment, AdjustmentControl, AdjustmentInputs } from './adjustment-form';
 import { AdjustmentLines } from './AdjustmentLines';
 import { BatchChoice } from './BatchChoice';
 
@@ -73,19 +74,23 @@ function AdjustmentForm({ replaced, products, lines }: AdjustmentFormProps) {
     onSaved: (id) => (replaced ? showSavedDocument('adjustments', id, true) : goBack()),
   });
   const { control } = form;
-  const [kind, reason, date] = form.watch(['kind', 'reason', 'date']);
+  const [kind, date] = form.watch(['kind', 'date']);
   const onlyProduct = lines.length === 1 ? Object.values(products)[0] : undefined;
-  const reasonPresets = {
-    loss: [t`Damaged`, t`Damp or caked`, t`Past its expiry`, t`Lost`, t`Own use`],
-    count: [t`Routine count`, t`Missed entry`, t`Weighing difference`],
+  const kindLabels = {
+    loss: t({ message: 'Loss', context: 'stock adjustment' }),
+    count: t({ message: 'Count', context: 'stock adjustment' }),
+    opening: t`Opening stock`,
   };
 
   return (
-    <FormScreen title={replaced ? t`Correct the adjustment` : t`Stock adjustment`} form={form}>
+    <FormScreen
+      title={replaced ? getCorrectionTitle(getMovementName(kind)) : t`Stock adjustment`}
+      form={form}
+    >
       {!replaced && (
         <SegmentedChoice
           label={t`Stock adjustment`}
-          options={ADJUSTMENT_KINDS.map((value) => ({ value, label: getMovementName(value) }))}
+          options={ADJUSTMENT_KINDS.map((value) => ({ value, label: kindLabels[value] }))}
           value={kind}
           // A quantity lost is not a quantity counted, so none carries over.
           onChange={(pickedKind) =>
@@ -100,26 +105,33 @@ function AdjustmentForm({ replaced, products, lines }: AdjustmentFormProps) {
         replaced={replaced}
         isDateChanged={date !== defaultDate}
       />
-      {kind !== 'opening' && (
-        <Card>
-          <Column gap="xs">
-            <FormTextField control={control} name="reason" label={t`Reason`} />
-            <PresetChips
-              presets={reasonPresets[kind]}
-              value={reason}
-              onPick={(preset) => form.setValue('reason', preset, USER_EDIT)}
-            />
-          </Column>
-          {kind === 'loss' && onlyProduct && (
-            <BatchChoice control={control} product={onlyProduct} />
-          )}
-        </Card>
-      )}
+      {kind !== 'opening' && <ReasonCard control={control} kind={kind} onlyProduct={onlyProduct} />}
       {canBackdate('adjustments') && (
         <Card>
           <FormDateField control={control} name="date" {...dateFieldProps} />
         </Card>
       )}
     </FormScreen>
+  );
+}
+
+interface ReasonCardProps {
+  control: AdjustmentControl;
+  kind: 'loss' | 'count';
+  onlyProduct: Product | undefined;
+}
+
+function ReasonCard({ control, kind, onlyProduct }: ReasonCardProps) {
+  const { t } = useLingui();
+  const presets = {
+    loss: [t`Damaged`, t`Damp or caked`, t`Past its expiry`, t`Lost`, t`Own use`],
+    count: [t`Routine count`, t`Missed entry`, t`Weighing difference`],
+  };
+  return (
+    <Card gap="xs">
+      <FormTextField control={control} name="reason" label={t`Reason`} />
+      <PresetChips control={control} name="reason" presets={presets[kind]} />
+      {kind === 'loss' && onlyProduct && <BatchChoice control={control} product={onlyProduct} />}
+    </Card>
   );
 }

@@ -46,7 +46,7 @@ export const adjustmentSchema = object({
     }),
 });
 
-export type AdjustmentValues = InferType<typeof adjustmentSchema>;
+type AdjustmentValues = InferType<typeof adjustmentSchema>;
 
 export interface AdjustmentInputs extends Omit<AdjustmentValues, 'lines'> {
   lines: ReturnType<typeof getLineInputs>[];

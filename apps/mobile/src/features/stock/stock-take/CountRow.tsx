@@ -1,8 +1,10 @@
 import type { Product } from '@books/replica/queries/products';
 import type { ReconciledCount } from '@books/replica/queries/stock-take';
 import { useLingui } from '@lingui/react/macro';
-import { formatStock, joinDetails } from '@/i18n/formats';
-import { ListRow, Text } from '@/ui';
+import { compact } from 'es-toolkit';
+import { formatStock } from '@/i18n/formats';
+import { Icon, ListRow, Text } from '@/ui';
+import type { ColorName, IconName } from '@/ui';
 import { formatStockChange } from '../stock-formats';
 import { StockDifference } from '../StockDifference';
 
@@ -12,28 +14,37 @@ interface CountRowProps {
   onPress: () => void;
 }
 
+function getStatusIcon(count: ReconciledCount | undefined): { name: IconName; tone: ColorName } {
+  if (!count) return { name: 'circle-outline', tone: 'outline' };
+  return count.difference === 0
+    ? { name: 'check-circle', tone: 'accent' }
+    : { name: 'alert-circle', tone: 'debt' };
+}
+
 export function CountRow({ product, count, onPress }: CountRowProps) {
   const { t } = useLingui();
   const stock = formatStock(product.stock, product);
   const quantity = formatStock(count?.countedQty ?? 0, product);
   const change = count?.movedQty ? formatStockChange(count.movedQty, product) : undefined;
+  const details = [
+    product.spec,
+    count && t`Counted ${quantity}`,
+    change && t`${change} since the count`,
+  ];
   return (
     <ListRow
       title={product.name}
-      subtitle={joinDetails(
-        product.spec,
-        t`Books ${stock}`,
-        change && t`${change} since the count`,
-      )}
+      subtitle={compact(details).join('\n')}
+      leading={<Icon {...getStatusIcon(count)} size={26} />}
       onPress={onPress}
     >
       {count ? (
-        <>
-          <Text variant="strong">{t`Counted ${quantity}`}</Text>
-          <StockDifference difference={count.difference} product={product} />
-        </>
+        <StockDifference difference={count.difference} product={product} />
       ) : (
-        <Text tone="muted">{t`Not counted`}</Text>
+        <>
+          <Text>{stock}</Text>
+          <Text variant="detail" tone="muted">{t`In the books`}</Text>
+        </>
       )}
     </ListRow>
   );

@@ -1,15 +1,15 @@
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { object } from 'yup';
-import { useValidatedForm } from '@/forms';
+import { confirmDiscard, useValidatedForm } from '@/forms';
 import { formatStock, joinDetails } from '@/i18n/formats';
 import { Button, Card, DetailRow, Row, Sheet } from '@/ui';
 import { useKeyboardScanner } from '../../scanner/use-keyboard-scanner';
-import { calculateStockQty, getStockInputs, parseStockInputs, stockInput } from '../stock-input';
+import { getStockInputs, optionalStockInput, parseStockInputs } from '../stock-input';
 import { StockDifference } from '../StockDifference';
 import { StockField } from '../StockField';
 
-const schema = object({ quantity: stockInput });
+const schema = object({ quantity: optionalStockInput });
 
 interface CountSheetProps {
   product: Product;
@@ -35,23 +35,28 @@ export function CountSheet({
   const { t } = useLingui();
   const form = useValidatedForm(schema, { quantity: getStockInputs(countedQty, product.perPack) });
   const typedQty = parseStockInputs(form.watch('quantity'), product.perPack);
+  const getTypedQty = () => parseStockInputs(form.getValues('quantity'), product.perPack);
+
+  async function closeSheet() {
+    const isUnchanged = typedQty === undefined || typedQty === countedQty;
+    if (isUnchanged || (await confirmDiscard())) onOpenProduct(undefined);
+  }
 
   function recordCount(qty: number | undefined, productToOpen?: Product) {
     onCount(qty);
+    if (productToOpen) form.setFocus('quantity');
     form.reset({ quantity: getStockInputs() });
     onOpenProduct(productToOpen);
   }
 
+  /** Empty fields skip the product, which leaves it not counted. */
   function submitCount(productToOpen?: Product) {
-    return form.handleSubmit(({ quantity }) => {
-      if (productToOpen) form.setFocus('quantity');
-      recordCount(calculateStockQty(quantity, product.perPack), productToOpen);
-    })();
+    return form.handleSubmit(() => recordCount(getTypedQty(), productToOpen))();
   }
 
   /** Scanning the next product confirms what was typed for this one. */
   function handleScan(code: string) {
-    const qty = parseStockInputs(form.getValues('quantity'), product.perPack);
+    const qty = getTypedQty();
     if (qty !== undefined) onCount(qty);
     onOpenProduct(undefined);
     onScan(code);
@@ -73,11 +78,7 @@ export function CountSheet({
     </Row>
   );
   return (
-    <Sheet
-      title={joinDetails(product.name, product.spec)}
-      footer={footer}
-      onClose={() => onOpenProduct(undefined)}
-    >
+    <Sheet title={joinDetails(product.name, product.spec)} footer={footer} onClose={closeSheet}>
       <Card>
         <StockField
           autoFocus
@@ -87,20 +88,11 @@ export function CountSheet({
           units={product}
           onSubmitEditing={() => void submitCount()}
         />
-        <DetailRow label={t`In the books`}>{formatStock(product.stock, product)}</DetailRow>
-        {typedQty !== undefined && (
-          <DetailRow label={t`Against the books`}>
-            <StockDifference difference={typedQty - product.stock} product={product} />
-          </DetailRow>
-        )}
-        {typedQty === undefined && product.stock >= 0 && (
-          <Button
-            variant="secondary"
-            icon="check"
-            label={t`Same as the books`}
-            onPress={() => recordCount(product.stock, nextProduct)}
-          />
-        )}
+        <BookComparison
+          product={product}
+          typedQty={typedQty}
+          onAccept={() => recordCount(product.stock, nextProduct)}
+        />
       </Card>
       {countedQty !== undefined && (
         <Button
@@ -110,5 +102,29 @@ export function CountSheet({
         />
       )}
     </Sheet>
+  );
+}
+
+interface BookComparisonProps {
+  product: Product;
+  typedQty: number | undefined;
+  /** Takes the stock in the books as the count. */
+  onAccept: () => void;
+}
+
+function BookComparison({ product, typedQty, onAccept }: BookComparisonProps) {
+  const { t } = useLingui();
+  return (
+    <>
+      <DetailRow label={t`In the books`}>{formatStock(product.stock, product)}</DetailRow>
+      {typedQty !== undefined && (
+        <DetailRow label={t`Against the books`}>
+          <StockDifference difference={typedQty - product.stock} product={product} />
+        </DetailRow>
+      )}
+      {typedQty === undefined && product.stock >= 0 && (
+        <Button variant="secondary" icon="check" label={t`Same as the books`} onPress={onAccept} />
+      )}
+    </>
   );
 }

@@ -5,39 +5,25 @@ import { keyBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useShopQuery } from '@/shop';
-import {
-  Button,
-  Chip,
-  ChipScroller,
-  IconButton,
-  Notice,
-  RecordList,
-  Screen,
-  SearchField,
-  usePageLimit,
-} from '@/ui';
+import { Button, Chip, ChipScroller, IconButton, RecordList, Screen, usePageLimit } from '@/ui';
 import { NoProducts } from '../../products/NoProducts';
-import { ScanButton } from '../../scanner/ScanButton';
+import { ProductSearchField } from '../../products/ProductSearchField';
 import { useProductScan } from '../../scanner/use-product-scan';
 import { CountRow } from './CountRow';
 import { CountSheet } from './CountSheet';
-import { useProductViews } from './use-product-views';
+import { StockTakeFooter } from './StockTakeFooter';
+import { useProductFilter } from './use-product-filter';
 import { useStockTake } from './use-stock-take';
 
 export function StockTakeScreen() {
   const { t } = useLingui();
   const { isLoaded, counts, error, setCount, saveCounts, discardCounts } = useStockTake();
   const [search, setSearch] = useState('');
-  const [viewId, setViewId] = useState('all');
   const [countedProduct, setCountedProduct] = useState<Product>();
   const { handleScan, scanSheet } = useProductScan(setCountedProduct);
   const { limit, onEndReached } = usePageLimit();
-  const views = useProductViews(counts);
-  const products = useShopQuery(listProducts, {
-    ...views.find((view) => view.id === viewId)?.filter,
-    search,
-    limit,
-  });
+  const productFilter = useProductFilter(counts);
+  const products = useShopQuery(listProducts, { ...productFilter.selected.filter, search, limit });
   const countsByProduct = keyBy(counts, (count) => count.product.id);
 
   function findNextUncounted(current: Product): Product | undefined {
@@ -52,65 +38,33 @@ export function StockTakeScreen() {
   }
 
   if (!isLoaded) return null;
+  const hasCounts = counts.length > 0;
+  const toolbar = (
+    <>
+      <ProductSearchField value={search} onChangeText={setSearch} onScan={handleScan} />
+      <FilterChips {...productFilter} />
+    </>
+  );
+  const footer = (hasCounts || products?.length !== 0) && (
+    <StockTakeFooter
+      countedCount={counts.length}
+      error={error}
+      onStart={() => openProduct(products?.[0])}
+      onFinish={saveCounts}
+    />
+  );
   return (
     <Screen
       isList
+      isSearch
       title={t`Stock-take`}
-      headerActions={
-        <>
-          {counts.length > 0 && (
-            <IconButton icon="restart" label={t`Clear all counts`} onPress={discardCounts} />
-          )}
-          <Button
-            variant="plain"
-            label={t`Past counts`}
-            onPress={() => router.push('/adjustments')}
-          />
-        </>
-      }
-      toolbar={
-        <>
-          <SearchField
-            label={t`Name, initials or barcode`}
-            value={search}
-            onChangeText={setSearch}
-            accessory={<ScanButton onScan={handleScan} />}
-          />
-          <ChipScroller>
-            {views.map(({ id, label }) => (
-              <Chip
-                key={id}
-                label={label}
-                isSelected={id === viewId}
-                onPress={() => setViewId(id)}
-              />
-            ))}
-          </ChipScroller>
-        </>
-      }
-      footer={
-        <>
-          <Notice message={error} />
-          <Button
-            label={t`Finish the stock-take`}
-            isDisabled={counts.length === 0}
-            onPress={saveCounts}
-          />
-        </>
-      }
+      headerActions={<HeaderActions onClear={hasCounts ? discardCounts : undefined} />}
+      toolbar={toolbar}
+      footer={footer}
     >
       <RecordList
         items={products}
         getKey={(product) => product.id}
-        header={
-          <Notice
-            tone="muted"
-            message={
-              counts.length === 0 &&
-              t`Tap a product and enter what is on the shelf. You can keep selling, and go on later.`
-            }
-          />
-        }
         renderItem={(product) => (
           <CountRow
             product={product}
@@ -118,7 +72,7 @@ export function StockTakeScreen() {
             onPress={() => openProduct(product)}
           />
         )}
-        empty={<NoProducts isFiltered={search !== '' || viewId !== 'all'} />}
+        empty={<NoProducts isFiltered={search !== '' || productFilter.isFiltered} />}
         onEndReached={onEndReached}
       />
       {scanSheet}
@@ -133,5 +87,30 @@ export function StockTakeScreen() {
         />
       )}
     </Screen>
+  );
+}
+
+function HeaderActions({ onClear }: { onClear?: () => unknown }) {
+  const { t } = useLingui();
+  return (
+    <>
+      {onClear && <IconButton icon="restart" label={t`Clear all counts`} onPress={onClear} />}
+      <Button variant="plain" label={t`History`} onPress={() => router.push('/adjustments')} />
+    </>
+  );
+}
+
+function FilterChips({ options, selected, selectOption }: ReturnType<typeof useProductFilter>) {
+  return (
+    <ChipScroller>
+      {options.map(({ id, label }) => (
+        <Chip
+          key={id}
+          label={label}
+          isSelected={id === selected.id}
+          onPress={() => selectOption(id)}
+        />
+      ))}
+    </ChipScroller>
   );
 }

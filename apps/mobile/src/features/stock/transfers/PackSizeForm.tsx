@@ -17,10 +17,9 @@ interface PackSizeFormProps {
   onPickTarget: (target: Product) => void;
 }
 
-/** Replaces a product whose pack size is wrong with a corrected copy. */
-export function PackSizeForm({ source, onPickTarget }: PackSizeFormProps) {
+function usePackSizeForm(source: Product) {
   const { t } = useLingui();
-  const form = useChangeForm({
+  return useChangeForm({
     schema: productSchema.pick(['looseUnit', 'spec']).shape({
       perPack: positiveCountInput.notOneOf([source.perPack], t`This is the size that it has now`),
       quantity: optionalStockInput,
@@ -40,6 +39,12 @@ export function PackSizeForm({ source, onPickTarget }: PackSizeFormProps) {
       }),
     onSaved: (productId) => router.dismissTo(`/products/${productId}`),
   });
+}
+
+/** Replaces a product whose pack size is wrong with a corrected copy. */
+export function PackSizeForm({ source, onPickTarget }: PackSizeFormProps) {
+  const { t } = useLingui();
+  const form = usePackSizeForm(source);
   const { control } = form;
   const [perPackText, looseUnit] = form.watch(['perPack', 'looseUnit']);
   const perPack = parseInput(positiveCountInput, perPackText).value ?? source.perPack;
@@ -71,7 +76,7 @@ export function PackSizeForm({ source, onPickTarget }: PackSizeFormProps) {
             control={control}
             name="perPack"
             kind="integer"
-            label={t`Right units per pack`}
+            label={t`Correct size`}
           />
           <FormTextField fill control={control} name="looseUnit" label={t`Loose unit`} />
         </Row>
@@ -84,15 +89,11 @@ export function PackSizeForm({ source, onPickTarget }: PackSizeFormProps) {
               control={control}
               name="quantity"
               label={t`Quantity counted`}
-              hint={t`If left empty: ${defaultStock}`}
+              hint={t`Leave empty to keep ${defaultStock}`}
               units={units}
             />
           </Card>
-          <TargetButton
-            label={t`Move the stock to an existing product`}
-            source={source}
-            onPick={onPickTarget}
-          />
+          <TargetButton label={t`Move to another product`} source={source} onPick={onPickTarget} />
         </>
       )}
     </FormScreen>

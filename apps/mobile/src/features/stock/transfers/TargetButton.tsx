@@ -1,8 +1,8 @@
 import type { Product } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { Button, Notice } from '@/ui';
-import { ProductPicker } from '../../products/ProductPicker';
+import { Notice } from '@/ui';
+import { ProductPickerButton } from '../../products/ProductPickerButton';
 
 interface TargetButtonProps {
   label: string;
@@ -13,11 +13,9 @@ interface TargetButtonProps {
 /** Picks the product that receives the stock of `source`. */
 export function TargetButton({ label, source, onPick }: TargetButtonProps) {
   const { t } = useLingui();
-  const [isPicking, setIsPicking] = useState(false);
   const [isSourcePicked, setIsSourcePicked] = useState(false);
 
   function pickTarget(product: Product) {
-    setIsPicking(false);
     setIsSourcePicked(product.id === source.id);
     if (product.id !== source.id) onPick(product);
   }
@@ -27,8 +25,7 @@ export function TargetButton({ label, source, onPick }: TargetButtonProps) {
       <Notice
         message={isSourcePicked && t`Choose a product other than the one that the stock leaves.`}
       />
-      <Button variant="plain" label={label} onPress={() => setIsPicking(true)} />
-      {isPicking && <ProductPicker onPick={pickTarget} onClose={() => setIsPicking(false)} />}
+      <ProductPickerButton icon="swap-horizontal" label={label} onPick={pickTarget} />
     </>
   );
 }

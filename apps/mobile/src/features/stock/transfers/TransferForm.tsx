@@ -4,10 +4,10 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { object } from 'yup';
 import { FormScreen, FormTextField, noteInput, useChangeForm } from '@/forms';
-import { joinDetails } from '@/i18n/formats';
-import { Card, Text } from '@/ui';
-import { showSavedDocument } from '../../documents/show-saved-document';
+import { Card, Icon, Row } from '@/ui';
 import { getCorrectionTitle } from '../../documents/document-links';
+import { showSavedDocument } from '../../documents/show-saved-document';
+import { ProductLineCard } from '../../products/ProductLineCard';
 import { formatPackSize } from '../stock-formats';
 import { calculateStockQty, getStockInputs, positiveStockInput } from '../stock-input';
 import { StockField } from '../StockField';
@@ -60,12 +60,13 @@ export function TransferForm({ source, target: initialTarget, replaced }: Transf
       title={replaced ? getCorrectionTitle(t`Stock transfer`) : t`Stock transfer`}
       form={form}
     >
-      <Card>
-        <Text variant="heading">{joinDetails(source.name, formatPackSize(source))}</Text>
+      <ProductLineCard name={source.name} details={formatPackSize(source)}>
         <StockField control={control} name="sourceQuantity" label={t`Moved out`} units={source} />
-      </Card>
-      <Card>
-        <Text variant="heading">{joinDetails(target.name, formatPackSize(target))}</Text>
+      </ProductLineCard>
+      <Row justify="center">
+        <Icon name="arrow-down" tone="accent" />
+      </Row>
+      <ProductLineCard name={target.name} details={formatPackSize(target)}>
         <StockField
           control={control}
           name="targetQuantity"
@@ -74,7 +75,7 @@ export function TransferForm({ source, target: initialTarget, replaced }: Transf
           units={target}
         />
         <TargetButton label={t`Choose another product`} source={source} onPick={setTarget} />
-      </Card>
+      </ProductLineCard>
       <Card>
         <FormTextField control={control} name="note" label={t`Note`} />
       </Card>

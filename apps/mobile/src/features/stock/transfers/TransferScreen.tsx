@@ -5,9 +5,12 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { joinDetails } from '@/i18n/formats';
 import { useRecord, useShopQueryResult, useVisibility } from '@/shop';
-import { Badge, ListRow, Money, RowCard, Text } from '@/ui';
+import { Badge, ListRow, RowCard, Text } from '@/ui';
+import { AmountCard } from '../../documents/AmountCard';
 import { DocumentScreen } from '../../documents/DocumentScreen';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import { ProductIcon } from '../../products/ProductIcon';
+import { ProfitToggle } from '../../settings/ProfitToggle';
 import { formatPackSize, formatStockChange } from '../stock-formats';
 
 export function TransferScreen() {
@@ -19,15 +22,13 @@ export function TransferScreen() {
   if (!result?.value) return result && <NotFoundScreen />;
   const { transfer, source, target } = result.value;
   return (
-    <DocumentScreen collection="transfers" document={transfer}>
+    <DocumentScreen collection="transfers" document={transfer} headerActions={<ProfitToggle />}>
+      {isCostVisible && cost !== undefined && (
+        <AmountCard label={t`Cost moved`} fen={cost} document={transfer} />
+      )}
       <RowCard>
         <TransferRow product={source} delta={-transfer.sourceQty} />
         <TransferRow product={target} delta={transfer.targetQty} />
-        {isCostVisible && cost !== undefined && (
-          <ListRow title={t`Cost moved`}>
-            <Money fen={cost} />
-          </ListRow>
-        )}
       </RowCard>
     </DocumentScreen>
   );
@@ -37,12 +38,15 @@ function TransferRow({ product, delta }: { product: Product; delta: number }) {
   const { t } = useLingui();
   return (
     <ListRow
+      leading={<ProductIcon kind={product.kind} />}
       title={product.name}
       subtitle={joinDetails(delta < 0 ? t`Moved out` : t`Moved in`, formatPackSize(product))}
       badges={product.archived && <Badge tone="muted" label={t`Archived`} />}
       onPress={() => router.push(`/products/${product.id}`)}
     >
-      <Text variant="strong">{formatStockChange(delta, product)}</Text>
+      <Text variant="strong" tone={delta > 0 ? 'accent' : 'text'}>
+        {formatStockChange(delta, product)}
+      </Text>
     </ListRow>
   );
 }

@@ -1,13 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { compact } from 'es-toolkit';
-import type { PurchaseLine } from './purchase-form';
 
 /** Gives each detail a line of its own, because a date would otherwise wrap at a hyphen. */
 export function describeLot({
   lot,
   producedOn,
   expiresOn,
-}: Pick<PurchaseLine, 'lot' | 'producedOn' | 'expiresOn'>): string {
+}: {
+  lot?: string;
+  producedOn?: string;
+  expiresOn?: string;
+}): string {
   return compact([
     lot && t`Lot ${lot}`,
     producedOn && t`Made ${producedOn}`,
