@@ -1,5 +1,5 @@
-import { COLLECTION_NAMES } from '@books/ledger';
-import { createNetworkError, Synchronizer } from '@books/replica';
+import { COLLECTION_NAMES, DAY_MS } from '@books/ledger';
+import { createNetworkError, getSyncState, Synchronizer } from '@books/replica';
 import { range, uniq } from 'es-toolkit';
 import { expect, vi } from 'vitest';
 import { buildSale } from '../../../test/support/change-builders.ts';
@@ -74,4 +74,32 @@ test('history waits until the user is idle, and a sale does not', async ({ owner
   idle.resolve();
   await download;
   expect(await device.database.count('sales')).toBe(21);
+});
+
+/** Pulls `saleCount` new sales to `device`, and returns the mock of its `waitUntilIdle`. */
+async function pullNewSales({ owner, device, product }, saleCount) {
+  const waitUntilIdle = vi.fn();
+  device.synchronizer = new Synchronizer(device.replica, device.api, { waitUntilIdle });
+  await owner.saveInputs(...range(saleCount).map(() => buildSale(product, 1)));
+  await device.pullAll();
+  return waitUntilIdle;
+}
+
+test('a small pull does not wait until the user is idle', async ({ owner, device, product }) => {
+  expect(await pullNewSales({ owner, device, product }, 1)).not.toHaveBeenCalled();
+});
+
+test('a large pull waits until the user is idle', async ({ owner, device, product }) => {
+  expect(await pullNewSales({ owner, device, product }, 450)).toHaveBeenCalledOnce();
+});
+
+test('a device that is catching up stores a large pull at once', async ({
+  owner,
+  device,
+  product,
+}) => {
+  const state = await getSyncState(device.database);
+  await device.database.putSetting('syncState', { ...state, lastSyncAt: Date.now() - DAY_MS });
+
+  expect(await pullNewSales({ owner, device, product }, 450)).not.toHaveBeenCalled();
 });

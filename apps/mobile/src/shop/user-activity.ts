@@ -1,16 +1,25 @@
-import { delay } from 'es-toolkit';
+import { clamp, delay, noop } from 'es-toolkit';
 
-const IDLE_DELAY_MS = 1000;
+const MIN_IDLE_MS = 1000;
+const MAX_IDLE_MS = 10_000;
+/** The longer a write blocks the database, the longer the pause that it waits for. */
+const IDLE_MS_PER_RECORD = 0.25;
 
-let idleTime = 0;
+let activityTime = -Infinity;
 
 export function recordUserActivity(): void {
-  idleTime = performance.now() + IDLE_DELAY_MS;
+  activityTime = performance.now();
 }
 
-/** Lets background work give way to the user. */
-export async function waitUntilUserIsIdle(): Promise<void> {
-  while (performance.now() < idleTime) await delay(idleTime - performance.now());
+/** Delays a background write of `recordCount` records until the user pauses or `signal` aborts. */
+export async function waitUntilUserIsIdle(
+  recordCount: number,
+  signal?: AbortSignal,
+): Promise<void> {
+  const idleMs = clamp(recordCount * IDLE_MS_PER_RECORD, MIN_IDLE_MS, MAX_IDLE_MS);
+  const getRemainingMs = () => activityTime + idleMs - performance.now();
+  while (getRemainingMs() > 0 && !signal?.aborted)
+    await delay(getRemainingMs(), { signal }).catch(noop);
 }
 
 /** An `onStartShouldSetResponderCapture` handler that leaves the touch to its target. */

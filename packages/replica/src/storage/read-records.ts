@@ -1,13 +1,17 @@
 import { addRecord, listGroups, selectRecords } from '@books/ledger';
 import type { Collection, ReadRequest, RecordSet, RecordTables } from '@books/ledger';
+import { clamp, isNotNil } from 'es-toolkit';
 import { decodeRowJson, getRowJsonSql } from './rows.ts';
 import type { ShopDatabase } from './shop-database.ts';
 
 /**
- * A device replays at most this many later lines of a product, so that correcting an old document
- * stays instant. Costs beyond that stay provisional until the server has re-costed them.
+ * A device replays only the newest of a product's later lines, so that saving an old document takes
+ * no longer in an old shop. The result stays provisional until the server has re-costed all of them.
  */
-const MAX_REPLAYED_LINES = 500;
+const MAX_LINES_PER_PRODUCT = 500;
+/** The products of a request share this many lines, but each gets at least MIN_LINES_PER_PRODUCT. */
+const LINES_PER_REQUEST = 1500;
+const MIN_LINES_PER_PRODUCT = 50;
 
 const BATCHES_SQL = 'batches where productId in (select value from json_each(?))';
 const STOCK_LINES_SQL = `
@@ -16,13 +20,14 @@ const STOCK_LINES_SQL = `
     where line.rowid in (
       select rowid from stockLines
       where productId = item.value ->> 'productId' and at >= item.value ->> 'since'
-      order by at desc limit ${MAX_REPLAYED_LINES}))`;
+      order by at desc limit ?))`;
 
-/** `source` is the SQL after `from`. Its one parameter, if any, is `items` as JSON. */
+/** `source` is the SQL after `from`. Its parameters are `items` as JSON and then `limit`, where present. */
 interface Selection {
   collection: Collection;
   source: string;
   items?: unknown[];
+  limit?: number;
 }
 
 /** Answers a ledger read request from the device's tables, with one statement. */
@@ -38,7 +43,9 @@ export async function readStoredRecords(
   );
   const rows = await database.selectRows<{ collection: Collection; rowJson: string }>(
     selects.join(' union all '),
-    selections.flatMap(({ items }) => (items ? JSON.stringify(items) : [])),
+    selections
+      .flatMap(({ items, limit }) => [items && JSON.stringify(items), limit])
+      .filter(isNotNil),
   );
 
   const records: RecordSet = {};
@@ -55,6 +62,8 @@ function listSelections({
   includesPromotions,
 }: ReadRequest): Selection[] {
   const productIds = stock.map((item) => item.productId);
+  const lineShare = Math.floor(LINES_PER_REQUEST / stock.length);
+  const limit = clamp(lineShare, MIN_LINES_PER_PRODUCT, MAX_LINES_PER_PRODUCT);
   const selections: Selection[] = [
     ...listGroups(ids).map(([collection, items]) => ({
       collection,
@@ -63,7 +72,7 @@ function listSelections({
     })),
     { collection: 'batches', source: `${BATCHES_SQL} and qtyLeft > 0`, items: productIds },
     { collection: 'batches', source: `${BATCHES_SQL} and qtyLeft < 0`, items: shortfallProductIds },
-    { collection: 'stockLines', source: STOCK_LINES_SQL, items: stock },
+    { collection: 'stockLines', source: STOCK_LINES_SQL, items: stock, limit },
   ];
   if (includesPromotions) selections.push({ collection: 'promotions', source: 'promotions' });
   return selections.filter(({ items }) => items?.length !== 0);

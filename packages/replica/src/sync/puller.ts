@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@books/ledger';
 import type { PullResponse } from '@books/ledger';
 import { noop, sumBy } from 'es-toolkit';
 import { ApiError } from '../api/transport.ts';
@@ -11,12 +12,16 @@ import type { PullQuery, ShopApi } from './shop-api.ts';
 
 /** The buffer grows with the overlay, so that a large one is rebuilt only a few times. */
 const BUFFERED_RECORDS_PER_CHANGE = 10;
+/** Storing more records than this blocks the database for long enough to be noticed. */
+const LARGE_PULL_RECORD_COUNT = 2000;
+/** A device that last synced longer ago than this is catching up, and shows outdated figures. */
+const UP_TO_DATE_MS = 5 * MINUTE_MS;
 
 export interface DownloadOptions {
   /** Fetches a download's next page while the current one is being stored. */
   isPrefetchEnabled?: boolean;
-  /** Awaited before a page of history is stored, because that write blocks every read. */
-  waitUntilIdle?: () => Promise<void>;
+  /** Awaited before storing `recordCount` records that can wait, because a write blocks every read. */
+  waitUntilIdle?: (recordCount: number, signal?: AbortSignal) => Promise<void>;
 }
 
 interface PullerOptions extends DownloadOptions {
@@ -71,17 +76,19 @@ export class Puller {
     }
     this.buffered = undefined;
     const prefetching = this.prefetchPage(page, signal);
-    await this.storePull(state, pull, page).finally(() => prefetching);
+    await this.storePull(state, pull, page, signal).finally(() => prefetching);
     return page.more;
   }
 
   private async storePull(
     state: SyncState,
     pull: Pull,
-    { download, more }: PullResponse,
+    lastPage: PullResponse,
+    signal?: AbortSignal,
   ): Promise<void> {
-    if (download && hasEssentials(state) && !pull.isReset) await this.options.waitUntilIdle?.();
-    await this.replica.applyPull(more ? { ...pull, expectedIds: [] } : pull);
+    if (isDeferrable(state, pull, lastPage))
+      await this.options.waitUntilIdle?.(countRecords(pull), signal);
+    await this.replica.applyPull(lastPage.more ? { ...pull, expectedIds: [] } : pull);
     if (pull.pages.some((page) => hasRecords(page.records))) this.options.onRecordsStored();
   }
 
@@ -146,12 +153,28 @@ export class Puller {
     }
   }
 
-  private isBufferFull({ pages, expectedIds }: Pull): boolean {
-    const groups = pages.flatMap((page) => Object.values(page.records));
+  private isBufferFull(pull: Pull): boolean {
     const capacity =
-      this.options.maxBufferedRecords + BUFFERED_RECORDS_PER_CHANGE * expectedIds.length;
-    return sumBy(groups, (group) => group.length) >= capacity;
+      this.options.maxBufferedRecords + BUFFERED_RECORDS_PER_CHANGE * pull.expectedIds.length;
+    return countRecords(pull) >= capacity;
   }
+}
+
+function countRecords({ pages }: Pull): number {
+  const groups = pages.flatMap((page) => Object.values(page.records));
+  return sumBy(groups, (group) => group.length);
+}
+
+/** True for a page of history, and for a large pull on an up-to-date device, such as a re-costing. */
+function isDeferrable(
+  state: SyncState,
+  pull: Pull,
+  { download, serverTime }: PullResponse,
+): boolean {
+  if (!hasEssentials(state) || pull.isReset) return false;
+  if (download) return true;
+  const isUpToDate = serverTime - (state.lastSyncAt ?? 0) < UP_TO_DATE_MS;
+  return isUpToDate && countRecords(pull) > LARGE_PULL_RECORD_COUNT;
 }
 
 function appendPage(pull: Pull, page: PullResponse): Pull {
