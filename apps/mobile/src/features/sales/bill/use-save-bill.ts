@@ -2,7 +2,6 @@ import { formatMoney, getTimeOnDate } from '@books/ledger';
 import { getPriceList } from '@books/replica/queries/bills';
 import { getCustomer } from '@books/replica/queries/customers';
 import type { Customer } from '@books/replica/queries/customers';
-import { listMembers } from '@books/replica/queries/members';
 import { getReceipt } from '@books/replica/queries/receipts';
 import { getSaleView } from '@books/replica/queries/sales';
 import { t } from '@lingui/core/macro';
@@ -77,7 +76,7 @@ export function useSaveBill(editor: BillEditor, { getSavedSettings, onSaved }: S
       setSaveError(t`Not saved: this device could not store it. Free some space and try again.`),
     );
     if (!isSaved) return editor.unlockBill();
-    await Promise.all([prefetchQuery(getReceipt, 'sales', bill.id), prefetchQuery(listMembers)]);
+    await prefetchQuery(getReceipt, 'sales', bill.id);
     onSaved?.();
     showSavedReceipt('sales', bill.id, editor.replaced !== undefined);
   });
