@@ -1,11 +1,7 @@
 import '../../../test/support/chinese-messages.ts';
 import { expect, test } from 'vitest';
-import {
-  listInitialLines,
-  priceReturn,
-  returnLineSchema,
-  suggestRefund,
-} from '@/features/sale-returns/return-form';
+import { listInitialLines, returnLineSchema } from '@/features/sale-returns/return-form';
+import { priceReturn, suggestRefund } from '@/features/sale-returns/return-pricing';
 import { toFen, toQty } from '../../../test/support/units.ts';
 
 const goods = { productId: 'urea', perPack: 25 };

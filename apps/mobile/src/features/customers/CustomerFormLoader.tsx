@@ -1,11 +1,13 @@
+import { getDocumentPermissions } from '@books/ledger';
 import type { VisibleRecords } from '@books/ledger';
 import { getCustomer } from '@books/replica/queries/customers';
 import type { Customer } from '@books/replica/queries/customers';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ComponentType } from 'react';
-import { useRecord, useShopQueryResult } from '@/shop';
+import { useRecord, useShop, useShopQueryResult } from '@/shop';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { NoPermissionScreen } from '../navigation/require-permission';
 
 type FormCollection = 'repayments' | 'customerAdjustments' | 'customerMerges';
 
@@ -30,9 +32,13 @@ export function CustomerFormLoader<Name extends FormCollection>({
     customerId?: string;
     replaces?: string;
   }>();
+  const { member } = useShop();
   const result = useRecord(collection, replaces);
   if (!result) return null;
   const replaced = result.value;
+  if (replaced && !getDocumentPermissions(member, collection, replaced).canCorrect) {
+    return <NoPermissionScreen />;
+  }
   const initialId = replaced ? getCustomerId(replaced) : customerId;
   return <FormWithCustomer Form={Form} replaced={replaced} initialId={initialId} />;
 }

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSingleFlight, useValidatedForm } from '@/forms';
 import { createId } from '@/platform/create-id';
 import { useSaveChanges } from '@/shop';
@@ -19,11 +19,13 @@ export function QuickAddCustomerSheet({ search, onAdded, onClose }: QuickAddCust
   const { saveChanges, error } = useSaveChanges();
   const [id] = useState(createId);
   const isPhone = /^\d+$/.test(search);
-  const { control, handleSubmit } = useValidatedForm(contactSchema, {
+  const { control, handleSubmit, setFocus } = useValidatedForm(contactSchema, {
     name: isPhone ? '' : search,
     village: '',
     phone: isPhone ? search : '',
   });
+  // `autoFocus` runs while the picker's sheet below still traps the focus.
+  useEffect(() => setFocus('name'), [setFocus]);
   const saveCustomer = useSingleFlight(() =>
     handleSubmit(async (values) => {
       const data = { id, ...buildContactFields(values) };
@@ -41,7 +43,7 @@ export function QuickAddCustomerSheet({ search, onAdded, onClose }: QuickAddCust
         </>
       }
     >
-      <ContactFields autoFocus control={control} customerId={id} />
+      <ContactFields control={control} customerId={id} />
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ export interface Html {
 }
 
 /** False and undefined render nothing, as in JSX. */
-export type HtmlValue = Html | string | number | false | undefined | readonly HtmlValue[];
+type HtmlValue = Html | string | number | false | undefined | readonly HtmlValue[];
 
 /** A template tag that escapes every interpolated string, so that users' text stays text. */
 export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {

@@ -33,6 +33,7 @@ export function getPaperLayout(paper: Paper) {
   };
 }
 
+// Only A4 lists are numbered, because the slips of one job go to different customers.
 // prettier-ignore
 const PAGE_NUMBER_STYLE = html`<style>
   @page { @bottom-center { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; vertical-align: top; padding-top: 2mm; } }
@@ -67,7 +68,7 @@ export function renderPage({ title, body, paper }: Page): string {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${renderStyle(paper)} ${!isRollPaper(paper) && PAGE_NUMBER_STYLE}
+        ${renderStyle(paper)} ${paper.startsWith('A4') && PAGE_NUMBER_STYLE}
       </head>
       <body>
         ${body}

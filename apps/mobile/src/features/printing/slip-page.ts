@@ -34,7 +34,7 @@ const SLIP_STYLE = html`<style>
   .sheet .paragraph { margin: 1em 0; text-indent: 2em; }
   .sheet .closing { display: grid; grid-template-columns: 1fr 1fr; column-gap: 1.5em; }
   .sheet .totals, .sheet .signatures { grid-column: 2; }
-  .sheet footer { grid-column: 1 / -1; padding-top: 0.4em; border-top: 0.5pt solid; }
+  .sheet footer { grid-column: 1 / -1; margin-top: 1.5em; padding-top: 0.4em; border-top: 0.5pt solid; }
   .sheet table { border-bottom: 0.5pt solid; font-size: 0.9em; }
   .sheet th, .sheet td { padding: 0.2em 0.4em; border-width: 0.5pt 0 0; }
   .sheet th { border-bottom-width: 0.5pt; }
@@ -77,8 +77,8 @@ function renderSlip(slip: Slip, isRoll: boolean): Html {
 
 function renderCapitals(fen: number): Html {
   return html`<section>
-    <div>${t`Amount in capitals`}</div>
-    <b>${formatMoneyInCapitals(fen)}</b>
+    <p>${t`Amount in capitals`}</p>
+    <p>${formatMoneyInCapitals(fen)}</p>
   </section>`;
 }
 

@@ -4,14 +4,11 @@ import {
   getPackSize,
   getReturnedQty,
   getUnitSize,
-  priceReturnLines,
 } from '@books/ledger';
 import type { SaleUnit } from '@books/ledger';
 import type { Product } from '@books/replica/queries/products';
 import type { SaleReturn, SaleView } from '@books/replica/queries/sales';
-import { clamp, sumBy } from 'es-toolkit';
 import { array, mixed, number, object, string } from 'yup';
-import type { InferType } from 'yup';
 import {
   moneyInput,
   noteInput,
@@ -22,7 +19,6 @@ import {
 import { describeRefusal } from '@/i18n/refusal-messages';
 import { tenderInput } from '../documents/tenders';
 import type { TenderChoice } from '../documents/tenders';
-import { calculateTypedAmount } from '../documents/typed-amount';
 import { convertToQty, formatQuantityInput, unitInput } from '../sales/line-inputs';
 
 /** A sale with the returns that already count against it. */
@@ -137,42 +133,4 @@ export function listInitialLines(
       ...inputs,
     };
   });
-}
-
-/** Prices the lines that have a quantity: at what `source` charged, or else at their typed price. */
-export function priceReturn(
-  values: InferType<typeof returnLineSchema>[],
-  source: ReturnSource | undefined,
-) {
-  const typedLines = values.flatMap(
-    ({ productId, perPack, line, unit, quantity, price = 0, replacedLine }) => {
-      if (!quantity) return [];
-      const qty = convertToQty(quantity, unit, perPack);
-      return {
-        productId,
-        perPack,
-        line,
-        qty,
-        amount: calculateTypedAmount(price, qty, getUnitSize(unit, perPack), replacedLine),
-      };
-    },
-  );
-  const lines = source ? priceReturnLines(source.sale, source.returns, typedLines) : typedLines;
-  return { lines, total: sumBy(lines, (line) => line.amount) };
-}
-
-/**
- * A return clears the customer's debt first. The rest is handed back, up to what was paid on the
- * sale, so that goods bought with store credit go back to store credit. A walk-in gets it all.
- */
-export function suggestRefund(
-  total: number,
-  balance: number | undefined,
-  source: ReturnSource | undefined,
-): number {
-  if (balance === undefined) return total;
-  const refundable = source
-    ? source.sale.paid - sumBy(source.returns, ({ refund }) => refund)
-    : total;
-  return clamp(total - Math.max(balance, 0), 0, Math.max(refundable, 0));
 }

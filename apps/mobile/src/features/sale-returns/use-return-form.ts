@@ -11,12 +11,11 @@ import { useDocumentDate } from '../documents/use-document-date';
 import {
   createTypedLineInputs,
   listInitialLines,
-  priceReturn,
   returnLineSchema,
   returnSchema,
-  suggestRefund,
 } from './return-form';
 import type { ReturnInputs, ReturnSource } from './return-form';
+import { priceReturn, suggestRefund } from './return-pricing';
 
 export interface ReturnFormOptions {
   customer: Customer | undefined;

@@ -17,7 +17,7 @@ import { useBillState } from './use-bill-state';
 
 const EMPTY_PRICE_LIST: PriceList = { products: {}, promotions: [] };
 
-export type BillSheet =
+type BillSheet =
   | { name: 'customer' | 'discount' | 'gift' | 'notes' }
   | { name: 'line'; product: Product; line: NewBillLine };
 
