@@ -10,7 +10,7 @@ export class CreditShop {
     const { product, customer } = await owner.seedStock();
     const device = await TestDevice.openSynced(owner);
     const { database } = device;
-    const record = await database.find('shops', owner.shopId);
+    const record = await database.findRecord('shops', owner.shopId);
     return Object.assign(new CreditShop(), { product, customer, device, database, record });
   }
 

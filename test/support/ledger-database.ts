@@ -8,7 +8,7 @@ export async function copyToDatabase(
   { accessLevel = 'owner', driver = openNodeSqlDriver() } = {},
 ) {
   const database = await ShopDatabase.open(driver);
-  await database.write(async (batch) => {
+  await database.runWrite(async (batch) => {
     for (const collection of COLLECTION_NAMES) {
       const visible = shop
         .listRecords(collection)

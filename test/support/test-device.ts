@@ -81,7 +81,7 @@ export class TestDevice {
     return saved;
   }
 
-  getRecord = (table, { id }) => this.database.find(table, id);
+  getRecord = (table, { id }) => this.database.findRecord(table, id);
 
   countOutbox = () => countOutbox(this.database);
 }

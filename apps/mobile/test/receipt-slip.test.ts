@@ -134,7 +134,7 @@ test('a receipt has its number, but no cost, profit or ID number', async ({ shop
   await shop.saveInput(
     buildInput('buyerRecord.post', { saleId: sale.id, name: '客户乙', idNumber }),
   );
-  const stored = await shop.database.find('sales', sale.id);
+  const stored = await shop.database.findRecord('sales', sale.id);
   expect(stored).toMatchObject({ cost: toFen(620), profit: toFen(340) });
 
   const page = renderSlip(await loadSlip(shop, 'sales', sale));
@@ -161,7 +161,7 @@ test.for(['58mm', '80mm', 'A5'])('users’ text stays text on %s paper', async (
 });
 
 test('a collection without receipts gives none', async ({ shop }) => {
-  const [purchase] = await shop.database.list('purchases');
+  const [purchase] = await shop.database.listRecords('purchases');
 
   expect(await getReceipt(shop.database, 'purchases', purchase.id)).toBeUndefined();
 });

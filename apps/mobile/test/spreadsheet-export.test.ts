@@ -24,10 +24,10 @@ beforeEach(async () => {
 
 async function exportShop(user, language = 'zh') {
   const { database } = await TestDevice.openSynced(user);
-  const member = await database.find('members', user.userId);
+  const member = await database.findRecord('members', user.userId);
   const source = {
     database,
-    shop: await database.find('shops', user.shopId),
+    shop: await database.findRecord('shops', user.shopId),
     hasPermission: (requirement) => hasPermission(member, requirement),
   };
   return buffer(

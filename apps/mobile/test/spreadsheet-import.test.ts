@@ -82,7 +82,7 @@ describe('importing again doubles nothing', () => {
   test('when a second device imports stock that the first has sold from', async () => {
     const otherDevice = await TestDevice.openSynced(owner);
     await importFile(device, 'products', PRODUCTS);
-    await device.saveInputs(buildSale((await device.database.list('products'))[0], 3));
+    await device.saveInputs(buildSale((await device.database.listRecords('products'))[0], 3));
     await importFile(otherDevice, 'products', PRODUCTS);
     await device.syncAll();
     await otherDevice.syncAll();
@@ -92,7 +92,7 @@ describe('importing again doubles nothing', () => {
 
   test('after a customer is renamed and has repaid', async () => {
     await importFile(device, 'customers', CUSTOMERS, { rowLimit: 1 });
-    const [{ id }] = await device.database.list('customers');
+    const [{ id }] = await device.database.listRecords('customers');
     await device.saveInputs(buildCustomer({ id, name: '客户乙' }), buildRepayment(id, 10000));
 
     expect(await importFile(device, 'customers', CUSTOMERS)).toEqual(['different', 'new']);
@@ -136,7 +136,7 @@ describe('matching a row to a record', () => {
   test('a deleted record comes back', async () => {
     await importFile(device, 'customers', '姓名\n客户甲');
     await device.saveInputs(
-      buildInput('customer.remove', (await device.database.list('customers'))[0]),
+      buildInput('customer.remove', (await device.database.listRecords('customers'))[0]),
     );
     await device.syncAll();
 

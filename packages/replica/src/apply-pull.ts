@@ -70,7 +70,8 @@ async function deleteExpiredEntries(
   serverTime: number,
 ): Promise<void> {
   const isExpired = Q.where('appliedAt', Q.lt(serverTime - APPLIED_RETENTION_MS));
-  for (const { id } of await database.list('outbox', isExpired)) batch.deleteRecord('outbox', id);
+  for (const { id } of await database.listRecords('outbox', isExpired))
+    batch.deleteRecord('outbox', id);
 }
 
 function getLatestStamp(previousStamp: number, recordSets: RecordSet[]): number {

@@ -26,22 +26,22 @@ export function createEventLog(
   const unstored: ProductEvent[] = [];
 
   const storeEvents = () =>
-    database.write(async (batch) => {
-      const freeCount = LIMITS.eventsPerRequest - (await database.count('events'));
+    database.runWrite(async (batch) => {
+      const freeCount = LIMITS.eventsPerRequest - (await database.countRecords('events'));
       for (const event of unstored.splice(0).slice(0, freeCount))
         batch.putRecord('events', { id: device.createId(), ...event });
     });
   const storeEventsSoon = debounce(() => void storeEvents().catch(noop), STORE_DELAY_MS);
 
   async function sendLog(): Promise<void> {
-    const stored = await database.write(async (batch) => {
-      const logged = await database.list('events');
+    const stored = await database.runWrite(async (batch) => {
+      const logged = await database.listRecords('events');
       if (logged.length > 0) batch.clearTable('events');
       return logged.map(({ name, at }) => ({ name, at }));
     });
     storeEventsSoon.cancel();
     const events = [...stored, ...unstored.splice(0)].slice(0, LIMITS.eventsPerRequest);
-    if (events.length > 0) await api.request({ path: '/events', body: { events } });
+    if (events.length > 0) await api.sendRequest({ path: '/events', body: { events } });
   }
 
   return {

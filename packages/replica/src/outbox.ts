@@ -9,7 +9,7 @@ export function listOutbox(
   database: ShopDatabase,
   ...statuses: OutboxStatus[]
 ): Promise<OutboxEntry[]> {
-  return database.list('outbox', Q.where('status', Q.oneOf(statuses)), Q.sortBy('sequence'));
+  return database.listRecords('outbox', Q.where('status', Q.oneOf(statuses)), Q.sortBy('sequence'));
 }
 
 export async function countOutbox(
@@ -60,7 +60,7 @@ export async function putEntries(
   entries: OutboxEntry[],
 ): Promise<void> {
   if (entries.length === 0) return;
-  const isOwner = (await database.find('members', author.userId))?.role === 'owner';
+  const isOwner = (await database.findRecord('members', author.userId))?.role === 'owner';
   for (const entry of entries) batch.putRecord('outbox', isOwner ? entry : redactIdNumber(entry));
 }
 

@@ -69,7 +69,7 @@ export async function rebuildOverlay(
 ): Promise<void> {
   const { database, batch } = write;
   const restored: RecordSet = {};
-  for (const { id, collection, record } of await database.list('beforeImages')) {
+  for (const { id, collection, record } of await database.listRecords('beforeImages')) {
     addRecord(restored, collection, record);
     batch.deleteRecord('beforeImages', id);
   }

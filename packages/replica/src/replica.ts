@@ -85,14 +85,14 @@ export class Replica {
 
   retryFailedChange(changeId: string): Promise<void> {
     return this.runWrite(async ({ database, batch }) => {
-      const entry = await database.find('outbox', changeId);
+      const entry = await database.findRecord('outbox', changeId);
       if (entry?.status === 'failed') batch.putRecord('outbox', requeueEntry(entry));
     });
   }
 
   discardFailedChange(changeId: string): Promise<void> {
     return this.runWrite(async ({ database, batch }) => {
-      const entry = await database.find('outbox', changeId);
+      const entry = await database.findRecord('outbox', changeId);
       if (entry?.status === 'failed') batch.deleteRecord('outbox', changeId);
     });
   }
@@ -136,7 +136,7 @@ export class Replica {
 
   private runWrite<Result>(action: (write: ReplicaWrite) => Promise<Result>): Promise<Result> {
     const { database, author } = this;
-    return database.write((batch) =>
+    return database.runWrite((batch) =>
       action({ database, batch, author, clockReading: this.readClock() }),
     );
   }

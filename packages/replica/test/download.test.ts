@@ -69,11 +69,11 @@ test('history waits until the user is idle, and a sale does not', async ({ owner
   const download = device.pullAll();
   await expect.poll(() => waitUntilIdle, { timeout: 30_000 }).toHaveBeenCalled();
   await device.saveInputs(buildSale(product, 1));
-  expect(await device.database.count('sales')).toBe(1);
+  expect(await device.database.countRecords('sales')).toBe(1);
 
   idle.resolve();
   await download;
-  expect(await device.database.count('sales')).toBe(21);
+  expect(await device.database.countRecords('sales')).toBe(21);
 });
 
 /** Pulls `saleCount` new sales to `device`, and returns the mock of its `waitUntilIdle`. */

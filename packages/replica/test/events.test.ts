@@ -23,7 +23,7 @@ test('product events that are not sent at once are stored', async ({ owner, prod
   await device.saveInputs(buildSale(product, 1));
   device.replica.events.flushEvents();
 
-  await expect.poll(() => device.database.count('events')).toBe(1);
+  await expect.poll(() => device.database.countRecords('events')).toBe(1);
 });
 
 test('product events that cannot be sent are dropped silently', async ({ owner, product }) => {
@@ -32,5 +32,5 @@ test('product events that cannot be sent are dropped silently', async ({ owner, 
   device.transport = () => Promise.reject(createNetworkError('offline'));
   await device.replica.events.sendEvents();
 
-  expect(await device.database.count('events')).toBe(0);
+  expect(await device.database.countRecords('events')).toBe(0);
 });

@@ -49,7 +49,7 @@ test("a refused sale reaches the owner's device and stays out of the books", asy
     code: 'price_not_allowed',
     createdBy: staff.userId,
   });
-  expect(await device.database.count('sales')).toBe(0);
+  expect(await device.database.countRecords('sales')).toBe(0);
 });
 
 test("an accepted sale returns to its author's device and leaves the failed list", async ({

@@ -69,7 +69,7 @@ test.for([
     await device.replica.saveChanges(buildCustomers(changeCount));
     await owner.saveInputs(buildGrant(staff, { manageCustomers }));
     const rowCount = await countRowAccesses(device, () => syncAlternately(device));
-    expect(await device.database.count('customers')).toBe(manageCustomers ? changeCount : 0);
+    expect(await device.database.countRecords('customers')).toBe(manageCustomers ? changeCount : 0);
     return rowCount / changeCount;
   }
 
@@ -130,7 +130,7 @@ test('a first download finishes on a link too weak for a full page', async ({ ow
   limitBandwidth(device, 500);
   await pullWithRetries(device);
 
-  expect(await device.database.count('customers')).toBe(500);
+  expect(await device.database.countRecords('customers')).toBe(500);
 });
 
 test('a list of applied changes that no page size shortens gets a longer timeout', async ({
@@ -141,5 +141,5 @@ test('a list of applied changes that no page size shortens gets a longer timeout
   limitBandwidth(device, 200);
   await pullWithRetries(device);
 
-  expect(await device.database.count('beforeImages')).toBe(0);
+  expect(await device.database.countRecords('beforeImages')).toBe(0);
 });

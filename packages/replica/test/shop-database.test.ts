@@ -9,39 +9,39 @@ const test = base
 const EVENT = { id: 'a', name: 'sale_posted', at: 1 };
 
 const putEvent = (database, event) =>
-  database.write(async (batch) => batch.putRecord('events', event));
+  database.runWrite(async (batch) => batch.putRecord('events', event));
 
 const countChangedRows = async (database) =>
   (await database.selectRows('select total_changes() as count'))[0].count;
 
 test('a record that is deleted and then put in one batch is stored', async ({ database }) => {
-  await database.write(async (batch) => {
+  await database.runWrite(async (batch) => {
     batch.deleteRecord('events', EVENT.id);
     batch.putRecord('events', EVENT);
   });
 
-  expect(await database.list('events')).toEqual([EVENT]);
+  expect(await database.listRecords('events')).toEqual([EVENT]);
 });
 
 test('a record that is put and then deleted in one batch is not stored', async ({ database }) => {
-  await database.write(async (batch) => {
+  await database.runWrite(async (batch) => {
     batch.putRecord('events', EVENT);
     batch.deleteRecord('events', EVENT.id);
   });
 
-  expect(await database.list('events')).toEqual([]);
+  expect(await database.listRecords('events')).toEqual([]);
 });
 
 test('clearing a table keeps only the later writes of its batch', async ({ database }) => {
   await putEvent(database, { ...EVENT, id: 'committed' });
 
-  await database.write(async (batch) => {
+  await database.runWrite(async (batch) => {
     batch.putRecord('events', { ...EVENT, id: 'earlier' });
     batch.clearTable('events');
     batch.putRecord('events', EVENT);
   });
 
-  expect(await database.list('events')).toEqual([EVENT]);
+  expect(await database.listRecords('events')).toEqual([EVENT]);
 });
 
 test('putting an unchanged record changes no row', async ({ database }) => {
@@ -58,7 +58,7 @@ test('putting a record without a field removes that field', async ({ database })
 
   await putEvent(database, { ...EVENT, at: undefined });
 
-  expect(await database.find('events', EVENT.id)).not.toHaveProperty('at');
+  expect(await database.findRecord('events', EVENT.id)).not.toHaveProperty('at');
 });
 
 test('quotes, control characters and the largest integer are read back unchanged', async ({
@@ -68,7 +68,7 @@ test('quotes, control characters and the largest integer are read back unchanged
 
   await putEvent(database, event);
 
-  expect(await database.find('events', event.id)).toEqual(event);
+  expect(await database.findRecord('events', event.id)).toEqual(event);
 });
 
 test('a setting keeps its value when its commit fails', async ({ database, driver }) => {

@@ -56,7 +56,7 @@ test("a removed member's running device erases the shop", async ({ server, owner
   await owner.saveInputs(buildRemoval(staff));
 
   await expect.poll(() => connections.at(-1), POLL_OPTIONS).toBe('removed');
-  expect(await device.database.count('customers')).toBe(0);
+  expect(await device.database.countRecords('customers')).toBe(0);
 });
 
 test('the session is renewed shortly before it expires', async ({ device }) => {

@@ -49,7 +49,7 @@ describe.each(range(1, SCHEMA.version + 1))('a database stored by schema version
   test('opens with its books and its waiting changes', async ({ filePath }) => {
     const { database } = await openPhone(filePath);
 
-    expect(await database.list('customers')).toMatchObject([{ balance: toFen(140) }]);
+    expect(await database.listRecords('customers')).toMatchObject([{ balance: toFen(140) }]);
     expect(await countOutbox(database)).toEqual({ waitingCount: 2, failedCount: 0 });
   });
 

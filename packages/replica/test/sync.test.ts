@@ -122,13 +122,13 @@ test("undoing a refused void restores the document's entries", async ({
   const [sale] = await owner.saveInputs(buildSale(product, 1));
   const staff = await server.createStaff(owner, { voidSale: true });
   const device = await TestDevice.openSynced(staff);
-  const entries = await device.database.list('entries');
+  const entries = await device.database.listRecords('entries');
   await owner.saveInputs(buildGrant(staff, { voidSale: false }));
   await device.saveInputs(buildInput('sale.void', { id: sale.id }));
   await device.syncAll();
 
   expect(entries).not.toEqual([]);
-  expect(await device.database.list('entries')).toEqual(expect.arrayContaining(entries));
+  expect(await device.database.listRecords('entries')).toEqual(expect.arrayContaining(entries));
 });
 
 test('old batch costs arrive with viewCost and leave the device with it', async ({
@@ -140,7 +140,7 @@ test('old batch costs arrive with viewCost and leave the device with it', async 
   async function listCosts(viewCost) {
     await owner.saveInputs(buildGrant(staff, { viewCost }));
     await device.pullAll();
-    return (await device.database.list('batches')).map((batch) => batch.costLeft).sort();
+    return (await device.database.listRecords('batches')).map((batch) => batch.costLeft).sort();
   }
 
   expect(await listCosts(true)).toEqual([toFen(500), toFen(600)]);

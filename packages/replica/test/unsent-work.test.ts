@@ -66,7 +66,7 @@ test('after 90 days applied changes are deleted and waiting ones are kept', asyn
     await device.pullAll();
   }
 
-  expect(await device.database.list('outbox')).toMatchObject([{ status: 'waiting' }]);
+  expect(await device.database.listRecords('outbox')).toMatchObject([{ status: 'waiting' }]);
 });
 
 test('a full store rejects a save whole, and saves once there is room', async ({

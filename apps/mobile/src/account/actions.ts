@@ -31,7 +31,7 @@ export function signOut(): void {
 }
 
 export async function createShop(name: string): Promise<void> {
-  selectShop(await getApiClient().request<ShopSummary>({ path: '/shops', body: { name } }));
+  selectShop(await getApiClient().sendRequest<ShopSummary>({ path: '/shops', body: { name } }));
 }
 
 export function selectShop(shop: ShopSummary): void {
@@ -43,12 +43,12 @@ export function selectShop(shop: ShopSummary): void {
 
 export async function joinShop(code: string, name: string): Promise<void> {
   selectShop(
-    await getApiClient().request<ShopSummary>({ path: '/shops/join', body: { code, name } }),
+    await getApiClient().sendRequest<ShopSummary>({ path: '/shops/join', body: { code, name } }),
   );
 }
 
 export async function refreshShops(): Promise<void> {
-  const { shops } = await getApiClient().request<{ shops: ShopSummary[] }>({ path: '/shops' });
+  const { shops } = await getApiClient().sendRequest<{ shops: ShopSummary[] }>({ path: '/shops' });
   useShopsStore.setState({ shops });
 }
 
@@ -61,20 +61,20 @@ export function deselectShop(): void {
 }
 
 export function fetchAccount(): Promise<Account> {
-  return getApiClient().request({ path: '/me' });
+  return getApiClient().sendRequest({ path: '/me' });
 }
 
 export async function saveContact(contact: string, code: string): Promise<void> {
-  await getApiClient().request({ path: '/me/contact', body: { contact, code } });
+  await getApiClient().sendRequest({ path: '/me/contact', body: { contact, code } });
 }
 
 export async function signOutDevice(deviceId: string): Promise<void> {
-  await getApiClient().request({ path: `/me/devices/${deviceId}`, method: 'DELETE' });
+  await getApiClient().sendRequest({ path: `/me/devices/${deviceId}`, method: 'DELETE' });
 }
 
 export function createInvite(
   shopId: string,
   perms: Permissions,
 ): Promise<{ code: string; expiresAt: number }> {
-  return getApiClient().request({ path: `/shops/${shopId}/invites`, body: { perms } });
+  return getApiClient().sendRequest({ path: `/shops/${shopId}/invites`, body: { perms } });
 }

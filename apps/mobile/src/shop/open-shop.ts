@@ -94,8 +94,8 @@ export async function openShop(author: Author) {
 
 async function readIdentity({ database, author }: Replica): Promise<ShopIdentity> {
   return {
-    shop: await database.find('shops', author.shopId),
-    member: await database.find('members', author.userId),
+    shop: await database.findRecord('shops', author.shopId),
+    member: await database.findRecord('members', author.userId),
     members: await listMembers(database),
   };
 }

@@ -63,8 +63,8 @@ export class TradingShop {
     expect(books.customers).toMatchObject(expectedCustomers);
     for (const device of this.devices) {
       await device.syncAll();
-      expect(listIds(await device.database.list('sales'))).toEqual(expectedIds);
-      expect(await device.database.list('customers')).toMatchObject(expectedCustomers);
+      expect(listIds(await device.database.listRecords('sales'))).toEqual(expectedIds);
+      expect(await device.database.listRecords('customers')).toMatchObject(expectedCustomers);
     }
     expect(await runAudit(this.deployment.database)).toMatchObject({ exitCode: 0 });
   }

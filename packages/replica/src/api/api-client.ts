@@ -27,21 +27,21 @@ export class ApiClient {
   }
 
   /** Rejects with an ApiError, whose status is 401 only if the user must sign in again. */
-  async request<Response>(request: ApiRequest): Promise<Response> {
+  async sendRequest<Response>(request: ApiRequest): Promise<Response> {
     const serverTime = this.options.getTime() + this.clockOffset;
     if (serverTime > this.session.expiresAt - RENEWAL_MARGIN_MS) await this.renewSession();
 
     const usedSession = this.session;
     try {
-      return await this.sendRequest(request);
+      return await this.sendWithSession(request);
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'unauthorized')) throw error;
       if (this.session === usedSession) await this.renewSession();
-      return this.sendRequest(request);
+      return this.sendWithSession(request);
     }
   }
 
-  private sendRequest<Response>(request: ApiRequest): Promise<Response> {
+  private sendWithSession<Response>(request: ApiRequest): Promise<Response> {
     return this.options.transport({
       ...request,
       token: this.session.sessionToken,

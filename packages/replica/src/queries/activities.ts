@@ -26,7 +26,7 @@ export async function listActivities(
   if (kind) clauses.push(Q.where('kind', kind));
   if (createdBy) clauses.push(Q.where('createdBy', createdBy));
   if (limit) clauses.push(Q.take(limit));
-  const activities = await database.list('activities', ...clauses);
+  const activities = await database.listRecords('activities', ...clauses);
   return (await addDocumentSummaries(database, activities)).map((activity) => ({
     ...activity,
     amount: activity.amount ?? activity.summary?.amount,

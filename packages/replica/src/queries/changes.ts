@@ -29,14 +29,19 @@ interface RecognizableData {
 }
 
 export function listFailedChanges(database: ShopDatabase, limit: number): Promise<OutboxEntry[]> {
-  return database.list('outbox', Q.where('status', 'failed'), Q.sortBy('createdAt'), Q.take(limit));
+  return database.listRecords(
+    'outbox',
+    Q.where('status', 'failed'),
+    Q.sortBy('createdAt'),
+    Q.take(limit),
+  );
 }
 
 export function listHeldChanges(
   database: ShopDatabase,
   limit: number,
 ): Promise<Visible<'heldChanges'>[]> {
-  return database.list(
+  return database.listRecords(
     'heldChanges',
     Q.where('status', 'pending'),
     Q.sortBy('createdAt'),
@@ -51,17 +56,17 @@ export async function getChangeSummary(
 ) {
   const collection = findDocumentCollection(type);
   const isVoid = collection !== undefined && type === getVoidChangeType(collection);
-  const voided = isVoid ? await database.find(collection, data.id) : undefined;
+  const voided = isVoid ? await database.findRecord(collection, data.id) : undefined;
   return summarizeData(database, voided ?? data);
 }
 
 async function summarizeData(database: ShopDatabase, data: RecognizableData) {
-  const sale = await database.find('sales', data.saleId);
-  const purchase = await database.find('purchases', data.purchaseId);
+  const sale = await database.findRecord('sales', data.saleId);
+  const purchase = await database.findRecord('purchases', data.purchaseId);
   const subject =
-    (await database.find('customers', (sale ?? data).customerId ?? data.id)) ??
-    (await database.find('suppliers', (purchase ?? data).supplierId ?? data.id)) ??
-    (await database.find('products', data.id));
+    (await database.findRecord('customers', (sale ?? data).customerId ?? data.id)) ??
+    (await database.findRecord('suppliers', (purchase ?? data).supplierId ?? data.id)) ??
+    (await database.findRecord('products', data.id));
 
   const lines = (data.lines ?? []).map((line) => ({
     ...line,

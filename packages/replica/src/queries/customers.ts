@@ -53,7 +53,7 @@ export async function getCustomer(
   database: ShopDatabase,
   customerId: string | undefined,
 ): Promise<Customer | undefined> {
-  const customer = await database.find('customers', customerId);
+  const customer = await database.findRecord('customers', customerId);
   return customer?.mergedIntoId ? getCustomer(database, customer.mergedIntoId) : customer;
 }
 

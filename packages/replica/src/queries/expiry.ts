@@ -62,7 +62,7 @@ export async function findExpiredGoods(
       isBatchExpired(batch, date),
     );
     if (expiredBatch?.expiresOn) {
-      const product = await database.find('products', productId);
+      const product = await database.findRecord('products', productId);
       return product && { name: product.name, expiresOn: expiredBatch.expiresOn };
     }
   }

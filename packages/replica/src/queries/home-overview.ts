@@ -27,11 +27,11 @@ export async function getHomeOverview(
   return {
     setupProgress: await getSetupProgress(database),
     customerTotals: await getCustomerTotals(database),
-    heldChangeCount: await database.count('heldChanges', Q.where('status', 'pending')),
+    heldChangeCount: await database.countRecords('heldChanges', Q.where('status', 'pending')),
     missingBuyerCount: await countSalesMissingBuyer(database, from, to),
     expiringBatches: await listExpiringBatches(database, today, PREVIEW_ROW_COUNT),
-    lowStockCount: await database.count('products', ...lowStockClauses),
-    lowStockProducts: await database.list(
+    lowStockCount: await database.countRecords('products', ...lowStockClauses),
+    lowStockProducts: await database.listRecords(
       'products',
       ...lowStockClauses,
       Q.sortBy('stock'),

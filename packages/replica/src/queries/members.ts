@@ -4,5 +4,5 @@ import type { ShopDatabase } from '../storage/shop-database.ts';
 
 /** Removed members are included, because documents still name them. */
 export function listMembers(database: ShopDatabase): Promise<Visible<'members'>[]> {
-  return database.list('members', Q.sortBy('joinedAt'));
+  return database.listRecords('members', Q.sortBy('joinedAt'));
 }

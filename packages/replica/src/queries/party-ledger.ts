@@ -36,7 +36,7 @@ export async function listLedgerRows(
     [JSON.stringify(await listPartyIds(database, partyId)), ACCOUNTS[collection], limit],
   );
   const { documents, products } = await loadDocuments(database, entries);
-  let balance = (await database.find(collection, partyId))?.balance ?? 0;
+  let balance = (await database.findRecord(collection, partyId))?.balance ?? 0;
   return entries.map((entry) => {
     const row = {
       entry,

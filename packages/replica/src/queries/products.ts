@@ -100,7 +100,7 @@ export async function listOpenBatches(
   database: ShopDatabase,
   productId: string,
 ): Promise<OpenBatch[]> {
-  const batches = await database.list(
+  const batches = await database.listRecords(
     'batches',
     Q.where('productId', productId),
     Q.where('qtyLeft', Q.notEq(0)),

@@ -18,5 +18,5 @@ export function listPromotions(
 }
 
 export function listActivePromotions(database: ShopDatabase): Promise<Promotion[]> {
-  return database.list('promotions', Q.where('active', true));
+  return database.listRecords('promotions', Q.where('active', true));
 }

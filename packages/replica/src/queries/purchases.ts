@@ -36,7 +36,7 @@ export async function findLastPackCost(
     [productId],
   );
   if (newest) return newest.packCost;
-  const product = await database.find('products', productId);
+  const product = await database.findRecord('products', productId);
   return product?.lastCost && calculateCostAtRate(product.lastCost, getPackSize(product.perPack));
 }
 

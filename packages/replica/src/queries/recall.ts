@@ -60,8 +60,8 @@ export async function getRecall(
   database: ShopDatabase,
   batchId: string,
 ): Promise<Recall | undefined> {
-  const batch = await database.find('batches', batchId);
-  const product = await database.find('products', batch?.productId);
+  const batch = await database.findRecord('batches', batchId);
+  const product = await database.findRecord('products', batch?.productId);
   if (!batch || !product) return undefined;
 
   const batches = await database.listBySql(
@@ -72,7 +72,7 @@ export async function getRecall(
   return {
     batch,
     product,
-    supplier: await database.find('suppliers', batch.supplierId),
+    supplier: await database.findRecord('suppliers', batch.supplierId),
     qtyIn: sumBy(batches, ({ qtyIn }) => qtyIn),
     qtyLeft: sumBy(batches, ({ qtyLeft }) => qtyLeft),
     rows: await listRecallRows(

@@ -6,5 +6,5 @@ export function findRecord<Name extends Collection>(
   collection: Name,
   id: string | undefined,
 ): Promise<VisibleRecords[Name] | undefined> {
-  return database.find(collection, id);
+  return database.findRecord(collection, id);
 }

@@ -20,7 +20,7 @@ export async function getSaleReturnView(
   database: ShopDatabase,
   returnId: string,
 ): Promise<SaleReturnView | undefined> {
-  const saleReturn = await database.find('saleReturns', returnId);
+  const saleReturn = await database.findRecord('saleReturns', returnId);
   return (
     saleReturn && {
       saleReturn,

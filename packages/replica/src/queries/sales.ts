@@ -100,7 +100,7 @@ export async function getSaleView(
   database: ShopDatabase,
   saleId: string | undefined,
 ): Promise<SaleView | undefined> {
-  const sale = await database.find('sales', saleId);
+  const sale = await database.findRecord('sales', saleId);
   if (!sale) return undefined;
   const returns = await database.listByIds('saleReturns', sale.returnIds ?? []);
   return {

@@ -77,7 +77,7 @@ export async function listStockMovements(
   );
   const partyIds = lines.map((line) => line.partyId);
   const parties = await indexParties(database, partyIds);
-  let stock = (await database.find('products', productId))?.stock ?? 0;
+  let stock = (await database.findRecord('products', productId))?.stock ?? 0;
   return lines.map((line) => {
     const stockAfter = stock;
     if (line.status === 'posted') stock -= line.delta;
@@ -90,7 +90,11 @@ const NAMED_LINE_COUNT = 2;
 
 /** Lists losses, counts and opening stock, newest first. */
 export async function listAdjustments(database: ShopDatabase, limit: number) {
-  const adjustments = await database.list('adjustments', Q.sortBy('at', Q.desc), Q.take(limit));
+  const adjustments = await database.listRecords(
+    'adjustments',
+    Q.sortBy('at', Q.desc),
+    Q.take(limit),
+  );
   const listNamedIds = ({ lines }: Visible<'adjustments'>) =>
     lines.slice(0, NAMED_LINE_COUNT).map((line) => line.productId);
   const products = await database.indexByIds('products', adjustments.flatMap(listNamedIds));
@@ -102,14 +106,14 @@ export async function listAdjustments(database: ShopDatabase, limit: number) {
 
 /** Reads an adjustment with the products of its lines. */
 export async function getAdjustment(database: ShopDatabase, id: string | undefined) {
-  const adjustment = await database.find('adjustments', id);
+  const adjustment = await database.findRecord('adjustments', id);
   return adjustment && { adjustment, products: await indexLineProducts(database, [adjustment]) };
 }
 
 /** Reads a transfer with its two products. */
 export async function getTransfer(database: ShopDatabase, id: string | undefined) {
-  const transfer = await database.find('transfers', id);
-  const source = await database.find('products', transfer?.sourceProductId);
-  const target = await database.find('products', transfer?.targetProductId);
+  const transfer = await database.findRecord('transfers', id);
+  const source = await database.findRecord('products', transfer?.sourceProductId);
+  const target = await database.findRecord('products', transfer?.targetProductId);
   return transfer && source && target && { transfer, source, target };
 }

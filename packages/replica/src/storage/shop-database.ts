@@ -52,7 +52,7 @@ export class ShopDatabase {
     }
   }
 
-  async list<Name extends Table>(
+  async listRecords<Name extends Table>(
     table: Name,
     ...clauses: Q.Clause[]
   ): Promise<TableRecords[Name][]> {
@@ -89,14 +89,14 @@ export class ShopDatabase {
     return keyBy(await this.listByIds(table, ids), (record) => record.id);
   }
 
-  async find<Name extends Table>(
+  async findRecord<Name extends Table>(
     table: Name,
     id: string | undefined,
   ): Promise<TableRecords[Name] | undefined> {
     return id === undefined ? undefined : (await this.listByIds(table, [id]))[0];
   }
 
-  count(table: Table, ...clauses: Q.Clause[]): Promise<number> {
+  countRecords(table: Table, ...clauses: Q.Clause[]): Promise<number> {
     return this.watermelon.get(table).query(clauses).fetchCount();
   }
 
@@ -112,15 +112,15 @@ export class ShopDatabase {
   async getSetting<Value>(key: string): Promise<Value | undefined> {
     const json = this.committedSettings.get(key);
     if (json !== undefined) return JSON.parse(json);
-    return (await this.find('settings', key))?.value as Value | undefined;
+    return (await this.findRecord('settings', key))?.value as Value | undefined;
   }
 
   putSetting(key: string, value: unknown): Promise<void> {
-    return this.write(async (batch) => batch.putSetting(key, value));
+    return this.runWrite(async (batch) => batch.putSetting(key, value));
   }
 
   /** Runs `action` as the only writer, then commits its batch in one transaction. */
-  write<Result>(action: (batch: WriteBatch) => Promise<Result>): Promise<Result> {
+  runWrite<Result>(action: (batch: WriteBatch) => Promise<Result>): Promise<Result> {
     return this.watermelon.write(async () => {
       const batch = new WriteBatch();
       const result = await action(batch);
@@ -131,7 +131,7 @@ export class ShopDatabase {
 
   /** Closes the connection after the writes that are already queued. */
   close(): Promise<void> {
-    return this.write(() => this.driver.close());
+    return this.runWrite(() => this.driver.close());
   }
 
   private async commitBatch(batch: WriteBatch): Promise<void> {

@@ -28,7 +28,11 @@ export class ShopApi {
   }
 
   pushChanges(changes: Change[], options: RequestOptions): Promise<PushResponse> {
-    return this.client.request({ path: `${this.shopPath}/changes`, body: { changes }, ...options });
+    return this.client.sendRequest({
+      path: `${this.shopPath}/changes`,
+      body: { changes },
+      ...options,
+    });
   }
 
   async pullChanges(query: PullQuery, options: RequestOptions): Promise<PullResponse> {
@@ -37,7 +41,7 @@ export class ShopApi {
     );
     const path = `${this.shopPath}/changes?${parameters.join('&')}`;
     const sentAt = this.replica.readClock();
-    const page = await this.client.request<PullResponse>({ path, ...options });
+    const page = await this.client.sendRequest<PullResponse>({ path, ...options });
     if (this.isRecent(sentAt)) await this.correctClock(page.serverTime);
     else await this.verifyClock(options.signal);
     return page;
@@ -54,11 +58,11 @@ export class ShopApi {
 
   async allocateTillNumber(signal: AbortSignal | undefined): Promise<number> {
     const request = { path: `${this.shopPath}/tills`, body: {}, signal };
-    return (await this.client.request<{ tillNumber: number }>(request)).tillNumber;
+    return (await this.client.sendRequest<{ tillNumber: number }>(request)).tillNumber;
   }
 
   async reserveTillNumber(tillNumber: number, signal: AbortSignal | undefined): Promise<void> {
-    await this.client.request({
+    await this.client.sendRequest({
       path: `${this.shopPath}/tills/reserve`,
       body: { tillNumber },
       signal,

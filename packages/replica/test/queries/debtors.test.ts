@@ -66,7 +66,7 @@ describe('the age of a debt', () => {
       ...(await getSyncState(shop.database)),
       download: { phase: 'history', percent: 50 },
     };
-    await shop.database.write(async (batch) => putSyncState(batch, state));
+    await shop.database.runWrite(async (batch) => putSyncState(batch, state));
 
     expect(await getDebtor(shop)).toMatchObject({
       customer: { balance: toFen(100) },

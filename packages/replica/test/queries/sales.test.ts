@@ -62,7 +62,7 @@ beforeAll(async () => {
     ],
   };
   database = await ShopDatabase.open(openNodeSqlDriver());
-  await database.write(async (batch) => batch.putRecords(records));
+  await database.runWrite(async (batch) => batch.putRecords(records));
 });
 
 test.each([

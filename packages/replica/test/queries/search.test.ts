@@ -9,7 +9,7 @@ let database;
 beforeAll(async () => {
   database = await ShopDatabase.open(openNodeSqlDriver());
   const buildRecord = (name, fields) => ({ id: name, name, archived: false, ...fields });
-  await database.write(async (batch) =>
+  await database.runWrite(async (batch) =>
     batch.putRecords({
       products: ['复合肥', '氯化钾', '生长素', "50%'多菌灵"].map((name) => buildRecord(name)),
       customers: [

@@ -29,7 +29,7 @@ export function useImportPreview(kind: ImportKind) {
     runAction(async () => {
       const path = `/shops/${shop.id}/imports/${kind}${query}`;
       const request = { path, body: file.bytes, timeoutMs: TIMEOUT_MS };
-      setLoaded({ file, preview: await getApiClient().request<ImportPreview>(request) });
+      setLoaded({ file, preview: await getApiClient().sendRequest<ImportPreview>(request) });
     });
 
   async function loadAsset(asset: DocumentPickerAsset | undefined) {
