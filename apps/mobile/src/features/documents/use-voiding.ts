@@ -1,8 +1,8 @@
 import { getVoidChangeType } from '@books/ledger';
 import type { DocumentCollection, DocumentHeader } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { describeRefusal } from '@/i18n/refusal-messages';
 import { useSaveChanges } from '@/shop';
 import { confirmAction } from '@/ui';
@@ -12,7 +12,11 @@ import { getCorrectionHref } from './document-links';
 export function useVoiding(collection: DocumentCollection, document: DocumentHeader) {
   const { t } = useLingui();
   const { saveChanges, error, setError } = useSaveChanges();
-  useFocusEffect(useCallback(() => setError(undefined), [setError]));
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('focus', () => setError(undefined)),
+    [navigation, setError],
+  );
   const voidType = getVoidChangeType(collection);
 
   // The ledger would refuse only at the end, after a whole correction had been typed.

@@ -2,6 +2,7 @@ import { listCategories } from '@books/replica/queries/products';
 import { useLingui } from '@lingui/react/macro';
 import { union } from 'es-toolkit';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useShopQuery } from '@/shop';
 import { Chip, ChipScroller } from '@/ui';
 import { useStockOverview } from './StockOverviewCard';
@@ -14,7 +15,11 @@ interface ProductFilterChipsProps {
   onPickCategory: (category: string | undefined) => void;
 }
 
-export function ProductFilterChips({ filter, category, onPickCategory }: ProductFilterChipsProps) {
+export const ProductFilterChips = memo(function ProductFilterChips({
+  filter,
+  category,
+  onPickCategory,
+}: ProductFilterChipsProps) {
   const { t } = useLingui();
   const { productCount, lowStockCount = 0, archivedCount = 0 } = useStockOverview() ?? {};
   const categories = union(useShopQuery(listCategories) ?? [], category ? [category] : []);
@@ -53,4 +58,4 @@ export function ProductFilterChips({ filter, category, onPickCategory }: Product
       )}
     </ChipScroller>
   );
-}
+});
