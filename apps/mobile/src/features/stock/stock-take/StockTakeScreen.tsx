@@ -101,6 +101,7 @@ function HeaderActions({ onClear }: { onClear?: () => unknown }) {
 }
 
 function FilterChips({ options, selected, selectOption }: ReturnType<typeof useProductFilter>) {
+  if (options.length === 1) return null;
   return (
     <ChipScroller>
       {options.map(({ id, label }) => (
