@@ -14,11 +14,13 @@ interface TileProps {
   label: string;
   /** Takes a quarter of the row at any width. */
   isCompact?: boolean;
+  /** Set when the grid has only half of a wide screen, and so keeps a phone's three columns. */
+  isInColumn?: boolean;
   onPress: () => void;
 }
 
-export function Tile({ icon, label, isCompact, onPress }: TileProps) {
-  const column = useIsWide() ? styles.sixth : styles.third;
+export function Tile({ icon, label, isCompact, isInColumn, onPress }: TileProps) {
+  const column = useIsWide() && !isInColumn ? styles.sixth : styles.third;
   return (
     <Touchable style={[styles.tile, isCompact ? styles.compact : column]} onPress={onPress}>
       <Monogram icon={icon} size={48} />

@@ -20,14 +20,15 @@ export function filterPermittedItems(
   return items.filter(([, , , requirement]) => hasPermission(requirement));
 }
 
-/** A tile for each of `items` that the member may open. `params` are passed to its route. */
-export function MenuGrid({
-  items,
-  params,
-}: {
+interface MenuGridProps {
   items: MenuItem[];
+  /** Passed to the route of every item. */
   params?: Record<string, string>;
-}) {
+  isInColumn?: boolean;
+}
+
+/** A tile for each of `items` that the member may open. */
+export function MenuGrid({ items, params, isInColumn }: MenuGridProps) {
   const { t } = useLingui();
   const { hasPermission } = useShop();
   return (
@@ -37,6 +38,7 @@ export function MenuGrid({
           key={pathname}
           icon={icon}
           label={t(label)}
+          isInColumn={isInColumn}
           onPress={() => router.push({ pathname, params })}
         />
       ))}

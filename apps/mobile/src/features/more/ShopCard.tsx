@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { joinDetails } from '@/i18n/formats';
 import { useShop } from '@/shop';
-import { Column, createStylesHook, Monogram, RADIUS, Row, Text } from '@/ui';
+import { Column, createStylesHook, Icon, RADIUS, Row, Text } from '@/ui';
 
 /** Shows which shop is open, and who is signed in. */
 export function ShopCard() {
@@ -11,7 +11,7 @@ export function ShopCard() {
   const roleName = member.role === 'owner' ? t`Owner` : t`Staff member`;
   return (
     <Row padding="lg" style={styles.card}>
-      <Monogram icon="storefront-outline" size={48} />
+      <Icon name="storefront-outline" tone="onHeroMuted" size={40} />
       <Column gap="none" fill>
         <Text variant="heading" tone="onHero">
           {shop.name}

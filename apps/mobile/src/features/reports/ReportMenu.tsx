@@ -18,5 +18,5 @@ const REPORTS: MenuItem[] = [
 
 /** Opens each report on `period`. */
 export function ReportMenu({ period }: { period: DateRange }) {
-  return <MenuGrid items={REPORTS} params={{ ...period }} />;
+  return <MenuGrid isInColumn items={REPORTS} params={{ ...period }} />;
 }
