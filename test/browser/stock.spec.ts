@@ -58,10 +58,12 @@ test('a stock-take survives a restart and allows for a sale made meanwhile', asy
   await app.fillFields({ 实有数量: 4 });
   await app.tapButton('完成');
   await expect(app.getControl('checkbox', '已盘 2')).toBeVisible();
+  await owner.saveInputs(buildSale(product, 3));
+  // The sale is written after the counts, so they are stored once it shows.
+  await expect(app.getButton(/复合肥.*盘后 -3袋/)).toBeVisible();
 
   await app.openPath('/stock-take');
   await expect(app.getButton(/尿素.*实盘 4袋/)).toBeVisible();
-  await owner.saveInputs(buildSale(product, 3));
   await expect(app.getButton(/复合肥.*盘后 -3袋/)).toBeVisible();
   await app.tapButton('完成盘点');
   await app.tapButton('保存');

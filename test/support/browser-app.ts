@@ -116,6 +116,10 @@ export class BrowserApp {
 
   tapButton = (name) => this.tapControl('button', name);
 
+  async tapButtons(...names) {
+    for (const name of names) await this.tapButton(name);
+  }
+
   tapTab = (name) => this.tapControl('tab', name);
 
   tapOption = (name) => this.tapControl('radio', name);

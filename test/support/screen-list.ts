@@ -163,6 +163,12 @@ const SHEETS = [
     buttonNames: [/^(提醒|Remind )/],
     needsRecords: true,
   },
+  {
+    path: '/day-close',
+    sheetName: 'cash',
+    buttonNames: [/^(点现金|Count the cash)$/],
+    needsRecords: true,
+  },
   { path: '/reports', sheetName: 'period', buttonNames: [/^(时间段|Period)/] },
   { path: '/suppliers/:supplier', sheetName: 'more', buttonNames: [MORE], isOwnerOnly: true },
   {

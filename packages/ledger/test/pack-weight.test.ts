@@ -1,4 +1,4 @@
-import { convertTonnePrice, findPackGrams } from '@books/ledger';
+import { convertTonnePrice, findPackGrams, parsePackSize } from '@books/ledger';
 import { expect, test } from 'vitest';
 import { toFen } from '../../../test/support/units.ts';
 
@@ -32,4 +32,24 @@ test.each([
   [2333, 25_000, 58.33],
 ])('¥%d a tonne makes a pack of %i grams cost ¥%d', (tonnePrice, packGrams, expectedCost) => {
   expect(convertTonnePrice(toFen(tonnePrice), packGrams)).toBe(toFen(expectedCost));
+});
+
+test.each([
+  ['50kg', 'kg', 50],
+  ['４０ KG/袋', 'kg', 40],
+  ['50公斤', '斤', 100],
+  ['80斤', 'kg', 40],
+])('the spec %s, sold by the %s, gives a pack size of %d', (spec, looseUnit, expected) => {
+  expect(parsePackSize(spec, looseUnit)).toBe(expected);
+});
+
+test.each([
+  ['15-15-15', 'kg'],
+  ['200ml', 'kg'],
+  ['5kg*4', 'kg'],
+  ['5斤', 'kg'],
+  ['0kg', 'kg'],
+  ['5kg', '瓶'],
+])('the spec %s, sold by the %s, gives no pack size', (spec, looseUnit) => {
+  expect(parsePackSize(spec, looseUnit)).toBeUndefined();
 });

@@ -26,6 +26,13 @@ export function findPackGrams(product: {
   return convertToGrams(amount, unit);
 }
 
+/** Returns the weight in `spec` as a whole number of `looseUnit`, or undefined if it is not one. */
+export function parsePackSize(spec: string, looseUnit: string): number | undefined {
+  const packGrams = findPackGrams({ spec, looseUnit, perPack: 1 });
+  const unitGrams = convertToGrams('1', looseUnit);
+  return packGrams && unitGrams && packGrams % unitGrams === 0 ? packGrams / unitGrams : undefined;
+}
+
 /** Returns the cost of one pack in fen, rounded half up. */
 export function convertTonnePrice(tonnePrice: number, packGrams: number): number {
   return calculateShare(tonnePrice, packGrams, GRAMS_PER_TONNE);

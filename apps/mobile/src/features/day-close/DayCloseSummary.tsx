@@ -8,6 +8,7 @@ import { useMemberName } from '../documents/use-member-name';
 import { openFigureDocuments } from '../reports/figure-links';
 import { NoTradeState } from '../reports/NoTradeState';
 import { ReportColumns } from '../reports/ReportColumns';
+import { CashCount } from './CashCount';
 import { hasTrade } from './day-close';
 import { describeInAndOut, describeTenders, getSourceName, getTenderLabel } from './day-close-text';
 import { BillsSection, MoneyGroupSection, NetReceivedCard } from './DayCloseSections';
@@ -62,6 +63,7 @@ export function DayCloseSummary({ rows, period, memberId }: DayCloseSummaryProps
   return (
     <ReportColumns secondary={secondarySections}>
       <NetReceivedCard {...sectionProps} />
+      {period.start === period.end && <CashCount rows={rows} />}
       <MoneyGroupSection
         {...sectionProps}
         title={t`By payment method`}

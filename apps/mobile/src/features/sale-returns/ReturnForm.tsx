@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { FormDateField, FormScreen, FormTextField } from '@/forms';
 import { useShop } from '@/shop';
-import { Button, Card, RowCard, Text } from '@/ui';
+import { Button, Card, Column, RowCard, Text } from '@/ui';
 import { CustomerRow, WalkInRow } from '../customers/CustomerRow';
 import { MoneyRow } from '../documents/MoneyRow';
 import { ProductPicker } from '../products/ProductPicker';
@@ -34,11 +34,14 @@ export function ReturnForm(options: ReturnFormOptions) {
       title={replaced ? t`Correct the return` : t`Customer return`}
       form={{ submit, error: formState.errors.root?.message ?? error }}
       summary={
-        <MoneyRow
-          label={customer ? t`Value of the return` : t`Money handed back`}
-          fen={state.total}
-          variant="title"
-        />
+        <Column gap="none">
+          {customer && <MoneyRow label={t`Value of the return`} fen={state.total} />}
+          <MoneyRow
+            label={t`Money handed back`}
+            fen={customer ? state.refund : state.total}
+            variant="title"
+          />
+        </Column>
       }
     >
       <RowCard>{customer ? <CustomerRow customer={customer} /> : <WalkInRow />}</RowCard>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { fetchAccount } from '@/account/actions';
 import { describeRequestError } from '@/i18n/request-error-messages';
 import { Button, EmptyState, ListRow, Notice, RowCard, Screen } from '@/ui';
+import type { ContactKind } from '../sign-in/ContactForm';
 import { ContactSheet } from './ContactSheet';
 import { DeviceList } from './DeviceList';
 
@@ -14,8 +15,7 @@ export function AccountScreen() {
     error,
     refetch,
   } = useQuery({ queryKey: ['account'], queryFn: fetchAccount, throwOnError: false });
-  const [isEditingContact, setIsEditingContact] = useState(false);
-  const editContact = () => setIsEditingContact(true);
+  const [editedKind, setEditedKind] = useState<ContactKind>();
   return (
     <Screen title={t`Sign-in and devices`}>
       {error && (
@@ -35,13 +35,13 @@ export function AccountScreen() {
               icon="cellphone"
               title={t`Mobile number`}
               subtitle={account.phone ?? t`Not added`}
-              onPress={editContact}
+              onPress={() => setEditedKind('phone')}
             />
             <ListRow
               icon="email-outline"
               title={t`E-mail`}
               subtitle={account.email ?? t`Not added`}
-              onPress={editContact}
+              onPress={() => setEditedKind('email')}
             />
           </RowCard>
           <Notice
@@ -54,8 +54,12 @@ export function AccountScreen() {
           <DeviceList devices={account.devices} onChanged={refetch} />
         </>
       )}
-      {isEditingContact && (
-        <ContactSheet onSaved={refetch} onClose={() => setIsEditingContact(false)} />
+      {editedKind && (
+        <ContactSheet
+          kind={editedKind}
+          onSaved={refetch}
+          onClose={() => setEditedKind(undefined)}
+        />
       )}
     </Screen>
   );

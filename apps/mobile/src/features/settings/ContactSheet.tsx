@@ -1,12 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { saveContact } from '@/account/actions';
 import { Sheet, showToast } from '@/ui';
+import type { ContactKind } from '../sign-in/ContactForm';
 import { ContactVerification } from '../sign-in/ContactVerification';
 
 export function ContactSheet({
+  kind,
   onSaved,
   onClose,
 }: {
+  kind: ContactKind;
   onSaved: () => Promise<unknown>;
   onClose: () => void;
 }) {
@@ -22,6 +25,7 @@ export function ContactSheet({
   return (
     <Sheet title={t`New number or e-mail`} onClose={onClose}>
       <ContactVerification
+        initialKind={kind}
         hint={t`It replaces your present number or address.`}
         submitLabel={t`Save`}
         onSubmit={saveVerifiedContact}

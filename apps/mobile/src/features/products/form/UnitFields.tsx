@@ -5,6 +5,7 @@ import { FormSwitchRow, FormTextField } from '@/forms';
 import { Column, FieldMessage, Icon, Notice, Row } from '@/ui';
 import { PresetChips } from './PresetChips';
 import { useProductForm } from './product-form';
+import { usePackSizeSuggestion } from './use-pack-size-suggestion';
 
 export function PriceFields() {
   const { t } = useLingui();
@@ -31,6 +32,7 @@ export function PackSizeFields({ isPackSizeLocked }: { isPackSizeLocked?: boolea
     control,
     name: ['kind', 'looseAllowed', 'looseUnit', 'perPack'],
   });
+  usePackSizeSuggestion(!isPackSizeLocked);
   const repackingCaution =
     kind === 'seed'
       ? t`Packaged seed should be sold sealed. Selling it by weight can be against the law.`
