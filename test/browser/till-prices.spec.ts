@@ -33,6 +33,7 @@ test('staff without editPrice get promotion prices and only the allowed round-of
 
   await openBill(app);
   await app.tapButton('优惠');
+  await expect(app.getField('优惠金额')).toBeFocused();
   await app.fillFields({ 优惠金额: 1.5 });
   await app.tapButton('完成');
   await expect(app.getControl('alert')).toContainText('超过');

@@ -1,15 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { Input } from './Input';
 import { useInputStyles } from './input-styles';
 import { useTheme } from './theme';
-import { MAX_SYSTEM_FONT_SCALE } from './tokens';
 
 interface SearchFieldProps extends Pick<
-  ComponentProps<typeof TextInput>,
+  ComponentProps<typeof Input>,
   'autoFocus' | 'blurOnSubmit' | 'onSubmitEditing' | 'ref' | 'selectTextOnFocus'
 > {
   /** The placeholder and accessible name. */
@@ -33,15 +33,11 @@ export function SearchField({ label, accessory, ...props }: SearchFieldProps) {
       ]}
     >
       <Icon name="magnify" tone="muted" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
         autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="off"
-        maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
         enterKeyHint="search"
         {...props}
         style={styles.input}

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { Field } from './Field';
 import type { FieldProps } from './Field';
+import { Input } from './Input';
 import { useInputStyles } from './input-styles';
 import { Text } from './Text';
-import { useTheme } from './theme';
-import { MAX_SYSTEM_FONT_SCALE } from './tokens';
 
 const INPUT_MODES = {
   text: 'text',
@@ -16,8 +15,7 @@ const INPUT_MODES = {
   phone: 'tel',
 } as const;
 
-export interface TextFieldProps
-  extends FieldProps, Omit<ComponentProps<typeof TextInput>, 'style'> {
+export interface TextFieldProps extends FieldProps, Omit<ComponentProps<typeof Input>, 'style'> {
   kind?: keyof typeof INPUT_MODES;
   /** Shows the value as a leading figure, for the one amount that a form is about. */
   isProminent?: boolean;
@@ -51,14 +49,10 @@ export function TextField({
             ¥
           </Text>
         )}
-        <TextInput
+        <Input
           aria-label={label}
           inputMode={INPUT_MODES[kind]}
           selectTextOnFocus={kind !== 'text' && kind !== 'phone'}
-          autoCorrect={false}
-          autoComplete="off"
-          maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
-          placeholderTextColor={useTheme().colors.muted}
           {...props}
           style={[styles.input, isProminent && styles.prominentInput]}
           onFocus={() => setIsFocused(true)}

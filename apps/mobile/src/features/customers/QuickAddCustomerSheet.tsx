@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState } from 'react';
-import { useSingleFlight, useValidatedForm } from '@/forms';
+import { useState } from 'react';
+import { FormSheet, useValidatedForm } from '@/forms';
 import { createId } from '@/platform/create-id';
 import { useSaveChanges } from '@/shop';
-import { Button, Notice, Sheet } from '@/ui';
 import { ContactFields } from './ContactFields';
 import { buildContactFields, contactSchema } from './customer-form';
 
@@ -19,31 +18,24 @@ export function QuickAddCustomerSheet({ search, onAdded, onClose }: QuickAddCust
   const { saveChanges, error } = useSaveChanges();
   const [id] = useState(createId);
   const isPhone = /^\d+$/.test(search);
-  const { control, handleSubmit, setFocus } = useValidatedForm(contactSchema, {
+  const { control, formState, handleSubmit } = useValidatedForm(contactSchema, {
     name: isPhone ? '' : search,
     village: '',
     phone: isPhone ? search : '',
   });
-  // `autoFocus` runs while the picker's sheet below still traps the focus.
-  useEffect(() => setFocus('name'), [setFocus]);
-  const saveCustomer = useSingleFlight(() =>
-    handleSubmit(async (values) => {
-      const data = { id, ...buildContactFields(values) };
-      if (await saveChanges([{ type: 'customer.save', data }])) onAdded(id);
-    })(),
-  );
+  const saveCustomer = handleSubmit(async (values) => {
+    const data = { id, ...buildContactFields(values) };
+    if (await saveChanges([{ type: 'customer.save', data }])) onAdded(id);
+  });
   return (
-    <Sheet
+    <FormSheet
       title={t`Add customer`}
+      isDirty={formState.isDirty}
+      error={error}
+      onSave={saveCustomer}
       onClose={onClose}
-      footer={
-        <>
-          <Notice message={error} />
-          <Button label={t`Save`} onPress={saveCustomer} />
-        </>
-      }
     >
-      <ContactFields control={control} customerId={id} />
-    </Sheet>
+      <ContactFields autoFocus control={control} customerId={id} />
+    </FormSheet>
   );
 }
