@@ -27,6 +27,7 @@ export * from './contracts/import-columns.ts';
 export * from './contracts/import-identity.ts';
 export * from './contracts/import-preview.ts';
 export { getAdjustmentRequirement } from './document-types/balance-adjustments.ts';
+export type { BalanceAdjustmentKind } from './document-types/balance-adjustments.ts';
 export { getBackdatingRequirement, getDocumentPermissions } from './document-types/index.ts';
 export { getReturnedQty } from './document-types/returns.ts';
 export { listSalePayments } from './document-types/sale-payments.ts';

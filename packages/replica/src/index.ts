@@ -1,10 +1,9 @@
 export * from './api/api-client.ts';
 export * from './api/transport.ts';
 export * from './events.ts';
-export { countOutbox, listOutbox } from './outbox.ts';
+export { countOutbox } from './outbox.ts';
 export * from './replica.ts';
 export { getRestrictedKey } from './restricted-settings.ts';
-export type { Device } from './save-changes.ts';
 export type { OutboxEntry, Table } from './storage/schema.ts';
 export { CONNECTION_SETTINGS, ShopDatabase } from './storage/shop-database.ts';
 export type * from './storage/sql-driver.ts';

@@ -1,10 +1,16 @@
 import {
+  getAdjustmentRequirement,
   getBackdatingRequirement,
   getRequirement,
   getShopDate,
   hasPermission,
 } from '@books/ledger';
-import type { ChangeType, DocumentCollection, Requirement } from '@books/ledger';
+import type {
+  BalanceAdjustmentKind,
+  ChangeType,
+  DocumentCollection,
+  Requirement,
+} from '@books/ledger';
 import { createContext, use } from 'react';
 import type { OpenShop, ShopIdentity } from './open-shop';
 import { getCurrentTime } from './sync-store';
@@ -21,6 +27,9 @@ export function createShopContextValue(
     syncNow,
     hasPermission: (requirement: Requirement) => hasPermission(member, requirement),
     canMakeChange: (type: ChangeType) => hasPermission(member, getRequirement(type)),
+    /** A refund needs only the permission of its change type: use `canMakeChange`. */
+    canAdjustBalance: (kind: Exclude<BalanceAdjustmentKind, 'refund'>) =>
+      hasPermission(member, getAdjustmentRequirement(kind)),
     canBackdate: (collection: DocumentCollection) =>
       hasPermission(member, getBackdatingRequirement(collection)),
     getToday: () => getShopDate(getCurrentTime(), shop.utcOffsetMinutes),

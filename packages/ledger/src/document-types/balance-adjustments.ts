@@ -8,15 +8,15 @@ import type { Stored } from '../records/collections.ts';
 import type { Tender } from '../records/document-fields.ts';
 import { RefusalError } from '../refusal.ts';
 
-type AdjustmentKind = Stored<'customerAdjustments' | 'supplierAdjustments'>['kind'];
+export type BalanceAdjustmentKind = Stored<'customerAdjustments' | 'supplierAdjustments'>['kind'];
 
 /** Returns what posting or voiding this `kind` demands in addition to its change type's requirement. */
-export function getAdjustmentRequirement(kind: AdjustmentKind): Requirement {
+export function getAdjustmentRequirement(kind: BalanceAdjustmentKind): Requirement {
   return kind === 'refund' ? 'member' : 'owner';
 }
 
 /** Checks `data` and returns the fields to store. Only a refund moves money, and so has a tender. */
-export function createAdjustmentFields<Kind extends AdjustmentKind>(
+export function createAdjustmentFields<Kind extends BalanceAdjustmentKind>(
   context: PostContext,
   data: Partial<Tender> & { kind: Kind; amount: number },
 ) {

@@ -1,17 +1,13 @@
 import { createPermissions, getDocumentPermissions } from '@books/ledger';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { expectRefusal } from '../../../../test/support/expect-refusal.ts';
-import { LedgerShop } from '../../../../test/support/ledger-shop.ts';
 import { toFen, toQty } from '../../../../test/support/units.ts';
+import { createStockedShop } from './stocked-shop.ts';
 
-let shop, product, customer, onCredit;
+let shop, product, onCredit;
 
 beforeEach(async () => {
-  shop = new LedgerShop();
-  product = await shop.addProduct();
-  customer = await shop.addCustomer();
-  onCredit = { customerId: customer.id, paid: 0 };
-  await shop.buyPacks(product, 20, toFen(50));
+  ({ shop, product, onCredit } = await createStockedShop());
 });
 
 test('a correction takes the time of the document that it replaces', async () => {

@@ -1,17 +1,13 @@
 import { DAY_MS } from '@books/ledger';
 import { beforeEach, expect, test } from 'vitest';
 import { expectRefusal } from '../../../../test/support/expect-refusal.ts';
-import { LedgerShop } from '../../../../test/support/ledger-shop.ts';
 import { toFen, toQty } from '../../../../test/support/units.ts';
+import { createStockedShop } from './stocked-shop.ts';
 
 let shop, product, customer, onCredit;
 
 beforeEach(async () => {
-  shop = new LedgerShop();
-  product = await shop.addProduct();
-  customer = await shop.addCustomer();
-  onCredit = { customerId: customer.id, paid: 0 };
-  await shop.buyPacks(product, 20, toFen(50));
+  ({ shop, product, customer, onCredit } = await createStockedShop());
 });
 
 test('a line returned in parts credits exactly what was charged', async () => {

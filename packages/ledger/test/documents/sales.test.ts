@@ -2,17 +2,13 @@ import { DAY_MS, LIMITS } from '@books/ledger';
 import { beforeEach, expect, test } from 'vitest';
 import { buildRepayment } from '../../../../test/support/change-builders.ts';
 import { expectRefusal } from '../../../../test/support/expect-refusal.ts';
-import { LedgerShop } from '../../../../test/support/ledger-shop.ts';
 import { toFen, toQty } from '../../../../test/support/units.ts';
+import { createStockedShop } from './stocked-shop.ts';
 
 let shop, product, customer, onCredit;
 
 beforeEach(async () => {
-  shop = new LedgerShop();
-  product = await shop.addProduct();
-  customer = await shop.addCustomer();
-  onCredit = { customerId: customer.id, paid: 0 };
-  await shop.buyPacks(product, 20, toFen(50));
+  ({ shop, product, customer, onCredit } = await createStockedShop());
 });
 
 test('the unpaid part is added to the balance', async () => {

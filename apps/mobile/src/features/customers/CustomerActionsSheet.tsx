@@ -22,7 +22,7 @@ interface CustomerActionsProps {
 /** A customer's rare actions. */
 export function CustomerActionsSheet({ customer, onClose }: CustomerActionsProps) {
   const { t } = useLingui();
-  const { hasPermission, canMakeChange } = useShop();
+  const { canAdjustBalance, canMakeChange } = useShop();
   const { id, balance } = customer;
   const mergedCustomers = useShopQuery(listMergedCustomers, id);
   const adjustments = ADJUSTMENTS.filter(({ kind }) => kind !== 'writeOff' || balance > 0);
@@ -40,8 +40,9 @@ export function CustomerActionsSheet({ customer, onClose }: CustomerActionsProps
           title={t`Take a prepayment`}
           onPress={() => openScreen(`/repayments/new?customerId=${id}&kind=prepayment`)}
         />
-        {hasPermission('owner') &&
-          adjustments.map(({ kind, icon }) => (
+        {adjustments
+          .filter(({ kind }) => canAdjustBalance(kind))
+          .map(({ kind, icon }) => (
             <ListRow
               key={kind}
               icon={icon}

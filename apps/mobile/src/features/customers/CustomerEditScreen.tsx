@@ -20,7 +20,7 @@ export function CustomerEditScreen() {
 
 function CustomerForm({ customer }: { customer: Customer | undefined }) {
   const { t } = useLingui();
-  const { hasPermission } = useShop();
+  const { canAdjustBalance } = useShop();
   const [original] = useState(customer);
   const { form, today, addAnother } = useCustomerForm(original);
   const { control } = form;
@@ -33,7 +33,7 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
       <Card>
         <ContactFields autoFocus={!original} control={control} customerId={original?.id} />
       </Card>
-      {!original && hasPermission('owner') && (
+      {!original && canAdjustBalance('opening') && (
         <Section title={t`From the old book`}>
           <Card>
             <FormChipChoice

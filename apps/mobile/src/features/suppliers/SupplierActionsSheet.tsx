@@ -13,7 +13,7 @@ export function SupplierActionsSheet({
   onClose: () => void;
 }) {
   const { t } = useLingui();
-  const isOwner = useShop().hasPermission('owner');
+  const { canAdjustBalance } = useShop();
   const { removeRecord, error } = useArchiving('supplier', supplier.id);
   const { id, hasDocuments, archived } = supplier;
   const removal = hasDocuments
@@ -48,7 +48,7 @@ export function SupplierActionsSheet({
           title={t`Return to supplier`}
           onPress={() => openRoute(`/purchase-returns/source?supplierId=${id}`)}
         />
-        {isOwner && (
+        {canAdjustBalance('rebate') && (
           <ListRow
             icon="sale-outline"
             title={t`Rebate`}

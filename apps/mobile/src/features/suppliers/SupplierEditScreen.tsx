@@ -22,7 +22,7 @@ export function SupplierEditScreen() {
 function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
   const { t } = useLingui();
   const [original] = useState(supplier);
-  const isOwner = useShop().hasPermission('owner');
+  const { canAdjustBalance } = useShop();
   const lacksOpening = useShopQuery(hasOpeningBalance, original?.id) === false;
   const { defaultDate, dateInput, dateFieldProps, getDocumentTime } = useDocumentDate();
   const form = useChangeForm({
@@ -70,7 +70,7 @@ function SupplierForm({ supplier }: { supplier: Supplier | undefined }) {
           placeholder={t`Contact, address, bank`}
         />
       </Card>
-      {isOwner && lacksOpening && (
+      {canAdjustBalance('opening') && lacksOpening && (
         <Card>
           <FormTextField
             control={control}
