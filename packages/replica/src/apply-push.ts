@@ -5,7 +5,7 @@ import type { ReplicaWrite } from './replica-write.ts';
 import type { OutboxEntry } from './storage/schema.ts';
 import { getSyncState, putSyncState } from './sync-state.ts';
 
-/** Records the server's verdicts. An entry that a pull has already marked `applied` stays so. */
+/** Records the results of a push. An entry that a pull has already marked `applied` stays so. */
 export async function applyPushResults(write: ReplicaWrite, results: PushResult[]): Promise<void> {
   const { database, batch } = write;
   const state = await getSyncState(database);

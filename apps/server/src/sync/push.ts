@@ -14,7 +14,7 @@ import { createCommit } from './commit.ts';
 import { adjustFutureStamps } from './future-stamps.ts';
 import type { LoggedChange, ShopTransaction } from './shop-store.ts';
 
-/** Judges `inputs` one by one, commits the accepted ones together, and returns a result for each. */
+/** Validates and posts `inputs` one by one, commits the accepted ones together, and returns a result for each. */
 export async function pushChanges(
   { shopStore, getTime }: Pick<Services, 'shopStore' | 'getTime'>,
   author: Author,

@@ -49,7 +49,7 @@ function applyCount(booking: Booking): void {
   if (difference < 0) takeStock(booking, -difference);
 }
 
-/** A void line stays on show with the figures it would have had, each move mirrored. */
+/** A void line stays visible with the figures it would have had, each move mirrored. */
 function cancelBooking({ inventory, line, moves }: Booking): void {
   const { delta, cost } = line;
   revertLine(inventory, line, moves);

@@ -1,9 +1,8 @@
 import type { Visible } from '@books/ledger';
 import { useLingui } from '@lingui/react/macro';
 import { object } from 'yup';
-import { createRequiredTextInput, FormTextField, useValidatedForm } from '@/forms';
+import { createRequiredTextInput, FormSheet, FormTextField, useValidatedForm } from '@/forms';
 import { useSaveChanges } from '@/shop';
-import { Button, Notice, Sheet } from '@/ui';
 
 const schema = object({ name: createRequiredTextInput() });
 
@@ -15,16 +14,18 @@ export function MemberNameSheet({
   onClose: () => void;
 }) {
   const { t } = useLingui();
-  const { control, handleSubmit } = useValidatedForm(schema, { name: member.name });
+  const { control, formState, handleSubmit } = useValidatedForm(schema, { name: member.name });
   const { saveChanges, error } = useSaveChanges();
   const saveName = handleSubmit(async ({ name }) => {
     if (await saveChanges([{ type: 'member.save', data: { userId: member.id, name } }])) onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={t`Change name`}
       onClose={onClose}
-      footer={<Button label={t`Save`} onPress={saveName} />}
+      isDirty={formState.isDirty}
+      error={error}
+      onSave={saveName}
     >
       <FormTextField
         control={control}
@@ -33,7 +34,6 @@ export function MemberNameSheet({
         autoFocus
         onSubmitEditing={() => saveName()}
       />
-      <Notice message={error} />
-    </Sheet>
+    </FormSheet>
   );
 }
