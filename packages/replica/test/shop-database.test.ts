@@ -87,3 +87,9 @@ test('mutating the result of getSetting does not change the setting', async ({ d
 
   expect(await database.getSetting('draft')).toEqual({ lineCount: 1 });
 });
+
+test('getLatestSetting waits for the queued writes of its key', async ({ database }) => {
+  for (const value of ['first', 'second', 'third']) void database.putSetting('draft', value);
+
+  expect(await database.getLatestSetting('draft')).toBe('third');
+});

@@ -14,7 +14,7 @@ export function useDraft<Draft>(key: string, createDraft: () => Draft) {
   const latestDraft = useRef(emptyDraft);
 
   useEffect(() => {
-    database.getSetting<Draft>(key).then((stored = emptyDraft) => {
+    database.getLatestSetting<Draft>(key).then((stored = emptyDraft) => {
       latestDraft.current = stored;
       setDraft(stored);
     }, setReadError);

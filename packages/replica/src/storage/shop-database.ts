@@ -34,6 +34,7 @@ export class ShopDatabase {
   private readonly driver: SqlDriver;
   /** The JSON of each setting that this connection has committed. No other one can write. */
   private readonly committedSettings = new Map<string, string>();
+  private readonly lastSettingWrites = new Map<string, Promise<void>>();
 
   private constructor(watermelon: Database, driver: SqlDriver) {
     this.watermelon = watermelon;
@@ -115,8 +116,16 @@ export class ShopDatabase {
     return (await this.findRecord('settings', key))?.value as Value | undefined;
   }
 
+  /** Reads `key` after its queued `putSetting` calls. It would deadlock inside `runWrite`. */
+  async getLatestSetting<Value>(key: string): Promise<Value | undefined> {
+    await Promise.allSettled([this.lastSettingWrites.get(key)]);
+    return this.getSetting(key);
+  }
+
   putSetting(key: string, value: unknown): Promise<void> {
-    return this.runWrite(async (batch) => batch.putSetting(key, value));
+    const write = this.runWrite(async (batch) => batch.putSetting(key, value));
+    this.lastSettingWrites.set(key, write);
+    return write;
   }
 
   /** Runs `action` as the only writer, then commits its batch in one transaction. */
