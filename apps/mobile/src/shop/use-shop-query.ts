@@ -3,7 +3,8 @@ import type { ShopDatabase } from '@books/replica';
 import { findRecord } from '@books/replica/queries/records';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import type { RefObject } from 'react';
 import { resolveInBatch } from './query-batch';
 import { refetchStaleQueries } from './query-client';
 import { useShop } from './shop-context';
@@ -24,25 +25,51 @@ type ShopQuery<Args extends unknown[], Result> = (
   ...args: Args
 ) => Promise<Result>;
 
+function createQueryOptions<Args extends unknown[], Result>(
+  database: ShopDatabase,
+  query: ShopQuery<Args, Result>,
+  args: Args,
+) {
+  return {
+    queryKey: [getQueryId(query), ...args],
+    queryFn: async () => ({ value: await resolveInBatch(query(database, ...args)) }),
+  };
+}
+
+/**
+ * Tracks the screen's focus, and refetches stale queries when it returns. It is a ref, because
+ * useIsFocused would render a whole screen again just as another one opens over it.
+ */
+function useIsFocusedRef(): RefObject<boolean> {
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const isFocusedRef = useRef(true);
+  useEffect(() => {
+    isFocusedRef.current = navigation.isFocused();
+    const removeBlurListener = navigation.addListener('blur', () => (isFocusedRef.current = false));
+    const removeFocusListener = navigation.addListener('focus', () => {
+      isFocusedRef.current = true;
+      void refetchStaleQueries(queryClient);
+    });
+    return () => {
+      removeBlurListener();
+      removeFocusListener();
+    };
+  }, [navigation, queryClient]);
+  return isFocusedRef;
+}
+
 function useFocusedQuery<Args extends unknown[], Result>(
   query: ShopQuery<Args, Result>,
   args: Args,
 ) {
   const { database } = useShop().replica;
-  const queryClient = useQueryClient();
-  const navigation = useNavigation();
-  // A covered screen catches up when it is shown again, and so never slows the visible one.
-  useEffect(
-    () => navigation.addListener('focus', () => void refetchStaleQueries(queryClient)),
-    [navigation, queryClient],
-  );
+  const isFocusedRef = useIsFocusedRef();
   return useQuery({
-    queryKey: [getQueryId(query), ...args],
-    queryFn: async () => ({ value: await resolveInBatch(query(database, ...args)) }),
+    ...createQueryOptions(database, query, args),
     placeholderData: keepPreviousData,
-    // useIsFocused would render a whole screen again just as another one opens over it.
-    // Only a refetch needs the focus, which a new screen gains after its first render.
-    enabled: ({ state }) => !state.isInvalidated || navigation.isFocused(),
+    // A covered screen does not refetch, and so never slows the visible one.
+    enabled: ({ state }) => !state.isInvalidated || isFocusedRef.current,
   });
 }
 
@@ -85,8 +112,7 @@ export function usePrefetchShopQuery() {
   const queryClient = useQueryClient();
   return <Args extends unknown[]>(query: ShopQuery<Args, unknown>, ...args: Args) =>
     queryClient.prefetchQuery({
-      queryKey: [getQueryId(query), ...args],
-      queryFn: async () => ({ value: await query(database, ...args) }),
+      ...createQueryOptions(database, query, args),
       gcTime: PREFETCH_LIFETIME_MS,
     });
 }
