@@ -8,7 +8,6 @@ import {
   Badge,
   EmptyState,
   ListRow,
-  Monogram,
   RecordList,
   Screen,
   SearchField,
@@ -16,6 +15,7 @@ import {
   usePageLimit,
 } from '@/ui';
 import { useDayGroups } from '../periods/use-day-groups';
+import { ProductIcon } from '../products/ProductIcon';
 import { DownloadNotice } from '../sync/DownloadNotice';
 
 export function LotsScreen() {
@@ -65,7 +65,7 @@ function LotRow({ batch: { id, lot }, product }: Lot) {
   const { t } = useLingui();
   return (
     <ListRow
-      leading={<Monogram name={product.name} tone={lot ? 'accent' : 'muted'} />}
+      leading={<ProductIcon kind={product.kind} />}
       title={product.name}
       badges={lot ? <Badge label={t`Lot ${lot}`} /> : null}
       subtitle={product.spec}

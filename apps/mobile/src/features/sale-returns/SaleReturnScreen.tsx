@@ -14,6 +14,7 @@ import { getTenderName } from '../documents/tenders';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { ReceiptButton } from '../receipts/ReceiptButton';
 import { HeroStat } from '../reports/HeroFigure';
+import { ProfitToggle } from '../settings/ProfitToggle';
 
 export function SaleReturnScreen() {
   const { t } = useLingui();
@@ -31,6 +32,7 @@ export function SaleReturnScreen() {
     <DocumentScreen
       collection="saleReturns"
       document={saleReturn}
+      headerActions={<ProfitToggle />}
       actions={sourceLink}
       footer={<ReceiptButton collection="saleReturns" id={saleReturn.id} />}
     >
